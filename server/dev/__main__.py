@@ -1,0 +1,58 @@
+"""The development entry point: the real application with a fake processor, a local SMS inbox and sample data."""
+
+import asyncio
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.clock import AdjustableClock
+from dev.databases import get_database_url, prepare_database
+from dev.router import create_dev_router
+from dev.sample_data.logins import TEST_LOGINS
+from dev.sample_data.seed import seed_if_empty
+from dev.settings import build_settings
+from dev.sms_inbox import SmsInbox
+from kushal.main import create_app, list_jobs
+from tests.fakes.payment_provider import TEST_CARD_NUMBER, FakePaymentProvider
+
+HOST = "127.0.0.1"
+STORAGE_DIRECTORY = Path(__file__).parent.parent / "storage"
+
+
+def run_server(
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    should_reset: Annotated[
+        bool, typer.Option("--reset", help="Drop the database and restore the sample data.")
+    ] = False,
+    database_suffix: Annotated[str, typer.Option(help="Appended to the database name in DATABASE_URL.")] = "",
+) -> None:
+    database_url = get_database_url(database_suffix)
+    prepare_database(database_url, should_reset=should_reset)
+
+    sms_inbox = SmsInbox()
+    sms_inbox.controller.start()
+    settings = build_settings(database_url=database_url, storage_directory=STORAGE_DIRECTORY, sms_inbox=sms_inbox)
+    clock = AdjustableClock()
+    asyncio.run(seed_if_empty(settings, clock))
+
+    base_url = f"http://{HOST}:{port}"
+    payment_provider = FakePaymentProvider(base_url)
+    app = create_app(settings, payment_provider, clock)
+    app.include_router(payment_provider.create_router())
+    app.include_router(create_dev_router(sms_inbox=sms_inbox, clock=clock, jobs=list_jobs(payment_provider)))
+    app_with_cors = CORSMiddleware(
+        app, allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+", allow_methods=["*"], allow_headers=["*"]
+    )
+
+    typer.echo(f"API        {base_url}")
+    typer.echo(f"SMS inbox  {base_url}/dev/sms")
+    typer.echo(f"Test card  {TEST_CARD_NUMBER}")
+    for phone, description in TEST_LOGINS.items():
+        typer.echo(f"Test login {phone}  {description}")
+    uvicorn.run(app_with_cors, host=HOST, port=port, log_level="warning")
+
+
+typer.run(run_server)

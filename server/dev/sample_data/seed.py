@@ -1,0 +1,22 @@
+from sqlalchemy import select
+
+from dev.sample_data.bookings import seed_bookings
+from dev.sample_data.catalog import seed_catalog
+from dev.sample_data.cities import seed_service_areas
+from dev.sample_data.family import seed_family
+from kushal.catalog.models import Lab
+from kushal.core.clock import Clock
+from kushal.core.runtime import Runtime
+from kushal.core.settings import Settings
+
+
+async def seed_if_empty(settings: Settings, clock: Clock) -> None:
+    runtime = Runtime(settings, clock)
+    now = clock.get_now()
+    async with runtime.session_factory.begin() as session:
+        if await session.scalar(select(Lab.id).limit(1)) is None:
+            await seed_service_areas(session)
+            await seed_catalog(session)
+            family = await seed_family(session, now=now)
+            await seed_bookings(session, family=family, now=now)
+    await runtime.engine.dispose()

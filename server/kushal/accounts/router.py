@@ -1,0 +1,19 @@
+from fastapi import APIRouter
+
+from kushal.accounts import service
+from kushal.accounts.schemas import AccountResponse, ProfileInput
+from kushal.auth.dependencies import UserIdDep
+from kushal.core.dependencies import NowDep, SessionDep
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.get("/me")
+async def get_account(session: SessionDep, user_id: UserIdDep) -> AccountResponse:
+    return await service.get_account(session, user_id=user_id)
+
+
+@router.put("/me/profile")
+async def save_profile(body: ProfileInput, session: SessionDep, user_id: UserIdDep, now: NowDep) -> AccountResponse:
+    await service.save_profile(session, user_id=user_id, profile=body, now=now)
+    return await service.get_account(session, user_id=user_id)

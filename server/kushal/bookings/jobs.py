@@ -1,0 +1,60 @@
+import logging
+from functools import partial
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kushal.bookings.checkout import verify_payment, verify_pending_payment
+from kushal.bookings.models import Booking, BookingState, CancelReason
+from kushal.bookings.service import cancel_booking
+from kushal.core.jobs import MAX_ROWS_PER_SWEEP, Job, process_due_rows
+from kushal.core.runtime import Runtime
+from kushal.payments.errors import ProcessorUnavailableError
+from kushal.payments.models import Payment
+from kushal.payments.provider import PaymentProvider, PaymentState
+from kushal.payments.service import compute_next_attempt_at
+
+logger = logging.getLogger(__name__)
+
+
+async def verify_due_payments(runtime: Runtime, *, provider: PaymentProvider) -> None:
+    now = runtime.clock.get_now()
+
+    async def verify_and_postpone(session: AsyncSession, payment: Payment) -> None:
+        payment.next_verification_at = compute_next_attempt_at(first_attempt_at=payment.created_at, now=now)
+        try:
+            await verify_payment(session, provider=provider, payment=payment, now=now)
+        except ProcessorUnavailableError:
+            logger.warning("Processor unavailable for payment_id=%s", payment.id)
+
+    is_due = (Payment.state == PaymentState.PENDING) & (Payment.next_verification_at <= now)
+    await process_due_rows(runtime, model=Payment, is_due=is_due, process_row=verify_and_postpone)
+
+
+async def expire_unpaid_bookings(runtime: Runtime, *, provider: PaymentProvider) -> None:
+    """Cancel each booking past `payment_due_at`, once the processor has confirmed that it is unpaid."""
+    now = runtime.clock.get_now()
+    is_due = (Booking.state == BookingState.PENDING_PAYMENT) & (Booking.payment_due_at <= now)
+    async with runtime.session_factory() as session:
+        booking_ids = (await session.scalars(select(Booking.id).where(is_due).limit(MAX_ROWS_PER_SWEEP))).all()
+
+    # process_due_rows would lock the booking before its payment, against the lock order in checkout.py.
+    for booking_id in booking_ids:
+        async with runtime.session_factory.begin() as session:
+            try:
+                await verify_pending_payment(session, provider=provider, booking_id=booking_id, now=now)
+            except ProcessorUnavailableError:
+                logger.warning("Processor unavailable; expiry of booking_id=%s is postponed", booking_id)
+                continue
+            booking = await session.scalar(
+                select(Booking).where(Booking.id == booking_id, is_due).with_for_update(skip_locked=True)
+            )
+            if booking is not None:
+                await cancel_booking(session, booking=booking, reason=CancelReason.PAYMENT_EXPIRED, now=now)
+
+
+def list_booking_jobs(provider: PaymentProvider) -> list[Job]:
+    return [
+        Job(partial(verify_due_payments, provider=provider), interval_seconds=15),
+        Job(partial(expire_unpaid_bookings, provider=provider), interval_seconds=15),
+    ]

@@ -1,0 +1,113 @@
+"""Reads bookings as API responses."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from kushal.bookings.models import Booking, BookingState
+from kushal.bookings.schemas import BookingDefaultResponse, BookingResponse, BookingScope, StoredBookingFields
+from kushal.bookings.service import can_reschedule, needs_new_slot
+from kushal.bookings.states import FINAL_STATES, USER_CANCELLABLE_STATES
+from kushal.core.errors import NotFoundError
+from kushal.core.pagination import Page, decode_cursor, split_page
+from kushal.core.schemas import Instant
+from kushal.payments.models import Payment
+
+SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+
+SELECT_BOOKINGS = select(Booking).options(joinedload(Booking.payments).joinedload(Payment.refund))
+
+SCOPE_CONDITIONS: dict[BookingScope, ColumnElement[bool]] = {
+    BookingScope.ALL: true(),
+    BookingScope.UPCOMING: Booking.state.not_in(FINAL_STATES),
+    BookingScope.PAST: Booking.state.in_(FINAL_STATES),
+    BookingScope.REPORTS: Booking.state == BookingState.REPORT_READY,
+}
+
+
+def get_report_due_at(booking: Booking) -> datetime | None:
+    if booking.sample_collected_at is None:
+        return None
+    return booking.sample_collected_at + timedelta(hours=booking.turnaround_hours)
+
+
+def is_report_delayed(booking: Booking, *, now: datetime) -> bool:
+    report_due_at = get_report_due_at(booking)
+    return booking.state is BookingState.SAMPLE_COLLECTED and report_due_at is not None and now > report_due_at
+
+
+def _build_response(booking: Booking, *, now: datetime) -> BookingResponse:
+    stored_fields = StoredBookingFields.model_validate(booking)
+    latest_payment = booking.payments[-1] if booking.payments else None
+    return BookingResponse(
+        **dict(stored_fields),
+        package_ids=[item.package_id for item in stored_fields.items if item.package_id is not None],
+        payment_state=latest_payment.state if latest_payment else None,
+        payment_ref=latest_payment.order_id if latest_payment else None,
+        refund=latest_payment.refund if latest_payment else None,
+        report_due_at=get_report_due_at(booking),
+        is_delayed=is_report_delayed(booking, now=now),
+        can_cancel=booking.state in USER_CANCELLABLE_STATES,
+        can_reschedule=can_reschedule(booking, now=now),
+        needs_new_slot=needs_new_slot(booking, now=now),
+    )
+
+
+async def get_booking(session: AsyncSession, *, user_id: UUID, booking_id: UUID, now: datetime) -> BookingResponse:
+    bookings = await session.scalars(
+        SELECT_BOOKINGS.where(Booking.id == booking_id, Booking.user_id == user_id),
+        execution_options={"populate_existing": True},
+    )
+    booking = bookings.unique().one_or_none()
+    if booking is None:
+        raise NotFoundError
+    return _build_response(booking, now=now)
+
+
+async def list_bookings(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    member_id: UUID | None,
+    scope: BookingScope,
+    limit: int,
+    cursor: str | None,
+    now: datetime,
+) -> Page[BookingResponse]:
+    """Return upcoming bookings soonest first, and those of any other `scope` latest first."""
+    is_ascending = scope is BookingScope.UPCOMING
+    statement = SELECT_BOOKINGS.where(Booking.user_id == user_id, SCOPE_CONDITIONS[scope])
+    if member_id is not None:
+        statement = statement.where(Booking.member_id == member_id)
+    if cursor is not None:
+        sort_key = tuple_(Booking.slot_start, Booking.id)
+        last_sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER)
+        statement = statement.where(sort_key > last_sort_key if is_ascending else sort_key < last_sort_key)
+    if is_ascending:
+        statement = statement.order_by(Booking.slot_start, Booking.id)
+    else:
+        statement = statement.order_by(Booking.slot_start.desc(), Booking.id.desc())
+
+    result = await session.scalars(statement.limit(limit + 1))
+    bookings, next_cursor = split_page(
+        result.unique().all(), limit=limit, get_sort_key=lambda booking: (booking.slot_start, booking.id)
+    )
+    return Page(items=[_build_response(booking, now=now) for booking in bookings], next_cursor=next_cursor)
+
+
+async def list_booking_defaults(session: AsyncSession, *, user_id: UUID) -> list[BookingDefaultResponse]:
+    """Return each booked member with the address last used for them, the most recently booked member first."""
+    latest_bookings = (
+        select(Booking.member_id, Booking.address_id, Booking.number)
+        .where(Booking.user_id == user_id, Booking.member_id.is_not(None))
+        .ext(distinct_on(Booking.member_id))
+        .order_by(Booking.member_id, Booking.number.desc())
+        .subquery()
+    )
+    rows = await session.execute(select(latest_bookings).order_by(latest_bookings.c.number.desc()))
+    return [BookingDefaultResponse.model_validate(row) for row in rows]

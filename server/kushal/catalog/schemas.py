@@ -1,0 +1,60 @@
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from kushal.catalog.models import PackageCategory
+from kushal.core.schemas import ApiModel, Latitude, Longitude, LongText, Name, Pincode, PricePaise
+
+DEFAULT_SORT_ORDER = 1000
+
+FastingHours = Annotated[int, Field(ge=0, le=24)]
+
+
+class PackageInput(ApiModel):
+    lab_id: UUID
+    code: Name
+    name: LongText
+    category: PackageCategory
+    tests: list[LongText] = Field(min_length=1, max_length=200)
+    aliases: list[LongText] = Field(default=[], max_length=20)
+    list_price_paise: PricePaise
+    offer_price_paise: PricePaise
+    fasting_hours: FastingHours = 0
+    turnaround_hours: Literal[24, 48] = 24
+    is_active: bool = True
+    sort_order: int = Field(default=DEFAULT_SORT_ORDER, ge=0, le=1_000_000)
+
+    @model_validator(mode="after")
+    def check_price_order(self) -> Self:
+        if self.offer_price_paise > self.list_price_paise:
+            raise ValueError("The offer price can't be above the list price")
+        return self
+
+
+class PackageResponse(ApiModel):
+    id: UUID
+    lab_id: UUID
+    lab_name: str
+    name: str
+    category: PackageCategory
+    tests: list[str]
+    list_price_paise: int
+    offer_price_paise: int
+    fasting_hours: int
+    turnaround_hours: int
+    discount_percent: int
+
+
+class ServiceAreaInput(ApiModel):
+    pincode: Pincode
+    city: Name
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    slot_capacity: int = Field(gt=0, le=10_000)
+
+
+class CoverageResponse(ApiModel):
+    pincode: str
+    is_served: bool
+    city: str | None

@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+POOL_SIZE = 15
+
+SERVER_SETTINGS = {
+    # One transposition ("thyriod") scores 0.5, below pg_trgm's default threshold of 0.6.
+    "pg_trgm.word_similarity_threshold": "0.4",
+    # JIT compilation takes longer than any query that this server runs.
+    "jit": "off",
+}
+
+
+def _list_enum_values(enum_type: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_type]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=_list_enum_values),
+    }
+
+
+class Record(Base):
+    """A table with a random UUID primary key."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses the URL itself, because SQLAlchemy's parser rejects libpq parameters such as sslmode.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": database_url, "server_settings": SERVER_SETTINGS},
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        hide_parameters=True,
+    )

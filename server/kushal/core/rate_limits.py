@@ -1,0 +1,52 @@
+"""Fixed-window rate limits, stored as rows so that all workers share them."""
+
+from datetime import datetime, timedelta
+from math import ceil
+
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kushal.core.database import Base
+from kushal.core.errors import RateLimitExceededError
+from kushal.core.jobs import Job
+from kushal.core.runtime import Runtime
+
+
+class RateLimitWindow(Base):
+    __tablename__ = "rate_limit_windows"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+async def enforce_rate_limit(
+    session: AsyncSession, *, key: str, max_requests: int, window: timedelta, now: datetime
+) -> None:
+    """Count one request for `key`, and raise RateLimitExceededError above `max_requests` per `window`."""
+    has_expired = RateLimitWindow.expires_at <= now
+    result = await session.execute(
+        insert(RateLimitWindow)
+        .values(key=key, request_count=1, expires_at=now + window)
+        .on_conflict_do_update(
+            index_elements=[RateLimitWindow.key],
+            set_={
+                "request_count": case((has_expired, 1), else_=RateLimitWindow.request_count + 1),
+                "expires_at": case((has_expired, now + window), else_=RateLimitWindow.expires_at),
+            },
+        )
+        .returning(RateLimitWindow.request_count, RateLimitWindow.expires_at)
+    )
+    request_count, expires_at = result.one()
+    if request_count > max_requests:
+        raise RateLimitExceededError(minutes=ceil((expires_at - now) / timedelta(minutes=1)))
+
+
+async def delete_expired_windows(runtime: Runtime) -> None:
+    async with runtime.session_factory.begin() as session:
+        await session.execute(delete(RateLimitWindow).where(RateLimitWindow.expires_at <= runtime.clock.get_now()))
+
+
+RATE_LIMIT_JOBS = [Job(delete_expired_windows, interval_seconds=600)]

@@ -1,0 +1,92 @@
+"""The application factory. In production, run `uvicorn --factory kushal.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+from pkgutil import resolve_name
+
+from fastapi import FastAPI
+
+from kushal.accounts.router import router as accounts_router
+from kushal.auth.jobs import AUTH_JOBS
+from kushal.auth.router import router as auth_router
+from kushal.bookings.jobs import list_booking_jobs
+from kushal.bookings.router import router as bookings_router
+from kushal.catalog.router import router as catalog_router
+from kushal.core.clock import Clock, SystemClock
+from kushal.core.error_responses import ErrorResponse, register_error_handlers
+from kushal.core.jobs import Job, create_scheduler
+from kushal.core.rate_limits import RATE_LIMIT_JOBS
+from kushal.core.runtime import Runtime
+from kushal.core.settings import ProductionSettings, Settings
+from kushal.core.sms_outbox import SMS_JOBS
+from kushal.members.router import router as members_router
+from kushal.payments.jobs import list_payment_jobs
+from kushal.payments.provider import PaymentProvider
+from kushal.payments.router import router as payments_router
+
+# Upload routes raise this limit for themselves.
+MAX_BODY_BYTES = 256 * 1024
+
+ROUTERS = [
+    catalog_router,
+    auth_router,
+    accounts_router,
+    members_router,
+    bookings_router,
+    payments_router,
+]
+
+
+def list_jobs(payment_provider: PaymentProvider) -> list[Job]:
+    return [
+        *AUTH_JOBS,
+        *RATE_LIMIT_JOBS,
+        *list_booking_jobs(payment_provider),
+        *list_payment_jobs(payment_provider),
+        *SMS_JOBS,
+    ]
+
+
+@asynccontextmanager
+async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    scheduler = create_scheduler(runtime, list_jobs(app.state.payment_provider))
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes without their runtime, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Kushal",
+        version=version("kushal"),
+        lifespan=run_background_services,
+        max_body_size=MAX_BODY_BYTES,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "Refusal"},
+            "503": {"model": ErrorResponse, "description": "Temporary failure"},
+        },
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, payment_provider: PaymentProvider, clock: Clock) -> FastAPI:
+    app = create_api()
+    app.state.runtime = Runtime(settings, clock)
+    app.state.payment_provider = payment_provider
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    create_payment_provider = resolve_name(settings.payment_provider)
+    return create_app(settings, create_payment_provider(), SystemClock())

@@ -1,0 +1,381 @@
+"""Create initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "labs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("is_certified", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_labs")),
+        sa.UniqueConstraint("name", name=op.f("uq_labs_name")),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_paise", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "captured", "failed", name="paymentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Text(), nullable=False),
+        sa.Column("checkout_url", sa.Text(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_verification_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_paise > 0", name=op.f("ck_payments_amount_paise")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_index(
+        "ix_payments_due",
+        "payments",
+        ["next_verification_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
+        "uq_payments_pending", "payments", ["booking_id"], unique=True, postgresql_where=sa.text("state = 'pending'")
+    )
+    op.create_table(
+        "queued_sms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_sms")),
+    )
+    op.create_index(op.f("ix_queued_sms_next_attempt_at"), "queued_sms", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_queued_sms_phone"), "queued_sms", ["phone"], unique=False)
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_index(op.f("ix_rate_limit_windows_expires_at"), "rate_limit_windows", ["expires_at"], unique=False)
+    op.create_table(
+        "service_areas",
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("slot_capacity", sa.Integer(), nullable=False),
+        sa.CheckConstraint("slot_capacity > 0", name=op.f("ck_service_areas_slot_capacity")),
+        sa.PrimaryKeyConstraint("pincode", name=op.f("pk_service_areas")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("phone", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_created_at"), "sign_in_codes", ["created_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("pincode", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("line", sa.Text(), nullable=False),
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_addresses_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+        sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_addresses_user_id_idempotency_key")),
+    )
+    op.create_table(
+        "auth_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_tokens_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
+    )
+    op.create_index(op.f("ix_auth_tokens_expires_at"), "auth_tokens", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("dob", sa.Date(), nullable=False),
+        sa.Column("sex", sa.Enum("female", "male", "other", name="sex", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "relation",
+            sa.Enum("self", "spouse", "child", "parent", "other", name="relation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_members_user_id_idempotency_key")),
+    )
+    op.create_index(
+        "uq_members_self", "members", ["user_id"], unique=True, postgresql_where=sa.text("relation = 'self'")
+    )
+    op.create_table(
+        "packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lab_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "full_body",
+                "diabetes",
+                "thyroid",
+                "heart",
+                "vitamins",
+                "infection",
+                "blood",
+                "liver",
+                "kidney",
+                "women",
+                "hormones",
+                "bones",
+                "allergy",
+                "other",
+                name="packagecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tests", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("list_price_paise", sa.Integer(), nullable=False),
+        sa.Column("offer_price_paise", sa.Integer(), nullable=False),
+        sa.Column("fasting_hours", sa.Integer(), nullable=False),
+        sa.Column("turnaround_hours", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("compact_name", sa.Text(), nullable=False),
+        sa.Column("compact_terms", sa.Text(), nullable=False),
+        sa.Column("search_words", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "offer_price_paise > 0 AND offer_price_paise <= list_price_paise", name=op.f("ck_packages_price_order")
+        ),
+        sa.CheckConstraint("turnaround_hours IN (24, 48)", name=op.f("ck_packages_turnaround_hours")),
+        sa.ForeignKeyConstraint(["lab_id"], ["labs.id"], name=op.f("fk_packages_lab_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packages")),
+    )
+    op.create_index(
+        "ix_packages_category_listing",
+        "packages",
+        ["category", "sort_order", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_active"),
+    )
+    op.create_index(
+        "ix_packages_compact_terms",
+        "packages",
+        ["compact_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"compact_terms": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_packages_listing", "packages", ["sort_order", "id"], unique=False, postgresql_where=sa.text("is_active")
+    )
+    op.create_index(
+        "ix_packages_search_words",
+        "packages",
+        ["search_words"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_words": "gin_trgm_ops"},
+    )
+    op.create_index("uq_packages_lab_id_code", "packages", ["lab_id", "code"], unique=True)
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_paise", sa.Integer(), nullable=False),
+        sa.Column(
+            "state", sa.Enum("initiated", "completed", name="refundstate", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("initiated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
+    )
+    op.create_index(
+        "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=100001), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("request_digest", sa.Text(), nullable=False),
+        sa.Column("patient_name", sa.Text(), nullable=False),
+        sa.Column("patient_dob", sa.Date(), nullable=False),
+        sa.Column(
+            "patient_sex", sa.Enum("female", "male", "other", name="sex", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("address_label", sa.Text(), nullable=False),
+        sa.Column("address_line", sa.Text(), nullable=False),
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("custom_tests", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("slot_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("amount_paise", sa.Integer(), nullable=True),
+        sa.Column("fasting_hours", sa.Integer(), nullable=False),
+        sa.Column("turnaround_hours", sa.Integer(), nullable=False),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collector_name", sa.Text(), nullable=True),
+        sa.Column("collector_phone", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "awaiting_quote",
+                "pending_payment",
+                "confirmed",
+                "collector_assigned",
+                "sample_collected",
+                "report_ready",
+                "cancelled",
+                name="bookingstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cancel_reason",
+            sa.Enum(
+                "user_request",
+                "payment_expired",
+                "quote_declined",
+                "staff_request",
+                "member_deleted",
+                name="cancelreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancel_note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("quoted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collector_assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sample_collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("report_ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "amount_paise IS NOT NULL OR state IN ('awaiting_quote', 'cancelled')",
+            name=op.f("ck_bookings_amount_paise"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["address_id"], ["addresses.id"], name=op.f("fk_bookings_address_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_bookings_member_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("number", name=op.f("uq_bookings_number")),
+        sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_bookings_user_id_idempotency_key")),
+    )
+    op.create_index(op.f("ix_bookings_address_id"), "bookings", ["address_id"], unique=False)
+    op.create_index(
+        "ix_bookings_capacity",
+        "bookings",
+        ["pincode", "slot_start"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'cancelled'"),
+    )
+    op.create_index(op.f("ix_bookings_member_id"), "bookings", ["member_id"], unique=False)
+    op.create_index(
+        "ix_bookings_payment_due",
+        "bookings",
+        ["payment_due_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending_payment'"),
+    )
+    op.create_index("ix_bookings_user_listing", "bookings", ["user_id", "slot_start", "id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index("ix_bookings_user_listing", table_name="bookings")
+    op.drop_index(
+        "ix_bookings_payment_due", table_name="bookings", postgresql_where=sa.text("state = 'pending_payment'")
+    )
+    op.drop_index(op.f("ix_bookings_member_id"), table_name="bookings")
+    op.drop_index("ix_bookings_capacity", table_name="bookings", postgresql_where=sa.text("state <> 'cancelled'"))
+    op.drop_index(op.f("ix_bookings_address_id"), table_name="bookings")
+    op.drop_table("bookings")
+    op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
+    op.drop_table("refunds")
+    op.drop_index("uq_packages_lab_id_code", table_name="packages")
+    op.drop_index(
+        "ix_packages_search_words",
+        table_name="packages",
+        postgresql_using="gin",
+        postgresql_ops={"search_words": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_packages_listing", table_name="packages", postgresql_where=sa.text("is_active"))
+    op.drop_index(
+        "ix_packages_compact_terms",
+        table_name="packages",
+        postgresql_using="gin",
+        postgresql_ops={"compact_terms": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_packages_category_listing", table_name="packages", postgresql_where=sa.text("is_active"))
+    op.drop_table("packages")
+    op.drop_index("uq_members_self", table_name="members", postgresql_where=sa.text("relation = 'self'"))
+    op.drop_table("members")
+    op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
+    op.drop_index(op.f("ix_auth_tokens_expires_at"), table_name="auth_tokens")
+    op.drop_table("auth_tokens")
+    op.drop_table("addresses")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_table("service_areas")
+    op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
+    op.drop_table("rate_limit_windows")
+    op.drop_index(op.f("ix_queued_sms_phone"), table_name="queued_sms")
+    op.drop_index(op.f("ix_queued_sms_next_attempt_at"), table_name="queued_sms")
+    op.drop_table("queued_sms")
+    op.drop_index("uq_payments_pending", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
+    op.drop_index("ix_payments_due", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
+    op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
+    op.drop_table("payments")
+    op.drop_table("labs")

@@ -1,0 +1,98 @@
+import asyncio
+from collections.abc import Awaitable
+from datetime import datetime, timedelta
+from typing import TypeVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kushal.payments.errors import ProcessorUnavailableError
+from kushal.payments.models import Payment, Refund, RefundState
+from kushal.payments.provider import PaymentProvider, PaymentProviderError, PaymentState
+
+ResultT = TypeVar("ResultT")
+
+# Shorter than the app's 10 s request timeout, so that the user sees this server's refusal.
+PROCESSOR_TIMEOUT_SECONDS = 8
+MIN_RETRY_DELAY = timedelta(seconds=15)
+MAX_RETRY_DELAY = timedelta(hours=1)
+
+
+async def call_processor(call: Awaitable[ResultT]) -> ResultT:
+    try:
+        return await asyncio.wait_for(call, PROCESSOR_TIMEOUT_SECONDS)
+    except (PaymentProviderError, OSError) as error:
+        raise ProcessorUnavailableError from error
+
+
+def compute_next_attempt_at(*, first_attempt_at: datetime, now: datetime) -> datetime:
+    """Back off by a tenth of the time since `first_attempt_at`."""
+    return now + min(max((now - first_attempt_at) / 10, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
+
+
+async def get_or_create_pending_payment(
+    session: AsyncSession,
+    *,
+    provider: PaymentProvider,
+    booking_id: UUID,
+    amount_paise: int,
+    return_url: str,
+    now: datetime,
+) -> Payment:
+    """Return the one pending payment of `booking_id`. The caller holds the booking's row lock."""
+    payments = (await session.scalars(select(Payment).where(Payment.booking_id == booking_id))).all()
+    for payment in payments:
+        if payment.state is PaymentState.PENDING:
+            return payment
+
+    payment_id = uuid4()
+    order = await call_processor(
+        provider.create_order(reference=str(payment_id), amount_paise=amount_paise, return_url=return_url)
+    )
+    payment = Payment(
+        id=payment_id,
+        booking_id=booking_id,
+        amount_paise=amount_paise,
+        state=PaymentState.PENDING,
+        order_id=order.order_id,
+        checkout_url=order.checkout_url,
+        attempt_number=len(payments) + 1,
+        created_at=now,
+        next_verification_at=now + MIN_RETRY_DELAY,
+    )
+    session.add(payment)
+    return payment
+
+
+async def lock_pending_payment(session: AsyncSession, *, booking_id: UUID) -> Payment | None:
+    payments = await session.scalars(
+        select(Payment)
+        .where(Payment.booking_id == booking_id, Payment.state == PaymentState.PENDING)
+        .with_for_update(key_share=True)
+    )
+    return payments.one_or_none()
+
+
+async def create_refund(session: AsyncSession, *, payment: Payment, now: datetime) -> None:
+    """Queue a full refund of `payment`, unless it already has one."""
+    await session.execute(
+        insert(Refund)
+        .values(
+            payment_id=payment.id,
+            amount_paise=payment.amount_paise,
+            state=RefundState.INITIATED,
+            initiated_at=now,
+            next_attempt_at=now + MIN_RETRY_DELAY,
+        )
+        .on_conflict_do_nothing(index_elements=[Refund.payment_id])
+    )
+
+
+async def create_refund_if_paid(session: AsyncSession, *, booking_id: UUID, now: datetime) -> None:
+    captured_payments = await session.scalars(
+        select(Payment).where(Payment.booking_id == booking_id, Payment.state == PaymentState.CAPTURED)
+    )
+    for payment in captured_payments:
+        await create_refund(session, payment=payment, now=now)
