@@ -11,12 +11,12 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.clock import AdjustableClock
 from dev.databases import get_database_url, prepare_database
 from dev.router import create_dev_router
-from dev.sample_data.logins import TEST_LOGINS
 from dev.sample_data.seed import seed_if_empty
+from dev.sample_values import list_sample_values
 from dev.settings import build_settings
 from dev.sms_inbox import SmsInbox
 from kushal.main import create_app, list_jobs
-from tests.fakes.payment_provider import TEST_CARD_NUMBER, FakePaymentProvider
+from tests.fakes.payment_provider import FakePaymentProvider
 
 HOST = "127.0.0.1"
 STORAGE_DIRECTORY = Path(__file__).parent.parent / "storage"
@@ -47,11 +47,9 @@ def run_server(
         app, allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+", allow_methods=["*"], allow_headers=["*"]
     )
 
-    typer.echo(f"API        {base_url}")
-    typer.echo(f"SMS inbox  {base_url}/dev/sms")
-    typer.echo(f"Test card  {TEST_CARD_NUMBER}")
-    for phone, description in TEST_LOGINS.items():
-        typer.echo(f"Test login {phone}  {description}")
+    typer.echo(f"API at {base_url}; sign-in codes at {base_url}/dev/sms")
+    for sample in list_sample_values():
+        typer.echo(f"{sample.value:<20} {sample.description}")
     uvicorn.run(app_with_cors, host=HOST, port=port, log_level="warning")
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from fastapi import APIRouter, Request
 
 from dev.clock import AdjustableClock
+from dev.sample_values import SampleValue, list_sample_values
 from dev.sms_inbox import ReceivedSms, SmsInbox
 from kushal.core.dependencies import get_runtime
 from kushal.core.jobs import Job
@@ -22,6 +23,10 @@ def create_dev_router(*, sms_inbox: SmsInbox, clock: AdjustableClock, jobs: Sequ
     @router.get("/sms")
     async def list_sms(phone: Phone | None = None) -> ItemList[ReceivedSms]:
         return ItemList(items=sms_inbox.list_messages(phone))
+
+    @router.get("/sample-values")
+    async def get_sample_values() -> ItemList[SampleValue]:
+        return ItemList(items=list_sample_values())
 
     @router.get("/clock")
     async def get_clock() -> ClockState:

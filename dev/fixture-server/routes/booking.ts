@@ -1,0 +1,50 @@
+import type { Schemas } from '@/shared/api'
+
+import {
+  buildBooking,
+  buildConfirmedBooking,
+  buildDaySlots,
+  buildPackage,
+  buildRefundedBooking,
+} from '../builders/booking'
+import { buildPage, findById, type FixtureRoutes } from '../createFixtureApp'
+
+const PACKAGES = [
+  buildPackage(),
+  buildPackage({
+    id: 'package-2',
+    name: 'Diabetes Care',
+    category: 'diabetes',
+    listPricePaise: 120_000,
+    offerPricePaise: 64_900,
+    discountPercent: 46,
+    fastingHours: 8,
+  }),
+]
+
+export function createBookingRoutes(baseUrl: string): FixtureRoutes {
+  let bookings: Schemas['BookingResponse'][] = []
+
+  function storeBooking(booking: Schemas['BookingResponse']) {
+    bookings = [booking]
+    return booking
+  }
+
+  return {
+    'GET /packages': () => buildPage(PACKAGES),
+    'GET /packages/{package_id}': ({ params }) => findById(PACKAGES, params.package_id),
+    'GET /slots': () => ({
+      items: [...buildDaySlots('2027-01-11', 'below_min_lead_time'), ...buildDaySlots('2027-01-12', 'available')],
+    }),
+    'GET /booking-defaults': () => ({ items: [] }),
+    'GET /bookings': () => buildPage(bookings),
+    'GET /bookings/{booking_id}': ({ params }) => findById(bookings, params.booking_id),
+    'POST /bookings': () => storeBooking(buildBooking()),
+    'POST /bookings/{booking_id}/payment': () => ({
+      checkoutUrl: `${baseUrl}/checkout`,
+      returnUrl: `${baseUrl}/checkout?`,
+    }),
+    'POST /bookings/{booking_id}/payment/verify': () => storeBooking(buildConfirmedBooking()),
+    'POST /bookings/{booking_id}/cancel': () => storeBooking(buildRefundedBooking()),
+  }
+}

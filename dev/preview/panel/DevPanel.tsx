@@ -1,0 +1,17 @@
+import type { Services } from '@/shared/services'
+
+import { ClockSection } from './ClockSection'
+import { PhoneSection } from './PhoneSection'
+import { SampleDataSection } from './SampleDataSection'
+import { SmsSection } from './SmsSection'
+
+export function DevPanel({ services }: { services: Services }) {
+  return (
+    <aside className="panel" aria-label="Dev panel">
+      <SmsSection />
+      <SampleDataSection />
+      <ClockSection services={services} />
+      <PhoneSection />
+    </aside>
+  )
+}

@@ -1,0 +1,11 @@
+import { AppRegistry } from 'react-native'
+
+import { App, createAppServices } from '@/app'
+import { createNativeDevice } from '@/native'
+
+import { name as appName } from './app.json'
+
+const apiUrl = process.env.KUSHAL_API_URL ?? 'http://localhost:8000'
+const services = createAppServices({ device: createNativeDevice(), apiUrl })
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />)

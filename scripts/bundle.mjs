@@ -1,0 +1,34 @@
+// Builds the Android and iOS release bundles as Hermes bytecode, and fails if one holds development or test code.
+import { execFileSync } from 'node:child_process'
+import { mkdirSync, readFileSync, statSync } from 'node:fs'
+import { relative } from 'node:path'
+
+const HERMESC_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
+const DEVELOPMENT_SOURCE_PATTERN = /^(dev|e2e|test)[\\/]|^src.*\.test\./
+
+// These bundles are never shipped (Gradle and Xcode build their own), so a reserved address is enough.
+const env = { KUSHAL_API_URL: 'https://api.kushal.example', ...process.env }
+
+function buildBundle(platform) {
+  const bundlePath = `build/${platform}.js`
+  const sourceMapPath = `${bundlePath}.map`
+  const bytecodePath = `build/${platform}.hbc`
+  const inputArguments = ['--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js']
+  const outputArguments = ['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath]
+  execFileSync('npx', ['react-native', 'bundle', ...inputArguments, ...outputArguments], { env, stdio: 'inherit' })
+
+  const developmentSources = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
+    .sources.map(source => relative('.', source))
+    .filter(source => DEVELOPMENT_SOURCE_PATTERN.test(source))
+  if (developmentSources.length > 0) {
+    throw new Error(`${bundlePath} contains development sources: ${developmentSources.join(', ')}`)
+  }
+
+  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
+  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`)
+}
+
+mkdirSync('build', { recursive: true })
+buildBundle('android')
+buildBundle('ios')

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next'
+
+import { useAccountQuery } from '@/entities/account'
+import { ProfileSetupScreen } from '@/screens/ProfileSetup'
+import { QueryFallback, Screen, TabHeader } from '@/shared/ui'
+
+import { accountScreens } from './accountScreens'
+import { bookingScreens } from './bookingScreens'
+import { Stack, STACK_SCREEN_OPTIONS } from './Stack'
+import { TabNavigator } from './TabNavigator'
+
+export function SignedInNavigator() {
+  const { t } = useTranslation()
+  const accountQuery = useAccountQuery()
+
+  if (accountQuery.data === undefined) {
+    return (
+      <Screen header={<TabHeader title={t('common.appName')} />}>
+        <QueryFallback query={accountQuery} />
+      </Screen>
+    )
+  }
+  if (accountQuery.data.profile === null) {
+    return (
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      </Stack.Navigator>
+    )
+  }
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {accountScreens}
+      {bookingScreens}
+    </Stack.Navigator>
+  )
+}

@@ -1,0 +1,59 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+
+import { createCartStore } from '@/entities/lab-package'
+import { createSelectedMemberStore } from '@/entities/member'
+import { createApiClient } from '@/shared/api'
+import { createAuthSession } from '@/shared/auth'
+import type { Device } from '@/shared/device'
+import { i18n } from '@/shared/i18n'
+import { createPreferencesStore } from '@/shared/preferences'
+import type { Services, Stores } from '@/shared/services'
+
+import { clearAccountData } from './clearAccountData'
+import { createQueryClient, persistQueryCache } from './queryCache'
+
+function createStores(): Stores {
+  return {
+    preferences: createPreferencesStore(),
+    selectedMember: createSelectedMemberStore(),
+    cart: createCartStore(),
+  }
+}
+
+/** Creates the services that the React tree and the background notification handler share. */
+export function createAppServices({ device, apiUrl }: { device: Device; apiUrl: string }): Services {
+  const auth = createAuthSession(device.tokenStorage)
+  const api = createApiClient({
+    apiUrl,
+    getToken: auth.getToken,
+    onTokenRejected: error => (error.refusal?.errorCode === 'token_revoked' ? auth.signOut() : auth.expire()),
+  })
+  const queryClient = createQueryClient()
+  const stores = createStores()
+
+  async function hydrateServices() {
+    const storeHydrations = Object.values(stores).map(store => store.persist.rehydrate())
+    const results = await Promise.allSettled([auth.restore(), persistQueryCache(queryClient), ...storeHydrations])
+    for (const result of results) {
+      // The app must still start; whatever could not be restored keeps its initial state.
+      if (result.status === 'rejected') {
+        console.warn('Restoring stored state failed', result.reason)
+      }
+    }
+    // The stored cache can lag behind the last change, so it is shown at once but refetched on first use.
+    await queryClient.invalidateQueries({ refetchType: 'none' })
+  }
+
+  const services: Services = { device, apiUrl, api, auth, queryClient, stores, hydration: hydrateServices() }
+
+  onlineManager.setEventListener(device.networkMonitor.subscribe)
+  AppState.addEventListener('change', appState => focusManager.setFocused(appState === 'active'))
+  stores.preferences.subscribe(({ language }) => i18n.changeLanguage(language))
+  auth.store.subscribe((state, previousState) => {
+    if (previousState.userId !== null && state.userId !== previousState.userId) {
+      clearAccountData(services)
+    }
+  })
+  return services
+}

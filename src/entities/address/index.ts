@@ -1,0 +1,3 @@
+export * from './AddressRow'
+export * from './PincodeField'
+export * from './queries'

@@ -1,0 +1,53 @@
+import type { Schemas } from '@/shared/api'
+import { i18n } from '@/shared/i18n'
+import { formatDay, toIst } from '@/shared/lib'
+
+export type Booking = Schemas['BookingResponse']
+
+/** What the user is told: the state, with overdue reports and some cancellations named separately. */
+export type BookingStatus = Booking['state'] | 'delayed' | 'expired' | 'declined'
+
+export function getBookingStatus(booking: Booking): BookingStatus {
+  if (booking.isDelayed) return 'delayed'
+  if (booking.cancelReason === 'payment_expired') return 'expired'
+  if (booking.cancelReason === 'quote_declined') return 'declined'
+  return booking.state
+}
+
+export type PayableBooking = Booking & { amountPaise: number; paymentDueAt: string }
+
+export function isPayable(booking: Booking): booking is PayableBooking {
+  return booking.state === 'pending_payment' && booking.amountPaise !== null && booking.paymentDueAt !== null
+}
+
+export function isAwaitingCollection(booking: Booking): boolean {
+  return booking.state === 'confirmed' || booking.state === 'collector_assigned'
+}
+
+/** "Full Body Checkup + 2 more" */
+export function getBookingTitle(booking: Booking): string {
+  const [firstName, ...otherNames] =
+    booking.items.length > 0 ? booking.items.map(item => item.name) : booking.customTests
+  if (firstName === undefined) {
+    return i18n.t('booking.prescriptionTests')
+  }
+  return otherNames.length === 0
+    ? firstName
+    : i18n.t('booking.titleWithMore', { name: firstName, count: otherNames.length })
+}
+
+/** "7–8 am" */
+export function formatSlotHours(slotStart: string): string {
+  const startHour = toIst(slotStart).hour()
+  const hours = { start: startHour, end: startHour + 1 }
+  return hours.end === 12 ? i18n.t('booking.slotUntilNoon', hours) : i18n.t('booking.slotHours', hours)
+}
+
+/** "Tomorrow, 7–8 am" */
+export function formatSlot(slotStart: string, now: Date): string {
+  return `${formatDay(slotStart, now)}, ${formatSlotHours(slotStart)}`
+}
+
+export function getFastingStart({ slotStart, fastingHours }: Pick<Booking, 'slotStart' | 'fastingHours'>): Date {
+  return toIst(slotStart).subtract(fastingHours, 'hours').toDate()
+}

@@ -1,0 +1,6 @@
+export * from './cart'
+export * from './CartButton'
+export * from './CategoryIcon'
+export * from './PackageCard'
+export * from './Price'
+export * from './queries'

@@ -1,0 +1,2 @@
+export * from './BookAgainButton'
+export * from './BookingForm'

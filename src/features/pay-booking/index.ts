@@ -1,0 +1,2 @@
+export * from './PaymentDeadlineNotice'
+export * from './PaymentForm'

@@ -1,0 +1,3 @@
+export * from './CodeInput'
+export * from './mutations'
+export * from './PhoneForm'

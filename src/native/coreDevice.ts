@@ -1,0 +1,19 @@
+import BootSplash from 'react-native-bootsplash'
+import { getVersion } from 'react-native-device-info'
+
+import type { CoreDevice } from '@/shared/device'
+
+import { CheckoutView } from './CheckoutView'
+import { DatePicker } from './DatePicker'
+import { networkMonitor } from './networkMonitor'
+import { tokenStorage } from './tokenStorage'
+
+export const coreDevice: CoreDevice = {
+  appVersion: getVersion(),
+  clock: { getNow: () => new Date() },
+  tokenStorage,
+  networkMonitor,
+  hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  DatePicker,
+  CheckoutView,
+}

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildBooking, buildRefundedBooking } from '../../../dev/fixture-server/builders/booking'
+import { pressButton, renderScreen } from '../../../test/renderScreen'
+
+function renderStatus(booking, device = {}) {
+  return renderScreen('BookingStatus', {
+    params: { bookingId: booking.id },
+    routes: { 'GET /bookings/{booking_id}': () => booking },
+    device,
+  })
+}
+
+it('offers Pay and Cancel with 20 minutes left, 10 minutes after booking', async () => {
+  await renderStatus(buildBooking({ paymentDueAt: '2027-01-11T04:00:00Z' }), {
+    clock: { getNow: () => new Date('2027-01-11T03:40:00Z') },
+  })
+
+  expect(await screen.findByText('Your slot is held for 20:00')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Pay ₹1,499' })).toBeEnabled()
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeEnabled()
+})
+
+it('explains the refund of a payment that arrived after expiry', async () => {
+  await renderStatus(buildRefundedBooking({ cancelReason: 'payment_expired', confirmedAt: null }))
+
+  expect(await screen.findByText(/Your payment arrived after the booking had ended/)).toBeOnTheScreen()
+})
+
+it('books again without the packages that are no longer offered', async () => {
+  const services = await renderStatus(buildRefundedBooking({ packageIds: ['package-1', 'withdrawn-package'] }))
+
+  await pressButton('Book again')
+
+  await screen.findByText('Book home collection')
+  expect(services.stores.cart.getState().packages.map(({ id }) => id)).toEqual(['package-1'])
+})

@@ -1,0 +1,1 @@
+export { BookingStatusScreen } from './BookingStatusScreen'

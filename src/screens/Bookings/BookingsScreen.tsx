@@ -1,0 +1,46 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { BookingCard, useBookingsQuery } from '@/entities/booking'
+import type { RootStackScreenProps } from '@/shared/navigation'
+import { EmptyState, ListToolbar, PagedList, ScreenFrame, SegmentedControl, StackHeader } from '@/shared/ui'
+
+const SCOPES = ['upcoming', 'past'] as const
+
+export function BookingsScreen({ navigation }: RootStackScreenProps<'Bookings'>) {
+  const { t } = useTranslation()
+  const [scope, setScope] = useState<(typeof SCOPES)[number]>('upcoming')
+  const bookingsQuery = useBookingsQuery({ scope })
+
+  return (
+    <ScreenFrame header={<StackHeader title={t('booking.listTitle')} />}>
+      <ListToolbar>
+        <SegmentedControl
+          options={SCOPES.map(value => ({ value, label: t(`booking.${value}`) }))}
+          value={scope}
+          onChange={setScope}
+        />
+      </ListToolbar>
+      <PagedList
+        key={scope}
+        query={bookingsQuery}
+        renderItem={booking => (
+          <BookingCard
+            showsPatient
+            booking={booking}
+            onPress={() => navigation.navigate('BookingStatus', { bookingId: booking.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={FlaskConical}
+            title={scope === 'upcoming' ? t('booking.noUpcomingTitle') : t('booking.noPastTitle')}
+            message={scope === 'upcoming' ? t('booking.noUpcomingMessage') : t('booking.noPastMessage')}
+            action={{ label: t('catalog.browse'), onPress: () => navigation.popTo('Tabs', { screen: 'Tests' }) }}
+          />
+        }
+      />
+    </ScreenFrame>
+  )
+}

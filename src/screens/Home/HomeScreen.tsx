@@ -1,0 +1,19 @@
+import { useSelectedMemberQuery } from '@/entities/member'
+import { useServices } from '@/shared/services'
+import { QueryBoundary, Screen } from '@/shared/ui'
+
+import { HomeHeader } from './HomeHeader'
+import { Shortcuts } from './Shortcuts'
+import { UpcomingSection } from './UpcomingSection'
+
+export function HomeScreen() {
+  const { queryClient } = useServices()
+  const memberQuery = useSelectedMemberQuery()
+
+  return (
+    <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+      <Shortcuts />
+      <QueryBoundary query={memberQuery}>{member => <UpcomingSection member={member} />}</QueryBoundary>
+    </Screen>
+  )
+}

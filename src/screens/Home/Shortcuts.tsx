@@ -1,0 +1,43 @@
+import FileText from 'lucide-react-native/icons/file-text'
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import Users from 'lucide-react-native/icons/users'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { useRootNavigation } from '@/shared/navigation'
+import { spacing } from '@/shared/theme'
+import { type IconAppearance, IconTile, Row, Text, Touchable } from '@/shared/ui'
+
+function Shortcut({ label, onPress, ...appearance }: IconAppearance & { label: string; onPress(): void }) {
+  return (
+    <Touchable onPress={onPress} style={styles.shortcut}>
+      <IconTile {...appearance} size="shortcut" />
+      <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+export function Shortcuts() {
+  const { t } = useTranslation()
+  const { navigate } = useRootNavigation()
+
+  return (
+    <Row gap="none" align="flex-start" style={styles.row}>
+      <Shortcut
+        icon={FlaskConical}
+        tone="teal"
+        label={t('home.bookTest')}
+        onPress={() => navigate('Tabs', { screen: 'Tests' })}
+      />
+      <Shortcut icon={FileText} tone="blue" label={t('home.reports')} onPress={() => navigate('Bookings')} />
+      <Shortcut icon={Users} tone="amber" label={t('member.family')} onPress={() => navigate('Family')} />
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md },
+  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+})

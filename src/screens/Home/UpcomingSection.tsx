@@ -1,0 +1,42 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import { useTranslation } from 'react-i18next'
+
+import { BookingCard, useBookingsQuery } from '@/entities/booking'
+import type { Member } from '@/entities/member'
+import { useRootNavigation } from '@/shared/navigation'
+import { EmptyCard, QueryBoundary, Section, TextButton } from '@/shared/ui'
+
+export function UpcomingSection({ member }: { member: Member }) {
+  const { t } = useTranslation()
+  const { navigate } = useRootNavigation()
+  const bookingsQuery = useBookingsQuery({ scope: 'upcoming', memberId: member.id })
+
+  return (
+    <Section
+      title={t('booking.upcoming')}
+      action={<TextButton label={t('home.allBookings')} onPress={() => navigate('Bookings')} />}
+    >
+      <QueryBoundary isCompact query={bookingsQuery}>
+        {bookings =>
+          bookings.length === 0 ? (
+            <EmptyCard
+              icon={FlaskConical}
+              tone="teal"
+              title={t('booking.noUpcomingTitle')}
+              message={t('booking.noUpcomingMessage')}
+              action={{ label: t('catalog.browse'), onPress: () => navigate('Tabs', { screen: 'Tests' }) }}
+            />
+          ) : (
+            bookings.map(booking => (
+              <BookingCard
+                key={booking.id}
+                booking={booking}
+                onPress={() => navigate('BookingStatus', { bookingId: booking.id })}
+              />
+            ))
+          )
+        }
+      </QueryBoundary>
+    </Section>
+  )
+}

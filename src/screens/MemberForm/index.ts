@@ -1,0 +1,1 @@
+export { MemberFormScreen } from './MemberFormScreen'

@@ -1,0 +1,1 @@
+export { PackageDetailScreen } from './PackageDetailScreen'

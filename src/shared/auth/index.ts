@@ -1,0 +1,2 @@
+export { type AuthSession, createAuthSession } from './createAuthSession'
+export { useAuthStatus } from './useAuthStatus'

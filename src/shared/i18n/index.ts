@@ -1,0 +1,2 @@
+export * from './getErrorMessage'
+export * from './i18n'

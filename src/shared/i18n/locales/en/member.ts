@@ -1,0 +1,30 @@
+export const member = {
+  family: 'Family',
+  familyNote: '{{count}} of {{limit}} people. Each has their own medicines, bookings and readings. Tap a name to edit.',
+  add: 'Add a family member',
+  editTitle: 'Edit family member',
+  deleteMessage:
+    'Their medicines, reminders and readings will be erased, and their appointments and unpaid bookings cancelled. Paid bookings and reports stay in your list.',
+  deleted: '{{name}} was deleted',
+  switchTitle: 'Whose details?',
+  switchFrom: '{{name}}, switch family member',
+  name: 'Full name',
+  nameRequired: 'Enter the full name.',
+  dob: 'Date of birth',
+  dobRequired: 'Pick the date of birth.',
+  underOneYear: 'Under 1',
+  sex: 'Sex',
+  sexes: {
+    female: 'Female',
+    male: 'Male',
+    other: 'Other',
+  },
+  relation: 'Relation to you',
+  relations: {
+    self: 'Self',
+    spouse: 'Spouse',
+    child: 'Child',
+    parent: 'Parent',
+    other: 'Other',
+  },
+}

@@ -1,0 +1,7 @@
+export * from './digits'
+export * from './formatNumber'
+export * from './formatTime'
+export * from './listKeys'
+export * from './sumBy'
+export * from './time'
+export * from './useDisclosure'

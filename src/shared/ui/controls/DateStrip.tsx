@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+
+import { formatDay, formatWeekday, getIstDate, toIst } from '@/shared/lib'
+import { useNow } from '@/shared/services'
+
+import { HorizontalStrip } from './Chip'
+import { ChoiceTile } from './ChoiceTile'
+
+interface DateStripProps {
+  /** Calendar dates as YYYY-MM-DD. */
+  dates: readonly string[]
+  value: string | undefined
+  onChange(date: string): void
+}
+
+export function DateStrip({ dates, value, onChange }: DateStripProps) {
+  const { t } = useTranslation()
+  const now = useNow()
+
+  return (
+    <HorizontalStrip>
+      {dates.map(date => (
+        <ChoiceTile
+          key={date}
+          caption={date === getIstDate(now) ? t('time.today') : formatWeekday(date)}
+          label={String(toIst(date).date())}
+          accessibilityLabel={formatDay(date, now)}
+          isSelected={date === value}
+          onPress={() => onChange(date)}
+        />
+      ))}
+    </HorizontalStrip>
+  )
+}

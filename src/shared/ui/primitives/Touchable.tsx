@@ -1,0 +1,13 @@
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>
+}
+
+export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
+  return <Pressable {...props} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+})
