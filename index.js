@@ -6,6 +6,6 @@ import { createNativeDevice } from '@/native'
 import { name as appName } from './app.json'
 
 const apiUrl = process.env.KUSHAL_API_URL ?? 'http://localhost:8000'
-const services = createAppServices({ device: createNativeDevice(), apiUrl })
+const services = createAppServices({ device: createNativeDevice(apiUrl), apiUrl })
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />)

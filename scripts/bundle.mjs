@@ -5,6 +5,8 @@ import { relative } from 'node:path'
 
 const HERMESC_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
+// The flags of React Native's Gradle plugin.
+const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map']
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|e2e|test)[\\/]|^src.*\.test\./
 
 // These bundles are never shipped (Gradle and Xcode build their own), so a reserved address is enough.
@@ -25,7 +27,7 @@ function buildBundle(platform) {
     throw new Error(`${bundlePath} contains development sources: ${developmentSources.join(', ')}`)
   }
 
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
+  execFileSync(HERMESC_PATH, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
   console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`)
 }
 

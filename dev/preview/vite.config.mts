@@ -27,7 +27,7 @@ function createWorkletsPlugin(): Plugin {
 }
 
 export default defineConfig(({ mode }) => {
-  const define = { global: 'globalThis', __DEV__: String(mode === 'development') }
+  const define = { global: 'globalThis', 'process.env': '{}', __DEV__: String(mode === 'development') }
   return {
     clearScreen: false,
     define: { ...define, 'import.meta.env.API_URL': JSON.stringify(`http://127.0.0.1:${process.env.PORT ?? 8000}`) },

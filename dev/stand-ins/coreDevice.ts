@@ -18,6 +18,8 @@ export const coreDevice: CoreDevice = {
   },
   networkMonitor,
   hideSplashScreen: () => {},
+  sharePdf: async ({ uri, fileName }) =>
+    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click(),
   DatePicker,
   CheckoutView,
 }

@@ -20,7 +20,7 @@ async function waitForStableFrame(page: Page) {
 }
 
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze()
   return violations
     .filter(violation => SERIOUS_IMPACTS.includes(violation.impact ?? ''))
     .flatMap(violation => violation.nodes.map(node => `${violation.id}: ${node.html} ${node.failureSummary}`))

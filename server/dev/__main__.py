@@ -48,7 +48,7 @@ def run_server(
     )
 
     typer.echo(f"API at {base_url}; sign-in codes at {base_url}/dev/sms")
-    for sample in list_sample_values():
+    for sample in list_sample_values(base_url):
         typer.echo(f"{sample.value:<20} {sample.description}")
     uvicorn.run(app_with_cors, host=HOST, port=port, log_level="warning")
 

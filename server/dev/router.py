@@ -25,8 +25,8 @@ def create_dev_router(*, sms_inbox: SmsInbox, clock: AdjustableClock, jobs: Sequ
         return ItemList(items=sms_inbox.list_messages(phone))
 
     @router.get("/sample-values")
-    async def get_sample_values() -> ItemList[SampleValue]:
-        return ItemList(items=list_sample_values())
+    async def get_sample_values(request: Request) -> ItemList[SampleValue]:
+        return ItemList(items=list_sample_values(str(request.base_url).removesuffix("/")))
 
     @router.get("/clock")
     async def get_clock() -> ClockState:

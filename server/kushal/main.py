@@ -10,9 +10,12 @@ from fastapi import FastAPI
 from kushal.accounts.router import router as accounts_router
 from kushal.auth.jobs import AUTH_JOBS
 from kushal.auth.router import router as auth_router
+from kushal.backoffice.app import mount_backoffice
 from kushal.bookings.jobs import list_booking_jobs
 from kushal.bookings.router import router as bookings_router
 from kushal.catalog.router import router as catalog_router
+from kushal.community.jobs import COMMUNITY_JOBS
+from kushal.community.router import router as community_router
 from kushal.core.clock import Clock, SystemClock
 from kushal.core.error_responses import ErrorResponse, register_error_handlers
 from kushal.core.jobs import Job, create_scheduler
@@ -20,10 +23,19 @@ from kushal.core.rate_limits import RATE_LIMIT_JOBS
 from kushal.core.runtime import Runtime
 from kushal.core.settings import ProductionSettings, Settings
 from kushal.core.sms_outbox import SMS_JOBS
+from kushal.files.jobs import FILE_JOBS
+from kushal.files.router import router as files_router
+from kushal.health.router import router as health_router
+from kushal.medicines.jobs import MEDICINE_JOBS
+from kushal.medicines.router import router as medicines_router
 from kushal.members.router import router as members_router
 from kushal.payments.jobs import list_payment_jobs
 from kushal.payments.provider import PaymentProvider
 from kushal.payments.router import router as payments_router
+from kushal.push.hub import run_push_hub
+from kushal.push.router import router as push_router
+from kushal.refills.router import router as refills_router
+from kushal.staff.jobs import STAFF_JOBS
 
 # Upload routes raise this limit for themselves.
 MAX_BODY_BYTES = 256 * 1024
@@ -35,6 +47,12 @@ ROUTERS = [
     members_router,
     bookings_router,
     payments_router,
+    files_router,
+    push_router,
+    medicines_router,
+    refills_router,
+    health_router,
+    community_router,
 ]
 
 
@@ -44,6 +62,10 @@ def list_jobs(payment_provider: PaymentProvider) -> list[Job]:
         *RATE_LIMIT_JOBS,
         *list_booking_jobs(payment_provider),
         *list_payment_jobs(payment_provider),
+        *FILE_JOBS,
+        *STAFF_JOBS,
+        *MEDICINE_JOBS,
+        *COMMUNITY_JOBS,
         *SMS_JOBS,
     ]
 
@@ -53,7 +75,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime, list_jobs(app.state.payment_provider))
     scheduler.start()
-    yield
+    async with run_push_hub(app):
+        yield
     scheduler.shutdown()
     await runtime.engine.dispose()
 
@@ -83,6 +106,7 @@ def create_app(settings: Settings, payment_provider: PaymentProvider, clock: Clo
     app = create_api()
     app.state.runtime = Runtime(settings, clock)
     app.state.payment_provider = payment_provider
+    mount_backoffice(app)
     return app
 
 

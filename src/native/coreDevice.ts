@@ -6,6 +6,7 @@ import type { CoreDevice } from '@/shared/device'
 import { CheckoutView } from './CheckoutView'
 import { DatePicker } from './DatePicker'
 import { networkMonitor } from './networkMonitor'
+import { sharePdf } from './sharePdf'
 import { tokenStorage } from './tokenStorage'
 
 export const coreDevice: CoreDevice = {
@@ -14,6 +15,7 @@ export const coreDevice: CoreDevice = {
   tokenStorage,
   networkMonitor,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  sharePdf,
   DatePicker,
   CheckoutView,
 }

@@ -1,7 +1,11 @@
 import type { Device } from '@/shared/device'
 
 import { coreDevice } from './coreDevice'
+import { documentDevice } from './documentDevice'
+import { healthDevice } from './healthDevice'
+import { notificationDevice } from './notificationDevice'
+import { createPushDevice } from './pushDevice'
 
-export function createNativeDevice(): Device {
-  return { ...coreDevice }
+export function createNativeDevice(apiUrl: string): Device {
+  return { ...coreDevice, ...documentDevice, ...healthDevice, ...notificationDevice, ...createPushDevice(apiUrl) }
 }

@@ -1,7 +1,17 @@
 import type { Device } from '@/shared/device'
 
 import { createCoreTestDevice } from './core'
+import { createDocumentTestDevice } from './document'
+import { createHealthTestDevice } from './health'
+import { createNotificationTestDevice } from './notification'
+import { createPushTestDevice } from './push'
 
 export function createTestDevice(): Device {
-  return { ...createCoreTestDevice() }
+  return {
+    ...createCoreTestDevice(),
+    ...createDocumentTestDevice(),
+    ...createHealthTestDevice(),
+    ...createNotificationTestDevice(),
+    ...createPushTestDevice(),
+  }
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@/shared/services'
 
 import { ClockSection } from './ClockSection'
+import { HealthStoreSection } from './HealthStoreSection'
 import { PhoneSection } from './PhoneSection'
 import { SampleDataSection } from './SampleDataSection'
 import { SmsSection } from './SmsSection'
@@ -12,6 +13,7 @@ export function DevPanel({ services }: { services: Services }) {
       <SampleDataSection />
       <ClockSection services={services} />
       <PhoneSection />
+      <HealthStoreSection />
     </aside>
   )
 }

@@ -12,6 +12,7 @@ from kushal.bookings.service import cancel_booking_as_user
 from kushal.bookings.states import transition_booking
 from kushal.catalog.models import Package
 from kushal.core.clock import combine_ist, get_ist_date
+from kushal.core.settings import Settings
 from kushal.members.models import Address, Member
 from kushal.payments.models import Payment
 from kushal.payments.provider import PaymentState
@@ -47,7 +48,7 @@ async def _create_paid_booking(
     return booking
 
 
-async def seed_bookings(session: AsyncSession, *, family: SampleFamily, now: datetime) -> None:
+async def seed_bookings(session: AsyncSession, *, settings: Settings, family: SampleFamily, now: datetime) -> None:
     cancelled_booking = await _create_paid_booking(
         session,
         member=family.parent,

@@ -5,6 +5,7 @@ from fastapi import Depends, Query
 
 from kushal.auth.dependencies import UserIdDep
 from kushal.core.dependencies import SessionDep
+from kushal.members.models import Member
 from kushal.members.service import get_member
 
 
@@ -17,4 +18,11 @@ async def get_optional_member_id(
     return member_id
 
 
+async def get_queried_member(
+    session: SessionDep, user_id: UserIdDep, member_id: Annotated[UUID, Query(alias="memberId")]
+) -> Member:
+    return await get_member(session, user_id=user_id, member_id=member_id)
+
+
+QueriedMemberDep = Annotated[Member, Depends(get_queried_member)]
 OptionalMemberIdDep = Annotated[UUID | None, Depends(get_optional_member_id)]

@@ -6,6 +6,9 @@ import { QueryFallback, Screen, TabHeader } from '@/shared/ui'
 
 import { accountScreens } from './accountScreens'
 import { bookingScreens } from './bookingScreens'
+import { communityScreens } from './communityScreens'
+import { healthScreens } from './healthScreens'
+import { medicineScreens } from './medicineScreens'
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack'
 import { TabNavigator } from './TabNavigator'
 
@@ -32,6 +35,9 @@ export function SignedInNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountScreens}
       {bookingScreens}
+      {medicineScreens}
+      {healthScreens}
+      {communityScreens}
     </Stack.Navigator>
   )
 }

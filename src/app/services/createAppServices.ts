@@ -1,7 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
-import { createCartStore } from '@/entities/lab-package'
 import { createSelectedMemberStore } from '@/entities/member'
 import { createApiClient } from '@/shared/api'
 import { createAuthSession } from '@/shared/auth'
@@ -10,6 +9,9 @@ import { i18n } from '@/shared/i18n'
 import { createPreferencesStore } from '@/shared/preferences'
 import type { Services, Stores } from '@/shared/services'
 
+import { createBookingStores, startBookingEffects } from '../booking'
+import { createHealthStores, startHealthEffects } from '../health'
+import { createMedicineStores, startMedicineEffects } from '../medicine'
 import { clearAccountData } from './clearAccountData'
 import { createQueryClient, persistQueryCache } from './queryCache'
 
@@ -17,7 +19,9 @@ function createStores(): Stores {
   return {
     preferences: createPreferencesStore(),
     selectedMember: createSelectedMemberStore(),
-    cart: createCartStore(),
+    ...createBookingStores(),
+    ...createMedicineStores(),
+    ...createHealthStores(),
   }
 }
 
@@ -50,10 +54,9 @@ export function createAppServices({ device, apiUrl }: { device: Device; apiUrl: 
   onlineManager.setEventListener(device.networkMonitor.subscribe)
   AppState.addEventListener('change', appState => focusManager.setFocused(appState === 'active'))
   stores.preferences.subscribe(({ language }) => i18n.changeLanguage(language))
-  auth.store.subscribe((state, previousState) => {
-    if (previousState.userId !== null && state.userId !== previousState.userId) {
-      clearAccountData(services)
-    }
-  })
+  auth.onAccountRemoved(() => clearAccountData(services))
+  startBookingEffects(services)
+  startMedicineEffects(services)
+  startHealthEffects(services)
   return services
 }

@@ -1,6 +1,6 @@
-import { type QueryClient, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { infiniteQueryOptions, type QueryClient, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
-import { cursorPagination, findInCachedPages, flattenPages, readBody, type Schemas } from '@/shared/api'
+import { type ApiClient, cursorPagination, findInCachedPages, flattenPages, readBody, type Schemas } from '@/shared/api'
 import { useServices } from '@/shared/services'
 
 import type { Booking } from './booking'
@@ -14,14 +14,21 @@ function getBookingQueryKey(bookingId: string) {
   return [...BOOKINGS_QUERY_KEY, 'detail', bookingId]
 }
 
-export function useBookingsQuery(filter: { scope: Schemas['BookingScope']; memberId?: string }) {
-  const { api } = useServices()
-  return useInfiniteQuery({
+interface BookingFilter {
+  scope: Schemas['BookingScope']
+  memberId?: string
+}
+
+export function getBookingsQueryOptions(api: ApiClient, filter: BookingFilter) {
+  return infiniteQueryOptions({
     queryKey: [...BOOKING_LISTS_QUERY_KEY, filter],
     queryFn: ({ pageParam }) => readBody(api.GET('/bookings', { params: { query: { ...filter, cursor: pageParam } } })),
     ...cursorPagination,
-    select: flattenPages,
   })
+}
+
+export function useBookingsQuery(filter: BookingFilter) {
+  return useInfiniteQuery({ ...getBookingsQueryOptions(useServices().api, filter), select: flattenPages })
 }
 
 export function useBookingQuery(bookingId: string) {

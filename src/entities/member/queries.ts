@@ -5,7 +5,7 @@ import { useServices } from '@/shared/services'
 
 export const MEMBERS_QUERY_KEY = ['members']
 
-function getMembersQueryOptions(api: ApiClient) {
+export function getMembersQueryOptions(api: ApiClient) {
   return queryOptions({
     queryKey: MEMBERS_QUERY_KEY,
     queryFn: async () => (await readBody(api.GET('/members'))).items,

@@ -37,8 +37,8 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps) {
         autoFocus
         caretHidden
         inputMode="numeric"
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        // React Native maps this to sms-otp on Android and to oneTimeCode on iOS.
+        autoComplete="one-time-code"
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

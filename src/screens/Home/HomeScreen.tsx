@@ -4,6 +4,8 @@ import { QueryBoundary, Screen } from '@/shared/ui'
 
 import { HomeHeader } from './HomeHeader'
 import { Shortcuts } from './Shortcuts'
+import { StepsSection } from './StepsSection'
+import { TodayDosesSection } from './TodayDosesSection'
 import { UpcomingSection } from './UpcomingSection'
 
 export function HomeScreen() {
@@ -13,7 +15,15 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
       <Shortcuts />
-      <QueryBoundary query={memberQuery}>{member => <UpcomingSection member={member} />}</QueryBoundary>
+      <QueryBoundary query={memberQuery}>
+        {member => (
+          <>
+            <TodayDosesSection member={member} />
+            <UpcomingSection member={member} />
+            <StepsSection member={member} />
+          </>
+        )}
+      </QueryBoundary>
     </Screen>
   )
 }

@@ -13,6 +13,8 @@ import { useRootNavigation } from '@/shared/navigation'
 import { createStylesHook, radius, spacing } from '@/shared/theme'
 import { HorizontalStrip, Icon, Text, Touchable } from '@/shared/ui'
 
+import { DueDosesBadge } from './DueDosesBadge'
+
 export function MemberSwitcher() {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -38,6 +40,7 @@ export function MemberSwitcher() {
             <Text weight="medium" color={isSelected ? 'onGradientInverse' : 'onGradient'}>
               {getMemberLabel(member)}
             </Text>
+            {!isSelected && <DueDosesBadge memberId={member.id} />}
           </Touchable>
         )
       })}

@@ -16,9 +16,11 @@ import { APPEARANCES, usePreferences } from '@/shared/preferences'
 import { useServices } from '@/shared/services'
 import { Disclaimer, ListCard, Screen, StackHeader, Text } from '@/shared/ui'
 
+import { NotificationsRow } from './NotificationsRow'
 import { PreferenceRow } from './PreferenceRow'
 import { ProfileCard } from './ProfileCard'
 import { SettingsRow } from './SettingsRow'
+import { UnsentDosesWarning } from './UnsentDosesWarning'
 
 export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>) {
   const { t } = useTranslation()
@@ -48,6 +50,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
         />
       </ListCard>
       <ListCard>
+        <NotificationsRow />
         <PreferenceRow
           icon={SunMoon}
           tone="teal"
@@ -78,7 +81,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
       <Text variant="caption" color="secondaryText" align="center">
         {t('settings.version', { version: device.appVersion })}
       </Text>
-      <SignOutSheet disclosure={signOutSheet} />
+      <SignOutSheet disclosure={signOutSheet} warning={<UnsentDosesWarning />} />
     </Screen>
   )
 }

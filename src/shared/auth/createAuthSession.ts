@@ -14,6 +14,8 @@ export interface AuthSession {
   signIn(credentials: { token: string; userId: string }): Promise<void>
   signOut(): Promise<void>
   expire(): void
+  /** Calls `listener` when the account leaves this phone: sign-out, a revoked token or another account's sign-in. */
+  onAccountRemoved(listener: () => void): void
 }
 
 export function createAuthSession(tokenStorage: TokenStorage): AuthSession {
@@ -60,6 +62,14 @@ export function createAuthSession(tokenStorage: TokenStorage): AuthSession {
       if (store.getState().status === 'signedIn') {
         store.setState({ status: 'expired' })
       }
+    },
+
+    onAccountRemoved(listener) {
+      store.subscribe((state, previousState) => {
+        if (previousState.userId !== null && state.userId !== previousState.userId) {
+          listener()
+        }
+      })
     },
   }
 }

@@ -1,6 +1,14 @@
 import type { CoreDevice } from './core'
+import type { DocumentDevice } from './document'
+import type { HealthDevice } from './health'
+import type { NotificationDevice } from './notification'
+import type { PushDevice } from './push'
 
-export type * from './core'
+export * from './core'
+export * from './document'
+export * from './health'
+export * from './notification'
+export * from './push'
 
 /** Everything that needs native code. The phone entry point passes adapters; the preview and tests pass stand-ins. */
-export type Device = CoreDevice
+export type Device = CoreDevice & DocumentDevice & HealthDevice & NotificationDevice & PushDevice

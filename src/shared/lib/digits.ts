@@ -1,7 +1,7 @@
 const DEVANAGARI_DIGITS = '०१२३४५६७८९'
 
 /** Converts the digits that a Hindi keyboard types to ASCII. */
-function normalizeDigits(text: string): string {
+export function normalizeDigits(text: string): string {
   return text.replace(/[०-९]/g, digit => String(DEVANAGARI_DIGITS.indexOf(digit)))
 }
 

@@ -20,6 +20,11 @@ export function combineIst(date: string, clockTime = '00:00'): Date {
   return new Date(`${date}T${clockTime}:00+05:30`)
 }
 
+/** Returns the IST calendar date `dayCount` days after that of `time`. */
+export function addDays(time: TimeInput, dayCount: number): string {
+  return getIstDate(toIst(time).add(dayCount, 'days').toDate())
+}
+
 /** Returns the number of IST calendar days from `start` to `end`, negative if `end` is earlier. */
 export function countDaysBetween(start: TimeInput, end: TimeInput): number {
   return toIst(end).startOf('day').diff(toIst(start).startOf('day'), 'days')

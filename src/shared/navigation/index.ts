@@ -3,6 +3,9 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 import type { AccountRoutes } from './accountRoutes'
 import type { BookingRoutes } from './bookingRoutes'
+import type { CommunityRoutes } from './communityRoutes'
+import type { HealthRoutes } from './healthRoutes'
+import type { MedicineRoutes } from './medicineRoutes'
 
 export type TabParamList = {
   Home: undefined
@@ -13,7 +16,10 @@ export type TabParamList = {
 }
 
 export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & AccountRoutes &
-  BookingRoutes
+  BookingRoutes &
+  MedicineRoutes &
+  HealthRoutes &
+  CommunityRoutes
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -44,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       ref={ref}
+      tabIndex={0}
       data={query.data}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}

@@ -41,6 +41,7 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps) {
   return (
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

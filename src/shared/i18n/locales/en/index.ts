@@ -2,11 +2,21 @@ import { address } from './address'
 import { booking } from './booking'
 import { catalog } from './catalog'
 import { common } from './common'
+import { community } from './community'
+import { dose } from './dose'
+import { health } from './health'
+import { healthExport } from './healthExport'
 import { home } from './home'
+import { medicine } from './medicine'
 import { member } from './member'
 import { payment } from './payment'
+import { prescription } from './prescription'
 import { privacy } from './privacy'
 import { profile } from './profile'
+import { refill } from './refill'
+import { reminder } from './reminder'
+import { report } from './report'
+import { schedule } from './schedule'
 import { settings } from './settings'
 import { signIn } from './signIn'
 import { time } from './time'
@@ -16,11 +26,21 @@ export const en = {
   booking,
   catalog,
   common,
+  community,
+  dose,
+  health,
+  healthExport,
   home,
+  medicine,
   member,
   payment,
+  prescription,
   privacy,
   profile,
+  refill,
+  reminder,
+  report,
+  schedule,
   settings,
   signIn,
   time,

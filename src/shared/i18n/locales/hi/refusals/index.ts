@@ -2,8 +2,14 @@ import type { ErrorCode } from '@/shared/api'
 
 import { accountRefusals } from './account'
 import { bookingRefusals } from './booking'
+import { communityRefusals } from './community'
+import { healthRefusals } from './health'
+import { medicineRefusals } from './medicine'
 
 export const refusals: Record<ErrorCode, string> = {
   ...accountRefusals,
   ...bookingRefusals,
+  ...communityRefusals,
+  ...healthRefusals,
+  ...medicineRefusals,
 }

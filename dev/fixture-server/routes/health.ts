@@ -1,0 +1,5 @@
+import type { FixtureRoutes } from '../createFixtureApp'
+
+export function createHealthRoutes(): FixtureRoutes {
+  return {}
+}

@@ -1,0 +1,3 @@
+import type { HealthDevice } from '@/shared/device'
+
+export const healthDevice: HealthDevice = {}

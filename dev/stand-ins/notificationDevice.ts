@@ -1,0 +1,3 @@
+import type { NotificationDevice } from '@/shared/device'
+
+export const notificationDevice: NotificationDevice = {}

@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def mount_backoffice(app: FastAPI) -> None:
+    pass

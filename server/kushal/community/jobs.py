@@ -1,0 +1,3 @@
+from kushal.core.jobs import Job
+
+COMMUNITY_JOBS: list[Job] = []

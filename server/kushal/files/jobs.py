@@ -1,0 +1,3 @@
+from kushal.core.jobs import Job
+
+FILE_JOBS: list[Job] = []

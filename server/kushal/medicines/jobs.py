@@ -1,0 +1,3 @@
+from kushal.core.jobs import Job
+
+MEDICINE_JOBS: list[Job] = []

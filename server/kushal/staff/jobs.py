@@ -1,0 +1,3 @@
+from kushal.core.jobs import Job
+
+STAFF_JOBS: list[Job] = []

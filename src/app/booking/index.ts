@@ -1,0 +1,8 @@
+import { createCartStore } from '@/entities/lab-package'
+import type { Services } from '@/shared/services'
+
+export function createBookingStores() {
+  return { cart: createCartStore() }
+}
+
+export function startBookingEffects(_services: Services): void {}

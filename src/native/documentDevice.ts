@@ -1,0 +1,3 @@
+import type { DocumentDevice } from '@/shared/device'
+
+export const documentDevice: DocumentDevice = {}

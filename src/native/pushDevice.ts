@@ -1,0 +1,5 @@
+import type { PushDevice } from '@/shared/device'
+
+export function createPushDevice(_apiUrl: string): PushDevice {
+  return {}
+}

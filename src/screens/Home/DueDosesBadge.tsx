@@ -1,0 +1,3 @@
+export function DueDosesBadge(_props: { memberId: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+import type { Translation } from '../en'
+
+export const refill: Translation['refill'] = {}

@@ -1,0 +1,5 @@
+import type { DocumentDevice } from '@/shared/device'
+
+export function createDocumentTestDevice(): DocumentDevice {
+  return {}
+}

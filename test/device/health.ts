@@ -1,0 +1,5 @@
+import type { HealthDevice } from '@/shared/device'
+
+export function createHealthTestDevice(): HealthDevice {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { NotificationDevice } from '@/shared/device'
+
+export function createNotificationTestDevice(): NotificationDevice {
+  return {}
+}

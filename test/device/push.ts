@@ -1,0 +1,5 @@
+import type { PushDevice } from '@/shared/device'
+
+export function createPushTestDevice(): PushDevice {
+  return {}
+}
