@@ -1,5 +1,51 @@
-from fastapi import FastAPI
+"""The staff pages. They are a separate application, which keeps them out of the API's OpenAPI document."""
+
+from collections.abc import Awaitable, Callable
+
+from fastapi import Depends, FastAPI, Request, Response
+from fastapi.responses import RedirectResponse
+from fastapi.staticfiles import StaticFiles
+
+from kushal.backoffice.context import get_staff_context
+from kushal.backoffice.cookies import ROOT_PATH
+from kushal.backoffice.error_pages import register_error_pages
+from kushal.backoffice.pages import appointments, audit_log, challenges, labs, providers, refills, sign_in
+
+PROTECTED_ROUTERS = [
+    refills.router,
+    appointments.router,
+    labs.router,
+    providers.router,
+    challenges.router,
+    audit_log.router,
+]
+
+SECURITY_HEADERS = {
+    "Content-Security-Policy": "default-src 'self'; script-src 'none'; form-action 'self'; frame-ancestors 'none'",
+    "Referrer-Policy": "same-origin",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+async def add_security_headers(request: Request, call_next: Callable[[Request], Awaitable[Response]]) -> Response:
+    response = await call_next(request)
+    is_static_file = request.url.path.startswith(f"{ROOT_PATH}/static/")
+    response.headers.update(SECURITY_HEADERS | {"Cache-Control": "no-cache" if is_static_file else "no-store"})
+    return response
+
+
+async def redirect_to_start_page() -> Response:
+    return RedirectResponse(f"{ROOT_PATH}/labs", status_code=303)
 
 
 def mount_backoffice(app: FastAPI) -> None:
-    pass
+    backoffice = FastAPI(openapi_url=None)
+    backoffice.state.runtime = app.state.runtime
+    backoffice.middleware("http")(add_security_headers)
+    register_error_pages(backoffice)
+    backoffice.mount("/static", StaticFiles(packages=[("kushal.backoffice", "static")]))
+    backoffice.add_api_route("/", redirect_to_start_page)
+    backoffice.include_router(sign_in.router)
+    for router in PROTECTED_ROUTERS:
+        backoffice.include_router(router, dependencies=[Depends(get_staff_context)])
+    app.mount(ROOT_PATH, backoffice)

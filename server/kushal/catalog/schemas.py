@@ -11,6 +11,11 @@ DEFAULT_SORT_ORDER = 1000
 FastingHours = Annotated[int, Field(ge=0, le=24)]
 
 
+class LabInput(ApiModel):
+    name: Name
+    city: Name
+
+
 class PackageInput(ApiModel):
     lab_id: UUID
     code: Name

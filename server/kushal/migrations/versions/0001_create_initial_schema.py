@@ -87,6 +87,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_created_at"), "sign_in_codes", ["created_at"], unique=False)
     op.create_table(
+        "staff_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_accounts_email")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -112,6 +123,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
         sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_addresses_user_id_idempotency_key")),
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["staff_id"], ["staff_accounts.id"], name=op.f("fk_audit_entries_staff_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_staff_id"), "audit_entries", ["staff_id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_subject"), "audit_entries", ["subject"], unique=False)
     op.create_table(
         "auth_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -236,6 +259,19 @@ def upgrade() -> None:
         "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
     )
     op.create_table(
+        "staff_sessions",
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("flash_json", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_accounts.id"], name=op.f("fk_staff_sessions_staff_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_digest", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(op.f("ix_staff_sessions_expires_at"), "staff_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False)
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False, start=100001), nullable=False),
@@ -341,6 +377,9 @@ def downgrade() -> None:
     op.drop_index("ix_bookings_capacity", table_name="bookings", postgresql_where=sa.text("state <> 'cancelled'"))
     op.drop_index(op.f("ix_bookings_address_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_staff_sessions_staff_id"), table_name="staff_sessions")
+    op.drop_index(op.f("ix_staff_sessions_expires_at"), table_name="staff_sessions")
+    op.drop_table("staff_sessions")
     op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
     op.drop_table("refunds")
     op.drop_index("uq_packages_lab_id_code", table_name="packages")
@@ -364,8 +403,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_index(op.f("ix_auth_tokens_expires_at"), table_name="auth_tokens")
     op.drop_table("auth_tokens")
+    op.drop_index(op.f("ix_audit_entries_subject"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_staff_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_table("addresses")
     op.drop_table("users")
+    op.drop_table("staff_accounts")
     op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("service_areas")

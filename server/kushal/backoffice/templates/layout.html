@@ -1,0 +1,42 @@
+{# The frame of a signed-in page. Blocks: title, subtitle, back_link, actions, content. #}
+{% extends "document.html" %}
+{% import "macros/ui.html" as ui with context %}
+{% import "macros/forms.html" as forms with context %}
+
+{% block body %}
+<div class="shell">
+  <aside class="sidebar">
+    {{ ui.brand() }}
+    <nav aria-label="Sections">
+      {% for heading, links in navigation.items() %}
+      <p class="nav-heading">{{ heading }}</p>
+      {% for link in links %}
+      <a href="{{ link.path }}" {% if request.url.path.startswith(link.path) %}aria-current="page"{% endif %}>
+        {{ ui.icon(link.icon) }}{{ link.label }}
+      </a>
+      {% endfor %}
+      {% endfor %}
+    </nav>
+    {% call(form) forms.form("/backoffice/sign-out", class="account") %}
+    <div><strong>{{ staff.name }}</strong><small>{{ staff.email }}</small></div>
+    <button class="button text" aria-label="Sign out" title="Sign out">{{ ui.icon("log-out") }}</button>
+    {% endcall %}
+  </aside>
+  <main>
+    <header class="page-header">
+      <div>
+        {% block back_link %}{% endblock %}
+        <h1>{{ self.title() }}</h1>
+        <p class="secondary">{% block subtitle %}{% endblock %}</p>
+      </div>
+      <div class="row">{% block actions %}{% endblock %}</div>
+    </header>
+    {% if flash and flash.refused_form %}
+    {{ ui.notice(flash.message, "red", "circle-alert", role="alert") }}
+    {% elif flash %}
+    {{ ui.notice(flash.message, "green", "circle-check", role="status") }}
+    {% endif %}
+    {% block content %}{% endblock %}
+  </main>
+</div>
+{% endblock %}

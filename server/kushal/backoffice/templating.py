@@ -1,0 +1,78 @@
+from collections.abc import Mapping
+from datetime import date, datetime
+from typing import NamedTuple
+
+from fastapi import Request, Response
+from fastapi.responses import HTMLResponse
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from kushal.core.clock import IST, get_ist_date
+from kushal.core.money import format_rupees
+
+
+class NavigationLink(NamedTuple):
+    label: str
+    path: str
+    icon: str
+
+
+NAVIGATION = {
+    "Operations": [
+        NavigationLink("Refills", "/backoffice/refills", "pill"),
+        NavigationLink("Appointments", "/backoffice/appointments", "calendar-check"),
+    ],
+    "Catalogue": [
+        NavigationLink("Labs", "/backoffice/labs", "building"),
+    ],
+    "Manage": [
+        NavigationLink("Providers", "/backoffice/providers", "stethoscope"),
+        NavigationLink("Challenges", "/backoffice/challenges", "trophy"),
+        NavigationLink("Audit log", "/backoffice/audit-log", "scroll-text"),
+    ],
+}
+
+
+def format_date(value: date) -> str:
+    day = get_ist_date(value) if isinstance(value, datetime) else value
+    return f"{day.day} {day:%b %Y}"
+
+
+def format_time(instant: datetime) -> str:
+    return f"{instant.astimezone(IST):%I:%M %p}".lstrip("0").lower()
+
+
+def format_date_time(instant: datetime) -> str:
+    return f"{format_date(instant)}, {format_time(instant)}"
+
+
+def format_phone(phone: str) -> str:
+    digits = phone.removeprefix("+91")
+    return f"{digits[:5]} {digits[5:]}"
+
+
+def format_label(enum_value: str) -> str:
+    return enum_value.replace("_", " ").capitalize()
+
+
+ENVIRONMENT = Environment(
+    loader=PackageLoader("kushal.backoffice"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+ENVIRONMENT.filters.update(
+    date=format_date,
+    time=format_time,
+    date_time=format_date_time,
+    phone=format_phone,
+    label=format_label,
+    rupees=format_rupees,
+)
+
+
+def render_template(
+    request: Request, template_name: str, variables: Mapping[str, object], *, status_code: int = 200
+) -> Response:
+    html = ENVIRONMENT.get_template(template_name).render(variables, request=request, navigation=NAVIGATION)
+    return HTMLResponse(html, status_code=status_code)
