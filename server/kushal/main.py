@@ -8,6 +8,7 @@ from pkgutil import resolve_name
 from fastapi import FastAPI
 
 from kushal.accounts.router import router as accounts_router
+from kushal.appointments.router import router as appointments_router
 from kushal.auth.jobs import AUTH_JOBS
 from kushal.auth.router import router as auth_router
 from kushal.backoffice.app import mount_backoffice
@@ -32,6 +33,7 @@ from kushal.members.router import router as members_router
 from kushal.payments.jobs import list_payment_jobs
 from kushal.payments.provider import PaymentProvider
 from kushal.payments.router import router as payments_router
+from kushal.providers.router import router as providers_router
 from kushal.push.hub import run_push_hub
 from kushal.push.router import router as push_router
 from kushal.refills.router import router as refills_router
@@ -49,6 +51,8 @@ ROUTERS = [
     payments_router,
     files_router,
     push_router,
+    providers_router,
+    appointments_router,
     medicines_router,
     refills_router,
     health_router,

@@ -11,6 +11,7 @@ export function buildMember(overrides: Partial<Schemas['MemberResponse']> = {}):
     sex: 'female',
     relation: 'self',
     isSelf: true,
+    pharmacyId: null,
     ...overrides,
   }
 }

@@ -7,6 +7,7 @@ from dev.sample_data.community import seed_community
 from dev.sample_data.family import seed_family
 from dev.sample_data.health import seed_health_samples
 from dev.sample_data.medicines import seed_medicines
+from dev.sample_data.providers import seed_appointments, seed_providers
 from dev.sample_data.staff import seed_staff
 from kushal.catalog.models import Lab
 from kushal.core.clock import Clock
@@ -22,6 +23,8 @@ async def seed_if_empty(settings: Settings, clock: Clock) -> None:
             await seed_service_areas(session)
             await seed_catalog(session)
             family = await seed_family(session, now=now)
+            await seed_providers(session)
+            await seed_appointments(session, family=family, now=now)
             await seed_staff(session, now=now)
             await seed_bookings(session, settings=settings, family=family, now=now)
             await seed_community(session, family=family, now=now)

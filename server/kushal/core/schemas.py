@@ -19,6 +19,7 @@ class ApiModel(BaseModel):
         validate_by_name=True,
         from_attributes=True,
         allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
     )
 
 

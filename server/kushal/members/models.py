@@ -34,6 +34,7 @@ class Member(Record):
     dob: Mapped[date]
     sex: Mapped[Sex]
     relation: Mapped[Relation]
+    pharmacy_id: Mapped[UUID | None] = mapped_column(ForeignKey("providers.id"))
     idempotency_key: Mapped[str | None]
     created_at: Mapped[datetime]
 

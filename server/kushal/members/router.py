@@ -1,12 +1,21 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from kushal.auth.dependencies import UserIdDep
+from kushal.auth.dependencies import UserIdDep, get_identity
 from kushal.core.dependencies import IdempotencyKeyHeader, NowDep, SessionDep
-from kushal.core.schemas import ItemList
-from kushal.members import addresses, service
-from kushal.members.schemas import AddressInput, AddressResponse, MemberInput, MemberResponse
+from kushal.core.schemas import ItemList, SearchText
+from kushal.members import addresses, locations, service
+from kushal.members.schemas import (
+    AddressInput,
+    AddressResponse,
+    LocationResponse,
+    MemberInput,
+    MemberPharmacyInput,
+    MemberResponse,
+    NearestChemistResponse,
+)
+from kushal.providers.service import get_verified_chemist
 
 router = APIRouter(tags=["members"])
 
@@ -38,6 +47,31 @@ async def update_member(
     member = await service.get_member(session, user_id=user_id, member_id=member_id)
     service.update_member(member, member_input=body, now=now)
     return MemberResponse.model_validate(member)
+
+
+@router.put("/members/{member_id}/pharmacy")
+async def set_member_pharmacy(
+    member_id: UUID, body: MemberPharmacyInput, session: SessionDep, user_id: UserIdDep
+) -> MemberResponse:
+    member = await service.get_member(session, user_id=user_id, member_id=member_id)
+    chemist = await get_verified_chemist(session, provider_id=body.pharmacy_id)
+    member.pharmacy_id = chemist.id
+    return MemberResponse.model_validate(member)
+
+
+@router.get("/providers/nearest-chemist")
+async def find_nearest_chemist(session: SessionDep, user_id: UserIdDep) -> NearestChemistResponse:
+    return NearestChemistResponse(chemist=await locations.find_nearest_chemist(session, user_id=user_id))
+
+
+@router.get("/saved-locations")
+async def list_saved_locations(session: SessionDep, user_id: UserIdDep) -> ItemList[LocationResponse]:
+    return ItemList(items=await locations.list_saved_locations(session, user_id=user_id))
+
+
+@router.get("/cities", dependencies=[Depends(get_identity)])
+async def search_cities(session: SessionDep, q: SearchText = "") -> ItemList[LocationResponse]:
+    return ItemList(items=await locations.search_cities(session, query=q))
 
 
 @router.get("/addresses")

@@ -4,6 +4,7 @@ from uuid import UUID
 from kushal.core.phone import Phone
 from kushal.core.schemas import ApiModel, CalendarDate, Latitude, Longitude, LongText, Name, Pincode
 from kushal.members.models import Relation, Sex
+from kushal.providers.schemas import NearbyProviderResponse
 
 
 class PersonInput(ApiModel):
@@ -23,6 +24,23 @@ class MemberResponse(ApiModel):
     sex: Sex
     relation: Relation
     is_self: bool
+    pharmacy_id: UUID | None
+
+
+class MemberPharmacyInput(ApiModel):
+    pharmacy_id: UUID
+
+
+class NearestChemistResponse(ApiModel):
+    chemist: NearbyProviderResponse | None
+
+
+class LocationResponse(ApiModel):
+    label: str | None = None
+    city: str | None
+    pincode: str | None = None
+    lat: float
+    lng: float
 
 
 class AddressInput(ApiModel):

@@ -1,3 +1,4 @@
 export * from './AddressRow'
+export * from './locations'
 export * from './PincodeField'
 export * from './queries'

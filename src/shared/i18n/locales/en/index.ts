@@ -1,4 +1,5 @@
 import { address } from './address'
+import { appointment } from './appointment'
 import { booking } from './booking'
 import { catalog } from './catalog'
 import { common } from './common'
@@ -9,6 +10,7 @@ import { healthExport } from './healthExport'
 import { home } from './home'
 import { medicine } from './medicine'
 import { member } from './member'
+import { nearby } from './nearby'
 import { payment } from './payment'
 import { prescription } from './prescription'
 import { privacy } from './privacy'
@@ -23,6 +25,7 @@ import { time } from './time'
 
 export const en = {
   address,
+  appointment,
   booking,
   catalog,
   common,
@@ -33,6 +36,7 @@ export const en = {
   home,
   medicine,
   member,
+  nearby,
   payment,
   prescription,
   privacy,

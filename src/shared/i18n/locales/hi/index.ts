@@ -1,5 +1,6 @@
 import type { Translation } from '../en'
 import { address } from './address'
+import { appointment } from './appointment'
 import { booking } from './booking'
 import { catalog } from './catalog'
 import { common } from './common'
@@ -10,6 +11,7 @@ import { healthExport } from './healthExport'
 import { home } from './home'
 import { medicine } from './medicine'
 import { member } from './member'
+import { nearby } from './nearby'
 import { payment } from './payment'
 import { prescription } from './prescription'
 import { privacy } from './privacy'
@@ -24,6 +26,7 @@ import { time } from './time'
 
 export const hi: Translation = {
   address,
+  appointment,
   booking,
   catalog,
   common,
@@ -34,6 +37,7 @@ export const hi: Translation = {
   home,
   medicine,
   member,
+  nearby,
   payment,
   prescription,
   privacy,

@@ -5,6 +5,7 @@ import { bookingRefusals } from './booking'
 import { communityRefusals } from './community'
 import { healthRefusals } from './health'
 import { medicineRefusals } from './medicine'
+import { nearbyRefusals } from './nearby'
 
 export const refusals: Record<ErrorCode, string> = {
   ...accountRefusals,
@@ -12,4 +13,5 @@ export const refusals: Record<ErrorCode, string> = {
   ...communityRefusals,
   ...healthRefusals,
   ...medicineRefusals,
+  ...nearbyRefusals,
 }
