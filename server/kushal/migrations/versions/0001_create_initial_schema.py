@@ -49,6 +49,50 @@ def upgrade() -> None:
         "uq_payments_pending", "payments", ["booking_id"], unique=True, postgresql_where=sa.text("state = 'pending'")
     )
     op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("registration_number", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("doctor", "clinic", "lab", "physio", "chemist", name="providertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("specialty", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("fee_paise", sa.Integer(), nullable=True),
+        sa.Column("rating", sa.Double(), nullable=True),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("open_weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("opens_at < closes_at", name=op.f("ck_providers_opening_hours")),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_providers_rating")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("registration_number", name=op.f("uq_providers_registration_number")),
+    )
+    op.create_index("ix_providers_directory", "providers", ["is_verified", "name", "id"], unique=False)
+    op.create_index(
+        "ix_providers_location",
+        "providers",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=["type", "specialty", "id"],
+        postgresql_where=sa.text("is_verified"),
+    )
+    op.create_index(
+        "ix_providers_name",
+        "providers",
+        ["name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
+    )
+    op.create_table(
         "queued_sms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -157,8 +201,10 @@ def upgrade() -> None:
             sa.Enum("self", "spouse", "child", "parent", "other", name="relation", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["pharmacy_id"], ["providers.id"], name=op.f("fk_members_pharmacy_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_members_user_id_idempotency_key")),
@@ -272,6 +318,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_staff_sessions_expires_at"), "staff_sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False)
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("patient_name", sa.Text(), nullable=False),
+        sa.Column("slot_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested", "confirmed", "cancelled", "done", name="appointmentstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_appointments_member_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["provider_id"], ["providers.id"], name=op.f("fk_appointments_provider_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_appointments_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+        sa.UniqueConstraint("user_id", "idempotency_key", name=op.f("uq_appointments_user_id_idempotency_key")),
+    )
+    op.create_index(op.f("ix_appointments_member_id"), "appointments", ["member_id"], unique=False)
+    op.create_index("ix_appointments_queue", "appointments", ["state", "slot_start", "id"], unique=False)
+    op.create_index("ix_appointments_user_listing", "appointments", ["user_id", "slot_start", "id"], unique=False)
+    op.create_index(
+        "uq_appointments_slot",
+        "appointments",
+        ["provider_id", "slot_start"],
+        unique=True,
+        postgresql_where=sa.text("state <> 'cancelled'"),
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False, start=100001), nullable=False),
@@ -377,6 +458,11 @@ def downgrade() -> None:
     op.drop_index("ix_bookings_capacity", table_name="bookings", postgresql_where=sa.text("state <> 'cancelled'"))
     op.drop_index(op.f("ix_bookings_address_id"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index("uq_appointments_slot", table_name="appointments", postgresql_where=sa.text("state <> 'cancelled'"))
+    op.drop_index("ix_appointments_user_listing", table_name="appointments")
+    op.drop_index("ix_appointments_queue", table_name="appointments")
+    op.drop_index(op.f("ix_appointments_member_id"), table_name="appointments")
+    op.drop_table("appointments")
     op.drop_index(op.f("ix_staff_sessions_staff_id"), table_name="staff_sessions")
     op.drop_index(op.f("ix_staff_sessions_expires_at"), table_name="staff_sessions")
     op.drop_table("staff_sessions")
@@ -417,6 +503,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_queued_sms_phone"), table_name="queued_sms")
     op.drop_index(op.f("ix_queued_sms_next_attempt_at"), table_name="queued_sms")
     op.drop_table("queued_sms")
+    op.drop_index(
+        "ix_providers_name", table_name="providers", postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}
+    )
+    op.drop_index(
+        "ix_providers_location",
+        table_name="providers",
+        postgresql_include=["type", "specialty", "id"],
+        postgresql_where=sa.text("is_verified"),
+    )
+    op.drop_index("ix_providers_directory", table_name="providers")
+    op.drop_table("providers")
     op.drop_index("uq_payments_pending", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
     op.drop_index("ix_payments_due", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
     op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
