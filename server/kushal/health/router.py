@@ -1,3 +1,52 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from kushal.auth.dependencies import UserIdDep
+from kushal.core.dependencies import NowDep, SessionDep
+from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
+from kushal.health import service, summaries, timeline
+from kushal.health.models import HealthMetric, HealthSource
+from kushal.health.schemas import HealthBatchInput, HealthBatchResponse, HealthReadingResponse, HealthSummaryResponse
+from kushal.members.dependencies import QueriedMemberDep
 
 router = APIRouter(tags=["health"])
+
+
+@router.post("/health-samples")
+async def store_health_samples(
+    body: HealthBatchInput, session: SessionDep, user_id: UserIdDep, now: NowDep
+) -> HealthBatchResponse:
+    return await service.store_samples(session, user_id=user_id, batch=body, now=now)
+
+
+@router.get("/health-samples")
+async def list_health_readings(
+    session: SessionDep,
+    member: QueriedMemberDep,
+    metric: HealthMetric | None = None,
+    source: HealthSource | None = None,
+    limit: LimitQuery = DEFAULT_PAGE_SIZE,
+    cursor: CursorQuery = None,
+) -> Page[HealthReadingResponse]:
+    return await timeline.list_readings(
+        session, member_id=member.id, metric=metric, source=source, limit=limit, cursor=cursor
+    )
+
+
+@router.delete("/health-samples/{sample_id}", status_code=204)
+async def delete_health_reading(sample_id: UUID, session: SessionDep, user_id: UserIdDep, now: NowDep) -> None:
+    await service.delete_reading(session, user_id=user_id, sample_id=sample_id, now=now)
+
+
+@router.get("/health-summary")
+async def get_health_summary(
+    session: SessionDep,
+    member: QueriedMemberDep,
+    now: NowDep,
+    day_count: Annotated[int, Query(alias="days", ge=1, le=90)] = 7,
+    metric: HealthMetric | None = None,
+) -> HealthSummaryResponse:
+    metrics = list(HealthMetric) if metric is None else [metric]
+    return await summaries.summarize_period(session, member_id=member.id, metrics=metrics, day_count=day_count, now=now)
