@@ -11,6 +11,27 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("steps", "step_goal_days", name="challengemetric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("is_weekly", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_challenges_date_order")),
+        sa.CheckConstraint("target > 0", name=op.f("ck_challenges_positive_target")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+    )
+    op.create_index(op.f("ix_challenges_end_date"), "challenges", ["end_date"], unique=False)
+    op.create_index(
+        "uq_challenges_weekly", "challenges", ["start_date"], unique=True, postgresql_where=sa.text("is_weekly")
+    )
+    op.create_table(
         "labs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -190,6 +211,63 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_tokens_expires_at"), "auth_tokens", ["expires_at"], unique=False)
     op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
     op.create_table(
+        "challenge_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("progress", sa.Integer(), nullable=False),
+        sa.Column("is_completed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_challenge_entries_challenge_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_challenge_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "challenge_id", name=op.f("pk_challenge_entries")),
+    )
+    op.create_index(op.f("ix_challenge_entries_challenge_id"), "challenge_entries", ["challenge_id"], unique=False)
+    op.create_table(
+        "cheers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_user_id", sa.Uuid(), nullable=False),
+        sa.Column("to_user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("from_user_id <> to_user_id", name=op.f("ck_cheers_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["from_user_id"], ["users.id"], name=op.f("fk_cheers_from_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["to_user_id"], ["users.id"], name=op.f("fk_cheers_to_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cheers")),
+        sa.UniqueConstraint("from_user_id", "day", "to_user_id", name=op.f("uq_cheers_from_user_id_day_to_user_id")),
+    )
+    op.create_index(op.f("ix_cheers_to_user_id_at_id"), "cheers", ["to_user_id", "at", "id"], unique=False)
+    op.create_table(
+        "community_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("city_key", sa.Text(), nullable=False),
+        sa.Column("pincode", sa.Text(), nullable=False),
+        sa.Column("total_points", sa.Integer(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("week_points", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_community_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_community_profiles")),
+    )
+    op.create_index(
+        op.f("ix_community_profiles_city_key_week_start_week_points_user_id"),
+        "community_profiles",
+        ["city_key", "week_start", "week_points", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_community_profiles_pincode_week_start_week_points_user_id"),
+        "community_profiles",
+        ["pincode", "week_start", "week_points", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -287,6 +365,22 @@ def upgrade() -> None:
     )
     op.create_index("uq_packages_lab_id_code", "packages", ["lab_id", "code"], unique=True)
     op.create_table(
+        "points_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("dose_plan", "step_goal", "challenge", name="pointsreason", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_points_events_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_events")),
+        sa.UniqueConstraint("user_id", "day", "reason", name=op.f("uq_points_events_user_id_day_reason")),
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -317,6 +411,14 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_staff_sessions_expires_at"), "staff_sessions", ["expires_at"], unique=False)
     op.create_index(op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False)
+    op.create_table(
+        "step_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("steps", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_step_totals_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "day", name=op.f("pk_step_totals")),
+    )
     op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -447,9 +549,110 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'pending_payment'"),
     )
     op.create_index("ix_bookings_user_listing", "bookings", ["user_id", "slot_start", "id"], unique=False)
+    op.create_table(
+        "feed_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("city_key", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("step_goal", "challenge", "tier", name="feedentrykind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "tier",
+            sa.Enum("Starter", "Active", "Achiever", "Champion", "Legend", name="tier", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("challenge_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_feed_entries_challenge_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["community_profiles.user_id"], name=op.f("fk_feed_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_entries")),
+    )
+    op.create_index(op.f("ix_feed_entries_challenge_id"), "feed_entries", ["challenge_id"], unique=False)
+    op.create_index(op.f("ix_feed_entries_city_key_at_id"), "feed_entries", ["city_key", "at", "id"], unique=False)
+    op.create_index(op.f("ix_feed_entries_user_id"), "feed_entries", ["user_id"], unique=False)
+    op.create_table(
+        "health_samples",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum(
+                "steps",
+                "heartRate",
+                "bloodPressure",
+                "glucose",
+                "spo2",
+                "weight",
+                name="healthmetric",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("diastolic", sa.Double(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("healthStore", "manual", name="healthsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_daily_total", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(metric = 'bloodPressure') = (diastolic IS NOT NULL)", name=op.f("ck_health_samples_pressure_pair")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_health_samples_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_health_samples")),
+        sa.UniqueConstraint(
+            "member_id",
+            "metric",
+            "at",
+            "value",
+            "diastolic",
+            "is_daily_total",
+            name="uq_health_samples_reading",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        "ix_health_samples_manual",
+        "health_samples",
+        ["member_id", "at"],
+        unique=False,
+        postgresql_where=sa.text("source = 'manual'"),
+    )
+    op.create_index(op.f("ix_health_samples_member_id_at"), "health_samples", ["member_id", "at"], unique=False)
+    op.create_index(
+        "uq_health_samples_daily_total",
+        "health_samples",
+        ["member_id", "at"],
+        unique=True,
+        postgresql_where=sa.text("is_daily_total"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_health_samples_daily_total", table_name="health_samples", postgresql_where=sa.text("is_daily_total")
+    )
+    op.drop_index(op.f("ix_health_samples_member_id_at"), table_name="health_samples")
+    op.drop_index(
+        "ix_health_samples_manual", table_name="health_samples", postgresql_where=sa.text("source = 'manual'")
+    )
+    op.drop_table("health_samples")
+    op.drop_index(op.f("ix_feed_entries_user_id"), table_name="feed_entries")
+    op.drop_index(op.f("ix_feed_entries_city_key_at_id"), table_name="feed_entries")
+    op.drop_index(op.f("ix_feed_entries_challenge_id"), table_name="feed_entries")
+    op.drop_table("feed_entries")
     op.drop_index("ix_bookings_user_listing", table_name="bookings")
     op.drop_index(
         "ix_bookings_payment_due", table_name="bookings", postgresql_where=sa.text("state = 'pending_payment'")
@@ -463,11 +666,13 @@ def downgrade() -> None:
     op.drop_index("ix_appointments_queue", table_name="appointments")
     op.drop_index(op.f("ix_appointments_member_id"), table_name="appointments")
     op.drop_table("appointments")
+    op.drop_table("step_totals")
     op.drop_index(op.f("ix_staff_sessions_staff_id"), table_name="staff_sessions")
     op.drop_index(op.f("ix_staff_sessions_expires_at"), table_name="staff_sessions")
     op.drop_table("staff_sessions")
     op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
     op.drop_table("refunds")
+    op.drop_table("points_events")
     op.drop_index("uq_packages_lab_id_code", table_name="packages")
     op.drop_index(
         "ix_packages_search_words",
@@ -486,6 +691,15 @@ def downgrade() -> None:
     op.drop_table("packages")
     op.drop_index("uq_members_self", table_name="members", postgresql_where=sa.text("relation = 'self'"))
     op.drop_table("members")
+    op.drop_index(op.f("ix_community_profiles_pincode_week_start_week_points_user_id"), table_name="community_profiles")
+    op.drop_index(
+        op.f("ix_community_profiles_city_key_week_start_week_points_user_id"), table_name="community_profiles"
+    )
+    op.drop_table("community_profiles")
+    op.drop_index(op.f("ix_cheers_to_user_id_at_id"), table_name="cheers")
+    op.drop_table("cheers")
+    op.drop_index(op.f("ix_challenge_entries_challenge_id"), table_name="challenge_entries")
+    op.drop_table("challenge_entries")
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_index(op.f("ix_auth_tokens_expires_at"), table_name="auth_tokens")
     op.drop_table("auth_tokens")
@@ -519,3 +733,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_table("labs")
+    op.drop_index("uq_challenges_weekly", table_name="challenges", postgresql_where=sa.text("is_weekly"))
+    op.drop_index(op.f("ix_challenges_end_date"), table_name="challenges")
+    op.drop_table("challenges")
