@@ -9,12 +9,26 @@ from fastapi.staticfiles import StaticFiles
 from kushal.backoffice.context import get_staff_context
 from kushal.backoffice.cookies import ROOT_PATH
 from kushal.backoffice.error_pages import register_error_pages
-from kushal.backoffice.pages import appointments, audit_log, challenges, labs, providers, refills, sign_in
+from kushal.backoffice.pages import (
+    appointments,
+    audit_log,
+    challenges,
+    imports,
+    labs,
+    packages,
+    providers,
+    refills,
+    service_areas,
+    sign_in,
+)
 
 PROTECTED_ROUTERS = [
     refills.router,
     appointments.router,
     labs.router,
+    packages.router,
+    service_areas.router,
+    imports.router,
     providers.router,
     challenges.router,
     audit_log.router,

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import date, datetime
 from typing import NamedTuple
 
@@ -23,10 +23,13 @@ NAVIGATION = {
     ],
     "Catalogue": [
         NavigationLink("Labs", "/backoffice/labs", "building"),
+        NavigationLink("Packages", "/backoffice/packages", "flask-conical"),
+        NavigationLink("Service areas", "/backoffice/service-areas", "map-pin"),
     ],
     "Manage": [
         NavigationLink("Providers", "/backoffice/providers", "stethoscope"),
         NavigationLink("Challenges", "/backoffice/challenges", "trophy"),
+        NavigationLink("Import", "/backoffice/imports", "upload"),
         NavigationLink("Audit log", "/backoffice/audit-log", "scroll-text"),
     ],
 }
@@ -54,6 +57,10 @@ def format_label(enum_value: str) -> str:
     return enum_value.replace("_", " ").capitalize()
 
 
+def list_options(enum_values: Iterable[str]) -> list[tuple[str, str]]:
+    return [(value, format_label(value)) for value in enum_values]
+
+
 ENVIRONMENT = Environment(
     loader=PackageLoader("kushal.backoffice"),
     autoescape=True,
@@ -67,7 +74,9 @@ ENVIRONMENT.filters.update(
     date_time=format_date_time,
     phone=format_phone,
     label=format_label,
+    options=list_options,
     rupees=format_rupees,
+    number="{:,}".format,
 )
 
 

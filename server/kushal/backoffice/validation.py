@@ -8,7 +8,7 @@ MESSAGE_TEMPLATES = {
     "missing": REQUIRED_MESSAGE,
     "string_too_long": "Use at most {max_length} characters",
     "string_pattern_mismatch": "This isn't in the right format",
-    "too_short": "Enter at least {min_length}",
+    "string_too_short": "Use at least {min_length} characters",
     "too_long": "Enter at most {max_length}",
     "int_parsing": "Enter a whole number",
     "float_parsing": "Enter a number",
@@ -26,5 +26,7 @@ MESSAGE_TEMPLATES = {
 def describe_error(error: ErrorDetails) -> str:
     if isinstance(error["input"], str) and not error["input"].strip():
         return REQUIRED_MESSAGE
+    if error["loc"][-1:] == ("pincode",) and error["type"] != "missing":
+        return "Enter a 6-digit pincode"
     template = MESSAGE_TEMPLATES.get(error["type"])
     return template.format(**error.get("ctx", {})) if template else error["msg"]

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
@@ -19,6 +20,17 @@ async def get_lab(session: AsyncSession, *, lab_id: UUID) -> Lab:
     if lab is None:
         raise NotFoundError
     return lab
+
+
+async def get_or_create_lab_ids(session: AsyncSession, *, names: Sequence[str]) -> dict[str, UUID]:
+    """Return the lab id for each of `names`, ignoring case. A new lab has no city and is not certified."""
+    labs = {lab.name.casefold(): lab for lab in await session.scalars(select(Lab))}
+    for name in names:
+        if name.casefold() not in labs:
+            labs[name.casefold()] = Lab(name=name, city="", is_certified=False)
+    session.add_all(labs.values())
+    await session.flush()
+    return {name: labs[name.casefold()].id for name in names}
 
 
 async def save_lab(session: AsyncSession, *, lab: Lab, lab_input: LabInput) -> None:

@@ -1,14 +1,25 @@
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from kushal.catalog.models import PackageCategory
-from kushal.core.schemas import ApiModel, Latitude, Longitude, LongText, Name, Pincode, PricePaise
+from kushal.core.schemas import ApiModel, Latitude, Longitude, LongText, Name, NormalizedText, Pincode, PricePaise
 
 DEFAULT_SORT_ORDER = 1000
+DEFAULT_SLOT_CAPACITY = 10
 
 FastingHours = Annotated[int, Field(ge=0, le=24)]
+PackageCode = Annotated[str, StringConstraints(min_length=1, max_length=80, to_upper=True), NormalizedText]
+TestList = Annotated[list[LongText], Field(min_length=1, max_length=200)]
+AliasList = Annotated[list[LongText], Field(max_length=20)]
+SortOrder = Annotated[int, Field(ge=0, le=1_000_000)]
+SlotCapacity = Annotated[int, Field(gt=0, le=10_000)]
+
+
+def validate_price_order(*, list_price_paise: int, offer_price_paise: int) -> None:
+    if offer_price_paise > list_price_paise:
+        raise ValueError("The offer price can't be above the list price")
 
 
 class LabInput(ApiModel):
@@ -18,22 +29,21 @@ class LabInput(ApiModel):
 
 class PackageInput(ApiModel):
     lab_id: UUID
-    code: Name
+    code: PackageCode
     name: LongText
     category: PackageCategory
-    tests: list[LongText] = Field(min_length=1, max_length=200)
-    aliases: list[LongText] = Field(default=[], max_length=20)
+    tests: TestList
+    aliases: AliasList = Field(default=[])
     list_price_paise: PricePaise
     offer_price_paise: PricePaise
     fasting_hours: FastingHours = 0
     turnaround_hours: Literal[24, 48] = 24
     is_active: bool = True
-    sort_order: int = Field(default=DEFAULT_SORT_ORDER, ge=0, le=1_000_000)
+    sort_order: SortOrder = DEFAULT_SORT_ORDER
 
     @model_validator(mode="after")
     def check_price_order(self) -> Self:
-        if self.offer_price_paise > self.list_price_paise:
-            raise ValueError("The offer price can't be above the list price")
+        validate_price_order(list_price_paise=self.list_price_paise, offer_price_paise=self.offer_price_paise)
         return self
 
 
@@ -56,7 +66,7 @@ class ServiceAreaInput(ApiModel):
     city: Name
     lat: Latitude | None = None
     lng: Longitude | None = None
-    slot_capacity: int = Field(gt=0, le=10_000)
+    slot_capacity: SlotCapacity
 
 
 class CoverageResponse(ApiModel):

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.catalog import search
 from kushal.catalog.models import Lab, Package, PackageCategory
 from kushal.catalog.schemas import PackageInput, PackageResponse
+from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Int32, Page, decode_cursor, split_page
 
 MAX_DISPLAYED_DISCOUNT_PERCENT = 60
@@ -74,6 +75,14 @@ async def find_listed_packages(session: AsyncSession, *, package_ids: Sequence[U
     """Return those of `package_ids` that are active and belong to a certified lab."""
     result = await session.execute(SELECT_LISTED_PACKAGES.where(Package.id.in_(package_ids)))
     return {row["id"]: PackageResponse(**row) for row in result.mappings()}
+
+
+async def get_package(session: AsyncSession, *, package_id: UUID) -> Package:
+    """Return the package with `package_id`, whether or not it is listed."""
+    package = await session.get(Package, package_id)
+    if package is None:
+        raise NotFoundError
+    return package
 
 
 async def upsert_packages(session: AsyncSession, *, packages: Sequence[PackageInput]) -> None:

@@ -26,7 +26,7 @@ async def save_staff_account(session: AsyncSession, *, account_input: StaffAccou
     staff = await find_staff_account(session, email=account_input.email)
     staff = staff or StaffAccount(email=account_input.email, created_at=now)
     staff.name = account_input.name
-    staff.password_hash = await asyncio.to_thread(PASSWORD_CONTEXT.hash, account_input.password.get_secret_value())
+    staff.password_hash = await asyncio.to_thread(PASSWORD_CONTEXT.hash, account_input.password)
     staff.is_enabled = True
     session.add(staff)
     await session.flush()

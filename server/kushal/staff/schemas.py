@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import BaseModel, Field, SecretStr, StringConstraints
+from pydantic import BaseModel, Field, StringConstraints
 
 from kushal.core.schemas import Name, NormalizedText
 
@@ -13,9 +13,9 @@ class StaffAccountInput(BaseModel):
         str, StringConstraints(to_lower=True, max_length=254, pattern=r"^[^@\s]+@[^@\s]+$"), NormalizedText
     ]
     name: Name
-    password: SecretStr = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+    password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH, repr=False)
 
 
 class Credentials(BaseModel):
     email: Annotated[str, StringConstraints(to_lower=True, max_length=254), NormalizedText]
-    password: SecretStr = Field(max_length=MAX_PASSWORD_LENGTH)
+    password: str = Field(max_length=MAX_PASSWORD_LENGTH, repr=False)

@@ -38,7 +38,7 @@ async def authenticate_staff(
     staff = await find_staff_account(session, email=credentials.email)
     # Given None, passlib verifies a dummy hash, so the response time does not reveal whether the email exists.
     password_hash = staff.password_hash if staff is not None and staff.is_enabled else None
-    if not await asyncio.to_thread(PASSWORD_CONTEXT.verify, credentials.password.get_secret_value(), password_hash):
+    if not await asyncio.to_thread(PASSWORD_CONTEXT.verify, credentials.password, password_hash):
         return None
     await session.execute(delete(RateLimitWindow).where(RateLimitWindow.key == email_key))
     return staff

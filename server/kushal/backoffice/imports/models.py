@@ -1,0 +1,16 @@
+from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kushal.core.database import Record
+
+
+class ImportDraft(Record):
+    """An uploaded file between its preview and its confirmation. It is deleted with its staff session."""
+
+    __tablename__ = "import_drafts"
+
+    token_digest: Mapped[str] = mapped_column(ForeignKey("staff_sessions.token_digest", ondelete="CASCADE"), index=True)
+    importer_name: Mapped[str]
+    content: Mapped[bytes]
+    defaults: Mapped[dict[str, str]] = mapped_column(JSONB)
