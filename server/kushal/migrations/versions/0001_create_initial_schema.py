@@ -638,9 +638,27 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("is_daily_total"),
     )
+    op.create_table(
+        "import_drafts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column("importer_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("defaults", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["token_digest"],
+            ["staff_sessions.token_digest"],
+            name=op.f("fk_import_drafts_token_digest"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_drafts")),
+    )
+    op.create_index(op.f("ix_import_drafts_token_digest"), "import_drafts", ["token_digest"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_import_drafts_token_digest"), table_name="import_drafts")
+    op.drop_table("import_drafts")
     op.drop_index(
         "uq_health_samples_daily_total", table_name="health_samples", postgresql_where=sa.text("is_daily_total")
     )
