@@ -57,3 +57,29 @@ test('leaving a form with typed text asks first', async ({ app }) => {
 
   await expect(app.getRadio('Self')).toBeVisible()
 })
+
+test('deleting the selected member returns Home to Self', async ({ app }) => {
+  const account = await createAccount()
+  await account.api.POST('/members', {
+    body: { name: 'Suresh Rao', dob: '1955-02-01', sex: 'male', relation: 'parent' },
+  })
+  await app.open(account)
+  await app.pressRadio('Suresh')
+  await app.pressButton('Family')
+
+  await app.pressButton('Delete Suresh Rao')
+  await app.pressButton('Delete')
+  await app.pressButton('Back')
+
+  await expect(app.getRadio('Self')).toBeChecked()
+})
+
+test('deleting the account returns to sign-in', async ({ app }) => {
+  await app.open(await createAccount())
+  await app.pressButton('Settings')
+
+  await app.pressButton('Delete account')
+  await app.pressButton('Delete everything')
+
+  await expect(app.getText('Sign in with your mobile number')).toBeVisible()
+})

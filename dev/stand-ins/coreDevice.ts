@@ -1,4 +1,5 @@
 import type { CoreDevice } from '@/shared/device'
+import { showToast } from '@/shared/ui'
 
 import { version } from '../../package.json'
 import { phoneSettings } from '../preview/phoneSettings'
@@ -18,6 +19,7 @@ export const coreDevice: CoreDevice = {
   },
   networkMonitor,
   hideSplashScreen: () => {},
+  openAppSettings: () => showToast("A phone opens its settings here. Use the dev panel's permission switches."),
   sharePdf: async ({ uri, fileName }) =>
     Object.assign(document.createElement('a'), { href: uri, download: fileName }).click(),
   DatePicker,

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native'
 import BootSplash from 'react-native-bootsplash'
 import { getVersion } from 'react-native-device-info'
 
@@ -15,6 +16,7 @@ export const coreDevice: CoreDevice = {
   tokenStorage,
   networkMonitor,
   hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  openAppSettings: () => Linking.openSettings(),
   sharePdf,
   DatePicker,
   CheckoutView,

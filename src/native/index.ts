@@ -3,9 +3,17 @@ import type { Device } from '@/shared/device'
 import { coreDevice } from './coreDevice'
 import { documentDevice } from './documentDevice'
 import { healthDevice } from './healthDevice'
+import { nearbyDevice } from './nearbyDevice'
 import { notificationDevice } from './notificationDevice'
 import { createPushDevice } from './pushDevice'
 
 export function createNativeDevice(apiUrl: string): Device {
-  return { ...coreDevice, ...documentDevice, ...healthDevice, ...notificationDevice, ...createPushDevice(apiUrl) }
+  return {
+    ...coreDevice,
+    ...documentDevice,
+    ...healthDevice,
+    ...nearbyDevice,
+    ...notificationDevice,
+    ...createPushDevice(apiUrl),
+  }
 }

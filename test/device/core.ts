@@ -18,6 +18,7 @@ export function createCoreTestDevice(): CoreDevice {
     },
     networkMonitor: buildNetworkMonitor({ isOnline: true }),
     hideSplashScreen: () => {},
+    openAppSettings: () => {},
     sharePdf: async () => {},
     DatePicker: () => null,
     CheckoutView: () => null,

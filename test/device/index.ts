@@ -3,6 +3,7 @@ import type { Device } from '@/shared/device'
 import { createCoreTestDevice } from './core'
 import { createDocumentTestDevice } from './document'
 import { createHealthTestDevice } from './health'
+import { createNearbyTestDevice } from './nearby'
 import { createNotificationTestDevice } from './notification'
 import { createPushTestDevice } from './push'
 
@@ -11,6 +12,7 @@ export function createTestDevice(): Device {
     ...createCoreTestDevice(),
     ...createDocumentTestDevice(),
     ...createHealthTestDevice(),
+    ...createNearbyTestDevice(),
     ...createNotificationTestDevice(),
     ...createPushTestDevice(),
   }

@@ -2,10 +2,10 @@ import { useStore } from 'zustand'
 
 import { listKeys } from '@/shared/lib'
 
-import { PERMISSION_LABELS, type PermissionName, phoneSettings } from '../phoneSettings'
+import { PERMISSION_LABELS, type PermissionName, PHONE_POSITIONS, phoneSettings } from '../phoneSettings'
 
 export function PhoneSection() {
-  const { isAirplaneMode, deniedPermissions } = useStore(phoneSettings)
+  const { isAirplaneMode, deniedPermissions, positionName } = useStore(phoneSettings)
 
   function setPermission(name: PermissionName, isAllowed: boolean) {
     const otherNames = deniedPermissions.filter(deniedName => deniedName !== name)
@@ -33,6 +33,19 @@ export function PhoneSection() {
               onChange={event => setPermission(name, event.target.checked)}
             />{' '}
             {PERMISSION_LABELS[name]}
+          </label>
+        ))}
+      </div>
+      <small>Location</small>
+      <div className="controls">
+        {listKeys(PHONE_POSITIONS).map(name => (
+          <label key={name}>
+            <input
+              type="radio"
+              checked={name === positionName}
+              onChange={() => phoneSettings.setState({ positionName: name })}
+            />{' '}
+            {name}
           </label>
         ))}
       </div>

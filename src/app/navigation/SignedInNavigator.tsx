@@ -9,6 +9,7 @@ import { bookingScreens } from './bookingScreens'
 import { communityScreens } from './communityScreens'
 import { healthScreens } from './healthScreens'
 import { medicineScreens } from './medicineScreens'
+import { nearbyScreens } from './nearbyScreens'
 import { Stack, STACK_SCREEN_OPTIONS } from './Stack'
 import { TabNavigator } from './TabNavigator'
 
@@ -38,6 +39,7 @@ export function SignedInNavigator() {
       {medicineScreens}
       {healthScreens}
       {communityScreens}
+      {nearbyScreens}
     </Stack.Navigator>
   )
 }

@@ -6,7 +6,7 @@ import { MemberAvatar } from './MemberAvatar'
 import { useMembersQuery } from './queries'
 
 interface MemberSheetProps extends SheetProps {
-  value: string
+  value: string | undefined
   onChange(memberId: string): void
 }
 

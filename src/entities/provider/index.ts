@@ -1,2 +1,4 @@
 export * from './provider'
+export * from './ProviderCard'
+export * from './ProviderFacts'
 export * from './queries'

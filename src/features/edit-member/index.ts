@@ -1,1 +1,2 @@
+export * from './DeleteMemberButton'
 export * from './MemberForm'

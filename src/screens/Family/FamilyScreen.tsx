@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
 
 import { MAX_MEMBERS, MemberRow, useMembersQuery } from '@/entities/member'
+import { DeleteMemberButton } from '@/features/edit-member'
 import type { RootStackScreenProps } from '@/shared/navigation'
 import { Button, IconLabel, ListCard, QueryScreen, Screen, StackHeader } from '@/shared/ui'
 
@@ -35,6 +36,7 @@ export function FamilyScreen({ navigation }: RootStackScreenProps<'Family'>) {
                   key={member.id}
                   member={member}
                   onPress={() => navigation.navigate('MemberForm', { memberId: member.id })}
+                  action={<DeleteMemberButton member={member} />}
                 />
               ),
             )}

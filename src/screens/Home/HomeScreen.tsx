@@ -2,6 +2,7 @@ import { useSelectedMemberQuery } from '@/entities/member'
 import { useServices } from '@/shared/services'
 import { QueryBoundary, Screen } from '@/shared/ui'
 
+import { AppointmentsSection } from './AppointmentsSection'
 import { HomeHeader } from './HomeHeader'
 import { Shortcuts } from './Shortcuts'
 import { StepsSection } from './StepsSection'
@@ -20,6 +21,7 @@ export function HomeScreen() {
           <>
             <TodayDosesSection member={member} />
             <UpcomingSection member={member} />
+            <AppointmentsSection memberId={member.id} />
             <StepsSection member={member} />
           </>
         )}

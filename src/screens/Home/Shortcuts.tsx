@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -32,6 +33,7 @@ export function Shortcuts() {
         onPress={() => navigate('Tabs', { screen: 'Tests' })}
       />
       <Shortcut icon={FileText} tone="blue" label={t('home.reports')} onPress={() => navigate('Bookings')} />
+      <Shortcut icon={Stethoscope} tone="rose" label={t('home.nearby')} onPress={() => navigate('Nearby')} />
       <Shortcut icon={Users} tone="amber" label={t('member.family')} onPress={() => navigate('Family')} />
     </Row>
   )

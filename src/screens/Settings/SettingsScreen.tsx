@@ -3,11 +3,13 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import SunMoon from 'lucide-react-native/icons/sun-moon'
+import Trash from 'lucide-react-native/icons/trash'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
 
 import { useAddressesQuery } from '@/entities/address'
 import { MAX_MEMBERS, useMembersQuery } from '@/entities/member'
+import { DeleteAccountSheet } from '@/features/delete-account'
 import { SignOutSheet } from '@/features/sign-out'
 import { LANGUAGE_NAMES, LANGUAGES } from '@/shared/i18n'
 import { useDisclosure } from '@/shared/lib'
@@ -29,6 +31,7 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
   const members = useMembersQuery().data
   const addresses = useAddressesQuery().data
   const signOutSheet = useDisclosure()
+  const deleteAccountSheet = useDisclosure()
 
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
@@ -76,12 +79,14 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
           onPress={() => navigation.navigate('Privacy')}
         />
         <SettingsRow icon={LogOut} tone="blue" title={t('settings.signOut')} onPress={signOutSheet.open} />
+        <SettingsRow icon={Trash} tone="red" title={t('settings.deleteAccount')} onPress={deleteAccountSheet.open} />
       </ListCard>
       <Disclaimer />
       <Text variant="caption" color="secondaryText" align="center">
         {t('settings.version', { version: device.appVersion })}
       </Text>
       <SignOutSheet disclosure={signOutSheet} warning={<UnsentDosesWarning />} />
+      <DeleteAccountSheet disclosure={deleteAccountSheet} />
     </Screen>
   )
 }

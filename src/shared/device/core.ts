@@ -43,6 +43,8 @@ export interface CoreDevice {
   tokenStorage: TokenStorage
   networkMonitor: NetworkMonitor
   hideSplashScreen(): void
+  /** Opens this app's page in the phone's settings. */
+  openAppSettings(): void
   /** Opens the share sheet for a local PDF. It also resolves if the user cancels. */
   sharePdf(file: { uri: string; fileName: string }): Promise<void>
   DatePicker: ComponentType<DatePickerProps>

@@ -1,6 +1,6 @@
 import { i18n } from '@/shared/i18n'
 
-import { countDaysBetween, type TimeInput, toIst } from './time'
+import { combineIst, countDaysBetween, type TimeInput, toIst } from './time'
 
 type DayPeriod = 'earlyMorning' | 'morning' | 'afternoon' | 'evening' | 'night'
 
@@ -15,6 +15,11 @@ export function getDayPeriod(time: TimeInput): DayPeriod {
 /** "8:30 pm" */
 export function formatTime(time: TimeInput): string {
   return i18n.t(`time.clock.${getDayPeriod(time)}`, { time: toIst(time).format('h:mm') })
+}
+
+/** Formats an IST `clockTime` (HH:mm) as "8:30 pm". */
+export function formatClockTime(clockTime: string): string {
+  return formatTime(combineIst('2000-01-01', clockTime))
 }
 
 /** "Sat" */

@@ -6,6 +6,7 @@ import type { BookingRoutes } from './bookingRoutes'
 import type { CommunityRoutes } from './communityRoutes'
 import type { HealthRoutes } from './healthRoutes'
 import type { MedicineRoutes } from './medicineRoutes'
+import type { NearbyRoutes } from './nearbyRoutes'
 
 export type TabParamList = {
   Home: undefined
@@ -19,7 +20,8 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   BookingRoutes &
   MedicineRoutes &
   HealthRoutes &
-  CommunityRoutes
+  CommunityRoutes &
+  NearbyRoutes
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

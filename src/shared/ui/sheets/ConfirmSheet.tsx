@@ -5,7 +5,7 @@ import { ErrorNotice } from '../feedback/ErrorNotice'
 import { Text } from '../primitives/Text'
 import { Sheet, type SheetProps } from './Sheet'
 
-interface ConfirmSheetProps extends SheetProps {
+export interface ConfirmSheetProps extends SheetProps {
   /** Says what will be lost. */
   message: string
   confirmLabel: string

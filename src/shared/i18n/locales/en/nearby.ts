@@ -60,5 +60,6 @@ export const nearby = {
   pharmacyTitle: 'Whose pharmacy is this?',
   pharmacyOf: 'Pharmacy for {{names}}',
   pharmacyHintTitle: 'Refills in one tap',
+  pharmacyOffer: 'Set this as a pharmacy, and we send refill orders here.',
   pharmacyHint: 'Refills go here unless a medicine has its own pharmacy.',
 }

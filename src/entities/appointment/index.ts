@@ -1,0 +1,2 @@
+export * from './AppointmentCard'
+export * from './queries'
