@@ -12,11 +12,11 @@ from kushal.backoffice.imports.importer import Importer, ImportRow
 from kushal.backoffice.imports.plan import apply_import_plan, build_import_plan
 from kushal.backoffice.imports.preview import format_plan
 from kushal.backoffice.imports.registry import IMPORTERS, get_importer
-from kushal.backoffice.imports.tables import MAX_FILE_BYTES
 from kushal.backoffice.validation import describe_error
 from kushal.core.clock import SystemClock
 from kushal.core.database import create_database_engine
 from kushal.core.settings import DatabaseSettings
+from kushal.files.service import MAX_FILE_BYTES
 from kushal.main import create_api
 from kushal.migrations import upgrade_database
 from kushal.staff.accounts import disable_staff_account, save_staff_account

@@ -43,6 +43,7 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     items: [{ packageId, name, category, listPricePaise, offerPricePaise }],
     packageIds: [packageId],
     customTests: [],
+    prescriptionFileId: null,
     amountPaise: offerPricePaise,
     fastingHours: 10,
     turnaroundHours: 24,
@@ -62,10 +63,12 @@ export function buildBooking(overrides: Partial<Booking> = {}): Booking {
     reportReadyAt: null,
     cancelledAt: null,
     reportDueAt: null,
+    reportFileId: null,
     isDelayed: false,
     canCancel: true,
     canReschedule: true,
     needsNewSlot: false,
+    minLeadHours: 3,
     ...overrides,
   }
 }

@@ -12,6 +12,8 @@ from kushal.backoffice.error_pages import register_error_pages
 from kushal.backoffice.pages import (
     appointments,
     audit_log,
+    booking_actions,
+    bookings,
     challenges,
     imports,
     labs,
@@ -23,6 +25,8 @@ from kushal.backoffice.pages import (
 )
 
 PROTECTED_ROUTERS = [
+    bookings.router,
+    booking_actions.router,
     refills.router,
     appointments.router,
     labs.router,
@@ -49,7 +53,7 @@ async def add_security_headers(request: Request, call_next: Callable[[Request], 
 
 
 async def redirect_to_start_page() -> Response:
-    return RedirectResponse(f"{ROOT_PATH}/labs", status_code=303)
+    return RedirectResponse(f"{ROOT_PATH}/bookings", status_code=303)
 
 
 def mount_backoffice(app: FastAPI) -> None:

@@ -10,8 +10,6 @@ from kushal.catalog.schemas import FastingHours
 from kushal.core.money import format_rupees
 
 MAX_PRICE_PAISE = 50_000_000
-# Above the 10 MB file limits, so that a file somewhat too large is refused on its form and not with a bare 413.
-MAX_UPLOAD_BODY_BYTES = 32 * 1024 * 1024
 
 RUPEES_PATTERN = re.compile(
     r"""(?:₹|rs\.?|inr)?

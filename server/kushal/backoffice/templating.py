@@ -18,6 +18,7 @@ class NavigationLink(NamedTuple):
 
 NAVIGATION = {
     "Operations": [
+        NavigationLink("Bookings", "/backoffice/bookings", "clipboard-list"),
         NavigationLink("Refills", "/backoffice/refills", "pill"),
         NavigationLink("Appointments", "/backoffice/appointments", "calendar-check"),
     ],

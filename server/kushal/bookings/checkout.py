@@ -27,6 +27,7 @@ async def start_payment(
         session,
         provider=provider,
         booking_id=booking.id,
+        user_id=booking.user_id,
         amount_paise=booking.amount_paise,
         return_url=return_url,
         now=now,

@@ -19,6 +19,7 @@ from kushal.bookings.slots import reserve_slot
 from kushal.bookings.states import UNPAID_STATES
 from kushal.catalog.schemas import PackageResponse
 from kushal.catalog.service import find_listed_packages
+from kushal.files.service import attach_prescription
 from kushal.members.addresses import get_address
 from kushal.members.service import get_member
 
@@ -76,7 +77,9 @@ async def create_booking(
     member = await get_member(session, user_id=user_id, member_id=booking_input.member_id)
     address = await get_address(session, user_id=user_id, address_id=booking_input.address_id)
     packages = await _get_packages(session, package_ids=booking_input.package_ids)
-    if not packages and not booking_input.custom_tests:
+    if booking_input.prescription_file_id is not None:
+        await attach_prescription(session, user_id=user_id, file_id=booking_input.prescription_file_id)
+    elif not packages and not booking_input.custom_tests:
         raise BookingEmptyError
     await _enforce_unpaid_limit(session, user_id=user_id)
     await reserve_slot(session, pincode=address.pincode, slot_start=booking_input.slot_start, now=now)
@@ -95,10 +98,11 @@ async def create_booking(
         pincode=address.pincode,
         contact_phone=address.contact_phone,
         custom_tests=booking_input.custom_tests,
+        prescription_file_id=booking_input.prescription_file_id,
         slot_start=booking_input.slot_start,
         created_at=now,
     )
-    _apply_packages(booking, packages=packages, needs_quote=bool(booking_input.custom_tests))
+    _apply_packages(booking, packages=packages, needs_quote=bool(booking_input.custom_tests) or not packages)
     session.add(booking)
     await session.flush()
     return booking

@@ -6,7 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.bookings.checkout import verify_payment, verify_pending_payment
 from kushal.bookings.models import Booking, BookingState, CancelReason
+from kushal.bookings.notices import enqueue_booking_sms
+from kushal.bookings.queues import build_delay_condition
 from kushal.bookings.service import cancel_booking
+from kushal.bookings.states import publish_booking_change
 from kushal.core.jobs import MAX_ROWS_PER_SWEEP, Job, process_due_rows
 from kushal.core.runtime import Runtime
 from kushal.payments.errors import ProcessorUnavailableError
@@ -51,10 +54,24 @@ async def expire_unpaid_bookings(runtime: Runtime, *, provider: PaymentProvider)
             )
             if booking is not None:
                 await cancel_booking(session, booking=booking, reason=CancelReason.PAYMENT_EXPIRED, now=now)
+                text = "It wasn't paid in time, so it is cancelled. You can book again in the app."
+                await enqueue_booking_sms(session, booking=booking, text=text, now=now)
+
+
+async def announce_delayed_reports(runtime: Runtime) -> None:
+    """Notify open apps once when a report becomes overdue, since no request causes that change."""
+
+    async def announce_delay(session: AsyncSession, booking: Booking) -> None:
+        booking.is_delay_announced = True
+        await publish_booking_change(session, booking=booking)
+
+    is_due = build_delay_condition(runtime.clock.get_now()) & ~Booking.is_delay_announced
+    await process_due_rows(runtime, model=Booking, is_due=is_due, process_row=announce_delay)
 
 
 def list_booking_jobs(provider: PaymentProvider) -> list[Job]:
     return [
         Job(partial(verify_due_payments, provider=provider), interval_seconds=15),
         Job(partial(expire_unpaid_bookings, provider=provider), interval_seconds=15),
+        Job(announce_delayed_reports, interval_seconds=15),
     ]

@@ -38,6 +38,8 @@ class Booking(Record):
         Index("ix_bookings_user_listing", "user_id", "slot_start", "id"),
         Index("ix_bookings_capacity", "pincode", "slot_start", postgresql_where=text("state <> 'cancelled'")),
         Index("ix_bookings_payment_due", "payment_due_at", postgresql_where=text("state = 'pending_payment'")),
+        Index("ix_bookings_queue", "state", "slot_start"),
+        Index("ix_bookings_report_due", "report_due_at", postgresql_where=text("state = 'sample_collected'")),
     )
 
     number: Mapped[int] = mapped_column(Identity(start=100_001), unique=True)
@@ -54,11 +56,12 @@ class Booking(Record):
     address_label: Mapped[str]
     address_line: Mapped[str]
     pincode: Mapped[str]
-    contact_phone: Mapped[str]
+    contact_phone: Mapped[str] = mapped_column(index=True)
     # Serialized schemas.BookingItem objects.
     items: Mapped[list[dict[str, JsonValue]]] = mapped_column(JSONB)
 
     custom_tests: Mapped[list[str]]
+    prescription_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id", ondelete="SET NULL"), index=True)
     slot_start: Mapped[datetime]
     amount_paise: Mapped[int | None]
     fasting_hours: Mapped[int]
@@ -66,6 +69,9 @@ class Booking(Record):
     payment_due_at: Mapped[datetime | None]
     collector_name: Mapped[str | None]
     collector_phone: Mapped[str | None]
+    report_due_at: Mapped[datetime | None]
+    is_delay_announced: Mapped[bool] = mapped_column(default=False)
+    report_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id", ondelete="SET NULL"), index=True)
 
     state: Mapped[BookingState]
     cancel_reason: Mapped[CancelReason | None]
@@ -88,3 +94,7 @@ class Booking(Record):
     @property
     def code(self) -> str:
         return f"K-{self.number}"
+
+    def is_report_delayed(self, now: datetime) -> bool:
+        is_overdue = self.report_due_at is not None and now > self.report_due_at
+        return self.state is BookingState.SAMPLE_COLLECTED and is_overdue

@@ -1,6 +1,6 @@
 """Reads bookings as API responses."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 
 from kushal.bookings.models import Booking, BookingState
 from kushal.bookings.schemas import BookingDefaultResponse, BookingResponse, BookingScope, StoredBookingFields
-from kushal.bookings.service import can_reschedule, needs_new_slot
+from kushal.bookings.service import can_reschedule, get_lead_hours, needs_new_slot
 from kushal.bookings.states import FINAL_STATES, USER_CANCELLABLE_STATES
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Page, decode_cursor, split_page
@@ -30,17 +30,6 @@ SCOPE_CONDITIONS: dict[BookingScope, ColumnElement[bool]] = {
 }
 
 
-def get_report_due_at(booking: Booking) -> datetime | None:
-    if booking.sample_collected_at is None:
-        return None
-    return booking.sample_collected_at + timedelta(hours=booking.turnaround_hours)
-
-
-def is_report_delayed(booking: Booking, *, now: datetime) -> bool:
-    report_due_at = get_report_due_at(booking)
-    return booking.state is BookingState.SAMPLE_COLLECTED and report_due_at is not None and now > report_due_at
-
-
 def _build_response(booking: Booking, *, now: datetime) -> BookingResponse:
     stored_fields = StoredBookingFields.model_validate(booking)
     latest_payment = booking.payments[-1] if booking.payments else None
@@ -50,11 +39,11 @@ def _build_response(booking: Booking, *, now: datetime) -> BookingResponse:
         payment_state=latest_payment.state if latest_payment else None,
         payment_ref=latest_payment.order_id if latest_payment else None,
         refund=latest_payment.refund if latest_payment else None,
-        report_due_at=get_report_due_at(booking),
-        is_delayed=is_report_delayed(booking, now=now),
+        is_delayed=booking.is_report_delayed(now),
         can_cancel=booking.state in USER_CANCELLABLE_STATES,
         can_reschedule=can_reschedule(booking, now=now),
         needs_new_slot=needs_new_slot(booking, now=now),
+        min_lead_hours=get_lead_hours(booking),
     )
 
 

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Depends, Query, Request
 
 from kushal.auth.dependencies import UserIdDep, get_identity
 from kushal.bookings import checkout, creation, queries, service, slots
@@ -24,9 +25,13 @@ router = APIRouter(tags=["bookings"])
 
 @router.get("/slots", dependencies=[Depends(get_identity)])
 async def list_slots(
-    pincode: Pincode, session: SessionDep, now: NowDep, date: CalendarDate | None = None
+    pincode: Pincode,
+    session: SessionDep,
+    now: NowDep,
+    date: CalendarDate | None = None,
+    lead_hours: Annotated[int, Query(alias="minLeadHours", ge=slots.MIN_LEAD_HOURS, le=24)] = slots.MIN_LEAD_HOURS,
 ) -> ItemList[SlotResponse]:
-    return ItemList(items=await slots.list_slots(session, pincode=pincode, day=date, now=now))
+    return ItemList(items=await slots.list_slots(session, pincode=pincode, day=date, lead_hours=lead_hours, now=now))
 
 
 @router.get("/booking-defaults")

@@ -37,6 +37,7 @@ class BookingInput(ApiModel):
     slot_start: Instant
     package_ids: list[UUID] = Field(default=[], max_length=MAX_ITEMS)
     custom_tests: list[Name] = Field(default=[], max_length=MAX_ITEMS)
+    prescription_file_id: UUID | None = None
 
 
 class RescheduleInput(ApiModel):
@@ -73,12 +74,15 @@ class StoredBookingFields(ApiModel):
     slot_start: datetime
     items: list[BookingItem]
     custom_tests: list[str]
+    prescription_file_id: UUID | None
     amount_paise: int | None
     fasting_hours: int
     turnaround_hours: int
     payment_due_at: datetime | None
     collector_name: str | None
     collector_phone: str | None
+    report_due_at: datetime | None
+    report_file_id: UUID | None
     cancel_reason: CancelReason | None
     cancel_note: str | None
     created_at: datetime
@@ -95,11 +99,11 @@ class BookingResponse(StoredBookingFields):
     payment_state: PaymentState | None = Field(description="State of the latest payment attempt")
     payment_ref: str | None
     refund: RefundResponse | None
-    report_due_at: datetime | None
     is_delayed: bool
     can_cancel: bool
     can_reschedule: bool
     needs_new_slot: bool
+    min_lead_hours: int = Field(description="How far ahead a new slot must be")
 
 
 class BookingDefaultResponse(ApiModel):

@@ -49,13 +49,13 @@ def _has_unpaid_quote(booking: Booking) -> bool:
     return booking.state is BookingState.PENDING_PAYMENT and booking.quoted_at is not None
 
 
-def _get_lead_hours(booking: Booking) -> int:
+def get_lead_hours(booking: Booking) -> int:
     # The user learns of a quote's fasting time only after choosing the slot.
     return max(MIN_LEAD_HOURS, booking.fasting_hours) if _has_unpaid_quote(booking) else MIN_LEAD_HOURS
 
 
 def needs_new_slot(booking: Booking, *, now: datetime) -> bool:
-    lead_hours = _get_lead_hours(booking)
+    lead_hours = get_lead_hours(booking)
     return _has_unpaid_quote(booking) and not has_lead_time(booking.slot_start, now=now, lead_hours=lead_hours)
 
 
@@ -74,7 +74,7 @@ async def reschedule_booking(session: AsyncSession, *, booking: Booking, slot_st
     if not can_reschedule(booking, now=now):
         raise RescheduleWindowClosedError(hours=MIN_LEAD_HOURS)
     await reserve_slot(
-        session, pincode=booking.pincode, slot_start=slot_start, now=now, lead_hours=_get_lead_hours(booking)
+        session, pincode=booking.pincode, slot_start=slot_start, now=now, lead_hours=get_lead_hours(booking)
     )
     booking.slot_start = slot_start
     if booking.state is BookingState.COLLECTOR_ASSIGNED:

@@ -48,7 +48,9 @@ async def _find_full_slots(
     return set(full_slots)
 
 
-async def list_slots(session: AsyncSession, *, pincode: str, day: date | None, now: datetime) -> list[SlotResponse]:
+async def list_slots(
+    session: AsyncSession, *, pincode: str, day: date | None, lead_hours: int, now: datetime
+) -> list[SlotResponse]:
     """Return the slots of `day`, or of the whole booking period if `day` is None."""
     area = await session.get(ServiceArea, pincode)
     if area is None:
@@ -59,7 +61,7 @@ async def list_slots(session: AsyncSession, *, pincode: str, day: date | None, n
     full_slots = await _find_full_slots(session, area=area, slot_starts=slot_starts)
 
     def get_availability(slot_start: datetime) -> SlotAvailability:
-        if not has_lead_time(slot_start, now=now):
+        if not has_lead_time(slot_start, now=now, lead_hours=lead_hours):
             return SlotAvailability.BELOW_MIN_LEAD_TIME
         return SlotAvailability.AT_CAPACITY if slot_start in full_slots else SlotAvailability.AVAILABLE
 

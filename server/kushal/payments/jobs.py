@@ -3,6 +3,7 @@ from functools import partial
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kushal.core.events import PushTopic, publish_event
 from kushal.core.jobs import Job, process_due_rows
 from kushal.core.runtime import Runtime
 from kushal.payments.errors import ProcessorUnavailableError
@@ -30,6 +31,10 @@ async def send_refunds(runtime: Runtime, *, provider: PaymentProvider) -> None:
             return
         refund.state = RefundState.COMPLETED
         refund.completed_at = now
+        if payment.user_id is not None:
+            await publish_event(
+                session, user_id=payment.user_id, topic=PushTopic.BOOKINGS, record_id=payment.booking_id
+            )
 
     is_due = (Refund.state == RefundState.INITIATED) & (Refund.next_attempt_at <= now)
     await process_due_rows(runtime, model=Refund, is_due=is_due, process_row=send_refund)

@@ -36,6 +36,8 @@ class Payment(Record):
 
     # No foreign key: a payment outlives the booking of a deleted account.
     booking_id: Mapped[UUID] = mapped_column(index=True)
+    # The account to notify when a refund completes.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     amount_paise: Mapped[int]
     state: Mapped[PaymentState]
     order_id: Mapped[str]

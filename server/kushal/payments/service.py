@@ -37,6 +37,7 @@ async def get_or_create_pending_payment(
     *,
     provider: PaymentProvider,
     booking_id: UUID,
+    user_id: UUID,
     amount_paise: int,
     return_url: str,
     now: datetime,
@@ -54,6 +55,7 @@ async def get_or_create_pending_payment(
     payment = Payment(
         id=payment_id,
         booking_id=booking_id,
+        user_id=user_id,
         amount_paise=amount_paise,
         state=PaymentState.PENDING,
         order_id=order.order_id,

@@ -6,7 +6,8 @@ from openpyxl import Workbook
 from kushal.backoffice.imports.packages import PACKAGE_IMPORTER
 from kushal.backoffice.imports.plan import build_import_plan
 from kushal.backoffice.imports.service_areas import SERVICE_AREA_IMPORTER
-from kushal.backoffice.imports.tables import MAX_FILE_BYTES, MAX_ROWS
+from kushal.backoffice.imports.tables import MAX_ROWS
+from kushal.files.service import MAX_FILE_BYTES
 from kushal.staff.errors import StaffActionError
 
 

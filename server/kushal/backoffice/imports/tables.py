@@ -11,10 +11,9 @@ from zipfile import BadZipFile, ZipFile, is_zipfile
 
 from openpyxl import load_workbook
 
+from kushal.files.service import MAX_FILE_BYTES, MAX_FILE_MEGABYTES
 from kushal.staff.errors import StaffActionError
 
-MAX_FILE_MEGABYTES = 10
-MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_UNCOMPRESSED_BYTES = 10 * MAX_FILE_BYTES
 MAX_ROWS = 50_000
 MAX_COLUMNS = 100

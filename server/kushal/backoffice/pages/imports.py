@@ -5,12 +5,12 @@ from fastapi.responses import RedirectResponse
 from sqlalchemy import delete, select
 
 from kushal.backoffice.context import StaffContext, StaffContextDep
-from kushal.backoffice.fields import MAX_UPLOAD_BODY_BYTES
 from kushal.backoffice.imports.models import ImportDraft
 from kushal.backoffice.imports.plan import apply_import_plan, build_import_plan, read_import_file
 from kushal.backoffice.imports.preview import MAX_LISTED_ROWS, describe_changes
 from kushal.backoffice.imports.registry import IMPORTERS, get_importer
-from kushal.backoffice.imports.tables import MAX_FILE_MEGABYTES, MAX_ROWS
+from kushal.backoffice.imports.tables import MAX_ROWS
+from kushal.files.service import MAX_FILE_MEGABYTES, MAX_UPLOAD_BODY_BYTES
 from kushal.staff.errors import StaffActionError
 
 router = APIRouter(prefix="/imports")

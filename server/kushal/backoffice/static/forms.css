@@ -48,6 +48,8 @@ input[type="file"] { padding: 16px; border-style: dashed; }
 .checkbox { display: flex; align-items: center; gap: 12px; }
 .checkbox input { width: 20px; min-height: 20px; margin: 0; accent-color: var(--primary); }
 summary { font-weight: 500; color: var(--primary); cursor: pointer; }
+summary.danger { color: var(--red); }
+.quote-line { display: grid; grid-template-columns: minmax(0, 1fr) min(140px, 35%); gap: 16px; }
 details[open] > summary { margin-bottom: 16px; }
 
 .search { position: relative; width: 280px; max-width: 100%; }

@@ -41,35 +41,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_labs_name")),
     )
     op.create_table(
-        "payments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("booking_id", sa.Uuid(), nullable=False),
-        sa.Column("amount_paise", sa.Integer(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum("pending", "captured", "failed", name="paymentstate", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("order_id", sa.Text(), nullable=False),
-        sa.Column("checkout_url", sa.Text(), nullable=False),
-        sa.Column("attempt_number", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("next_verification_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("amount_paise > 0", name=op.f("ck_payments_amount_paise")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
-    )
-    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
-    op.create_index(
-        "ix_payments_due",
-        "payments",
-        ["next_verification_at"],
-        unique=False,
-        postgresql_where=sa.text("state = 'pending'"),
-    )
-    op.create_index(
-        "uq_payments_pending", "payments", ["booking_id"], unique=True, postgresql_where=sa.text("state = 'pending'")
-    )
-    op.create_table(
         "providers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("registration_number", sa.Text(), nullable=False),
@@ -268,6 +239,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind", sa.Enum("prescription", "report", name="filekind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delete_after", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "owner_user_id IS NOT NULL OR delete_after IS NOT NULL", name=op.f("ck_files_owner_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_files_owner_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(
+        "ix_files_delete_after",
+        "files",
+        ["delete_after"],
+        unique=False,
+        postgresql_where=sa.text("delete_after IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_files_owner_user_id"), "files", ["owner_user_id"], unique=False)
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -365,6 +363,38 @@ def upgrade() -> None:
     )
     op.create_index("uq_packages_lab_id_code", "packages", ["lab_id", "code"], unique=True)
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_paise", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "captured", "failed", name="paymentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Text(), nullable=False),
+        sa.Column("checkout_url", sa.Text(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_verification_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_paise > 0", name=op.f("ck_payments_amount_paise")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_payments_user_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_index(
+        "ix_payments_due",
+        "payments",
+        ["next_verification_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(op.f("ix_payments_user_id"), "payments", ["user_id"], unique=False)
+    op.create_index(
+        "uq_payments_pending", "payments", ["booking_id"], unique=True, postgresql_where=sa.text("state = 'pending'")
+    )
+    op.create_table(
         "points_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -379,24 +409,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_points_events_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_points_events")),
         sa.UniqueConstraint("user_id", "day", "reason", name=op.f("uq_points_events_user_id_day_reason")),
-    )
-    op.create_table(
-        "refunds",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("payment_id", sa.Uuid(), nullable=False),
-        sa.Column("amount_paise", sa.Integer(), nullable=False),
-        sa.Column(
-            "state", sa.Enum("initiated", "completed", name="refundstate", native_enum=False, length=32), nullable=False
-        ),
-        sa.Column("initiated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
-        sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
-    )
-    op.create_index(
-        "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
     )
     op.create_table(
         "staff_sessions",
@@ -474,6 +486,7 @@ def upgrade() -> None:
         sa.Column("contact_phone", sa.Text(), nullable=False),
         sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("custom_tests", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("prescription_file_id", sa.Uuid(), nullable=True),
         sa.Column("slot_start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("amount_paise", sa.Integer(), nullable=True),
         sa.Column("fasting_hours", sa.Integer(), nullable=False),
@@ -481,6 +494,9 @@ def upgrade() -> None:
         sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("collector_name", sa.Text(), nullable=True),
         sa.Column("collector_phone", sa.Text(), nullable=True),
+        sa.Column("report_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_delay_announced", sa.Boolean(), nullable=False),
+        sa.Column("report_file_id", sa.Uuid(), nullable=True),
         sa.Column(
             "state",
             sa.Enum(
@@ -527,6 +543,12 @@ def upgrade() -> None:
             ["address_id"], ["addresses.id"], name=op.f("fk_bookings_address_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_bookings_member_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(
+            ["prescription_file_id"], ["files.id"], name=op.f("fk_bookings_prescription_file_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_file_id"], ["files.id"], name=op.f("fk_bookings_report_file_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bookings_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
         sa.UniqueConstraint("number", name=op.f("uq_bookings_number")),
@@ -540,6 +562,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state <> 'cancelled'"),
     )
+    op.create_index(op.f("ix_bookings_contact_phone"), "bookings", ["contact_phone"], unique=False)
     op.create_index(op.f("ix_bookings_member_id"), "bookings", ["member_id"], unique=False)
     op.create_index(
         "ix_bookings_payment_due",
@@ -548,6 +571,16 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("state = 'pending_payment'"),
     )
+    op.create_index(op.f("ix_bookings_prescription_file_id"), "bookings", ["prescription_file_id"], unique=False)
+    op.create_index("ix_bookings_queue", "bookings", ["state", "slot_start"], unique=False)
+    op.create_index(
+        "ix_bookings_report_due",
+        "bookings",
+        ["report_due_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'sample_collected'"),
+    )
+    op.create_index(op.f("ix_bookings_report_file_id"), "bookings", ["report_file_id"], unique=False)
     op.create_index("ix_bookings_user_listing", "bookings", ["user_id", "slot_start", "id"], unique=False)
     op.create_table(
         "feed_entries",
@@ -654,9 +687,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_import_drafts")),
     )
     op.create_index(op.f("ix_import_drafts_token_digest"), "import_drafts", ["token_digest"], unique=False)
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_paise", sa.Integer(), nullable=False),
+        sa.Column(
+            "state", sa.Enum("initiated", "completed", name="refundstate", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("initiated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_refunds_payment_id")),
+    )
+    op.create_index(
+        "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
+    op.drop_table("refunds")
     op.drop_index(op.f("ix_import_drafts_token_digest"), table_name="import_drafts")
     op.drop_table("import_drafts")
     op.drop_index(
@@ -672,10 +725,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_feed_entries_challenge_id"), table_name="feed_entries")
     op.drop_table("feed_entries")
     op.drop_index("ix_bookings_user_listing", table_name="bookings")
+    op.drop_index(op.f("ix_bookings_report_file_id"), table_name="bookings")
+    op.drop_index(
+        "ix_bookings_report_due", table_name="bookings", postgresql_where=sa.text("state = 'sample_collected'")
+    )
+    op.drop_index("ix_bookings_queue", table_name="bookings")
+    op.drop_index(op.f("ix_bookings_prescription_file_id"), table_name="bookings")
     op.drop_index(
         "ix_bookings_payment_due", table_name="bookings", postgresql_where=sa.text("state = 'pending_payment'")
     )
     op.drop_index(op.f("ix_bookings_member_id"), table_name="bookings")
+    op.drop_index(op.f("ix_bookings_contact_phone"), table_name="bookings")
     op.drop_index("ix_bookings_capacity", table_name="bookings", postgresql_where=sa.text("state <> 'cancelled'"))
     op.drop_index(op.f("ix_bookings_address_id"), table_name="bookings")
     op.drop_table("bookings")
@@ -688,9 +748,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_staff_sessions_staff_id"), table_name="staff_sessions")
     op.drop_index(op.f("ix_staff_sessions_expires_at"), table_name="staff_sessions")
     op.drop_table("staff_sessions")
-    op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
-    op.drop_table("refunds")
     op.drop_table("points_events")
+    op.drop_index("uq_payments_pending", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
+    op.drop_index(op.f("ix_payments_user_id"), table_name="payments")
+    op.drop_index("ix_payments_due", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
+    op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index("uq_packages_lab_id_code", table_name="packages")
     op.drop_index(
         "ix_packages_search_words",
@@ -709,6 +772,9 @@ def downgrade() -> None:
     op.drop_table("packages")
     op.drop_index("uq_members_self", table_name="members", postgresql_where=sa.text("relation = 'self'"))
     op.drop_table("members")
+    op.drop_index(op.f("ix_files_owner_user_id"), table_name="files")
+    op.drop_index("ix_files_delete_after", table_name="files", postgresql_where=sa.text("delete_after IS NOT NULL"))
+    op.drop_table("files")
     op.drop_index(op.f("ix_community_profiles_pincode_week_start_week_points_user_id"), table_name="community_profiles")
     op.drop_index(
         op.f("ix_community_profiles_city_key_week_start_week_points_user_id"), table_name="community_profiles"
@@ -746,10 +812,6 @@ def downgrade() -> None:
     )
     op.drop_index("ix_providers_directory", table_name="providers")
     op.drop_table("providers")
-    op.drop_index("uq_payments_pending", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
-    op.drop_index("ix_payments_due", table_name="payments", postgresql_where=sa.text("state = 'pending'"))
-    op.drop_index(op.f("ix_payments_booking_id"), table_name="payments")
-    op.drop_table("payments")
     op.drop_table("labs")
     op.drop_index("uq_challenges_weekly", table_name="challenges", postgresql_where=sa.text("is_weekly"))
     op.drop_index(op.f("ix_challenges_end_date"), table_name="challenges")

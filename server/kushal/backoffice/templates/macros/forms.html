@@ -77,16 +77,16 @@
 {% call(_) form(action, class="inline") %}{{ hidden_fields(values) }}{{ submit(label, icon_name, variant) }}{% endcall %}
 {% endmacro %}
 
-{# A destructive action_button, which first shows `question` and its `consequence`. #}
-{% macro confirm_button(action, label, question, consequence, values={}) %}
-<button type="button" class="button danger" popovertarget="{{ action }}:dialog">{{ label }}</button>
+{# An irreversible action_button, which first shows `question` and its `consequence`. #}
+{% macro confirm_button(action, label, question, consequence, values={}, variant="danger") %}
+<button type="button" class="button {{ variant }}" popovertarget="{{ action }}:dialog">{{ label }}</button>
 <div id="{{ action }}:dialog" class="card dialog" role="dialog" aria-label="{{ question }}" popover>
   {% call(_) form(action) %}
   {{ hidden_fields(values) }}
   <h2>{{ question }}</h2>
   <p class="secondary">{{ consequence }}</p>
   <div class="row">
-    {{ submit(label, variant="danger") }}
+    {{ submit(label, variant=variant) }}
     <button type="button" class="button text" popovertarget="{{ action }}:dialog">Go back</button>
   </div>
   {% endcall %}

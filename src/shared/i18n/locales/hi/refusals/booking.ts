@@ -11,5 +11,8 @@ export const bookingRefusals = {
   payment_window_expired: 'भुगतान का समय खत्म हो गया। कृपया फिर बुक करें।',
   new_slot_required: 'आपका समय अब बहुत पास है। भुगतान से पहले नया समय चुनें।',
   reschedule_window_closed: 'बुकिंग का समय {{hours}} घंटे पहले तक ही बदला जा सकता है।',
+  file_type_unsupported: 'यह फ़ाइल JPEG, PNG या PDF नहीं है। कृपया दूसरी चुनें।',
+  file_too_large: 'यह फ़ाइल {{megabytes}} MB से बड़ी है। कृपया छोटी फ़ाइल चुनें।',
+  prescription_not_found: 'यह पर्चा अब हमारे पास नहीं है। इसे हटाकर फिर से जोड़ें।',
   processor_unavailable: 'बैंक से संपर्क नहीं हो सका। फिर कोशिश करें; पैसा दो बार नहीं कटेगा।',
 }
