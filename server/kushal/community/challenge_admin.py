@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,11 @@ from kushal.core.clock import get_ist_date
 from kushal.core.errors import NotFoundError
 
 WEEKLY_STEP_TARGET = 50_000
+
+_COUNT_ENTRIES = select(func.count()).where(ChallengeEntry.challenge_id == Challenge.id)
+SELECT_CHALLENGES_WITH_COUNTS = select(
+    Challenge, _COUNT_ENTRIES.scalar_subquery(), _COUNT_ENTRIES.where(ChallengeEntry.is_completed).scalar_subquery()
+).order_by(Challenge.end_date.desc(), Challenge.id)
 
 
 async def create_weekly_challenge(session: AsyncSession, *, now: datetime) -> None:
@@ -43,7 +48,7 @@ async def create_challenge(session: AsyncSession, *, challenge_input: ChallengeI
     return challenge
 
 
-async def delete_challenge(session: AsyncSession, *, challenge_id: UUID, now: datetime) -> None:
+async def delete_challenge(session: AsyncSession, *, challenge_id: UUID, now: datetime) -> Challenge:
     """Delete a challenge that staff created, unless a user would lose progress."""
     challenge = await session.get(Challenge, challenge_id, with_for_update=True)
     if challenge is None or challenge.is_weekly:
@@ -52,3 +57,4 @@ async def delete_challenge(session: AsyncSession, *, challenge_id: UUID, now: da
     if has_entries and challenge.start_date <= get_ist_date(now):
         raise ChallengeStartedError
     await session.delete(challenge)
+    return challenge

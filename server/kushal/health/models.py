@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kushal.core.database import Record
+from kushal.core.database import Base
 
 
 class HealthMetric(StrEnum):
@@ -22,7 +22,7 @@ class HealthSource(StrEnum):
     MANUAL = "manual"
 
 
-class HealthSample(Record):
+class HealthSample(Base):
     """One reading in its metric's stored unit. A blood pressure is one row, so that its pair cannot be split."""
 
     __tablename__ = "health_samples"
@@ -44,6 +44,8 @@ class HealthSample(Record):
         CheckConstraint("(metric = 'bloodPressure') = (diastolic IS NOT NULL)", name="pressure_pair"),
     )
 
+    # Sequential, because random keys slow down bulk inserts as their index grows.
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
     metric: Mapped[HealthMetric]
     # The systolic pressure, for a blood pressure.

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query
 
@@ -8,7 +7,13 @@ from kushal.core.dependencies import NowDep, SessionDep
 from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
 from kushal.health import service, summaries, timeline
 from kushal.health.models import HealthMetric, HealthSource
-from kushal.health.schemas import HealthBatchInput, HealthBatchResponse, HealthReadingResponse, HealthSummaryResponse
+from kushal.health.schemas import (
+    HealthBatchInput,
+    HealthBatchResponse,
+    HealthReadingResponse,
+    HealthSummaryResponse,
+    SampleId,
+)
 from kushal.members.dependencies import QueriedMemberDep
 
 router = APIRouter(tags=["health"])
@@ -36,7 +41,7 @@ async def list_health_readings(
 
 
 @router.delete("/health-samples/{sample_id}", status_code=204)
-async def delete_health_reading(sample_id: UUID, session: SessionDep, user_id: UserIdDep, now: NowDep) -> None:
+async def delete_health_reading(sample_id: SampleId, session: SessionDep, user_id: UserIdDep, now: NowDep) -> None:
     await service.delete_reading(session, user_id=user_id, sample_id=sample_id, now=now)
 
 

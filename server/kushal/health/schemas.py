@@ -11,6 +11,8 @@ from kushal.health.units import HealthUnit
 
 MAX_BATCH_SIZE = 1_000
 
+SampleId = Annotated[int, Field(ge=1, lt=2**53)]
+
 
 class SampleMetric(StrEnum):
     """The metrics of an upload, in which a blood pressure is two samples with the same `at`."""
@@ -55,7 +57,7 @@ class HealthBatchResponse(ApiModel):
 
 
 class HealthReadingResponse(ApiModel):
-    id: UUID
+    id: int
     metric: HealthMetric
     value: float
     diastolic: float | None

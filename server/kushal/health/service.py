@@ -1,10 +1,10 @@
 """Stores and deletes readings."""
 
-from collections.abc import Sequence
+from collections import defaultdict
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import DateTime, Double, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,43 +25,48 @@ from kushal.members.service import get_member
 MAX_BATCHES_PER_HOUR = 1_000
 
 
-def _build_bulk_insert(member_id: UUID, readings: Sequence[Reading]) -> Insert:
-    """Bind one array per column, so that every batch size shares one prepared statement."""
-    column_arrays = [
-        literal(list(values), ARRAY(HealthSample.__table__.c[name].type, dimensions=1))
-        for name, values in zip(Reading._fields, zip(*readings, strict=True), strict=True)
-    ]
-    rows = func.unnest(*column_arrays).table_valued(*Reading._fields).render_derived()
-    return insert(HealthSample).from_select(
-        ["id", "member_id", *Reading._fields], select(func.gen_random_uuid(), literal(member_id), rows)
+def _build_bulk_insert(member_id: UUID, series: list[Reading]) -> Insert:
+    """Bind one array per varying column, so that every batch size shares one prepared statement."""
+    columns = select(
+        literal(member_id).label("member_id"),
+        literal(series[0].metric.value).label("metric"),
+        literal(series[0].source.value).label("source"),
+        literal(series[0].is_daily_total).label("is_daily_total"),
+        func.unnest(literal([reading.value for reading in series], ARRAY(Double))).label("value"),
+        func.unnest(literal([reading.diastolic for reading in series], ARRAY(Double))).label("diastolic"),
+        func.unnest(literal([reading.at for reading in series], ARRAY(DateTime(timezone=True)))).label("at"),
     )
+    return insert(HealthSample).from_select(columns.selected_columns.keys(), columns)
 
 
-async def _execute_and_count(session: AsyncSession, statement: Insert) -> int:
-    connection = await session.connection()
-    result = await connection.execute(statement.execution_options(preserve_rowcount=True))
-    return result.rowcount
-
-
-async def _insert_new_readings(session: AsyncSession, *, member_id: UUID, readings: Sequence[Reading]) -> int:
-    if not readings:
-        return 0
-    return await _execute_and_count(session, _build_bulk_insert(member_id, readings).on_conflict_do_nothing())
-
-
-async def _upsert_daily_totals(session: AsyncSession, *, member_id: UUID, totals: Sequence[Reading]) -> int:
-    if not totals:
-        return 0
+def _build_daily_total_upsert(member_id: UUID, totals: list[Reading]) -> Insert:
     # One statement cannot update a row twice, so only the greatest total of each day is sent.
     greatest_totals = {total.at: total for total in sorted(totals, key=lambda total: total.value)}
     statement = _build_bulk_insert(member_id, list(greatest_totals.values()))
-    statement = statement.on_conflict_do_update(
+    return statement.on_conflict_do_update(
         index_elements=[HealthSample.member_id, HealthSample.at],
         index_where=HealthSample.is_daily_total.expression,
         set_={"value": statement.excluded.value},
         where=statement.excluded.value > HealthSample.value,
     )
-    return await _execute_and_count(session, statement)
+
+
+async def _insert_readings(session: AsyncSession, *, member_id: UUID, readings: list[Reading]) -> int:
+    """Run one statement per series (the readings of one metric and source), and return the number of changed rows."""
+    series_by_key: defaultdict[tuple[HealthMetric, HealthSource], list[Reading]] = defaultdict(list)
+    for reading in readings:
+        series_by_key[reading.metric, reading.source].append(reading)
+
+    connection = await session.connection()
+    stored_count = 0
+    for series in series_by_key.values():
+        if series[0].is_daily_total:
+            statement = _build_daily_total_upsert(member_id, series)
+        else:
+            statement = _build_bulk_insert(member_id, series).on_conflict_do_nothing()
+        result = await connection.execute(statement.execution_options(preserve_rowcount=True))
+        stored_count += result.rowcount
+    return stored_count
 
 
 async def _report_step_totals(session: AsyncSession, *, member: Member, days: set[date], now: datetime) -> None:
@@ -87,22 +92,15 @@ async def store_samples(
     )
 
     readings, invalid_count = build_readings(samples, now=now)
-    inserted_count = await _insert_new_readings(
-        session, member_id=member.id, readings=[reading for reading in readings if not reading.is_daily_total]
-    )
-    upserted_count = await _upsert_daily_totals(
-        session, member_id=member.id, totals=[reading for reading in readings if reading.is_daily_total]
-    )
+    stored_count = await _insert_readings(session, member_id=member.id, readings=readings)
     step_days = {get_ist_date(reading.at) for reading in readings if reading.metric is HealthMetric.STEPS}
     await _report_step_totals(session, member=member, days=step_days, now=now)
 
     malformed_count = len(batch.samples) - len(samples)
-    return HealthBatchResponse(
-        stored_count=inserted_count + upserted_count, rejected_count=malformed_count + invalid_count
-    )
+    return HealthBatchResponse(stored_count=stored_count, rejected_count=malformed_count + invalid_count)
 
 
-async def delete_reading(session: AsyncSession, *, user_id: UUID, sample_id: UUID, now: datetime) -> None:
+async def delete_reading(session: AsyncSession, *, user_id: UUID, sample_id: int, now: datetime) -> None:
     await lock_user(session, user_id=user_id)
     sample = await session.get(HealthSample, sample_id)
     if sample is None:

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.core.pagination import Page, decode_cursor, split_page
 from kushal.core.schemas import Instant
 from kushal.health.models import HealthMetric, HealthSample, HealthSource
-from kushal.health.schemas import HealthReadingResponse
+from kushal.health.schemas import HealthReadingResponse, SampleId
 from kushal.health.units import SCALE_BY_METRIC
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, SampleId])
 
 
 def _build_response(sample: HealthSample) -> HealthReadingResponse:
