@@ -612,7 +612,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_feed_entries_user_id"), "feed_entries", ["user_id"], unique=False)
     op.create_table(
         "health_samples",
-        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column(
             "metric",
