@@ -50,7 +50,7 @@ async def cancel_appointment_as_user(session: AsyncSession, *, user_id: UUID, ap
 
 async def transition_appointment_as_staff(
     session: AsyncSession, *, appointment_id: UUID, target_state: AppointmentState, now: datetime
-) -> None:
+) -> Appointment:
     """Move `appointment_id` to `target_state`, and send an SMS if a future appointment is confirmed or cancelled."""
     appointment = await _lock_appointment(session, appointment_id=appointment_id)
     await _transition_appointment(session, appointment=appointment, target_state=target_state)
@@ -60,6 +60,7 @@ async def transition_appointment_as_staff(
             f"Your Kushal appointment on {appointment.slot_start.astimezone(IST):%d %b at %I:%M %p} is {target_state}."
         )
         enqueue_sms(session, phone=user.phone, text=text, now=now)
+    return appointment
 
 
 async def cancel_member_appointments(session: AsyncSession, *, member_id: UUID) -> None:

@@ -1,11 +1,13 @@
 from kushal.backoffice.imports.importer import Importer, ImportRow
 from kushal.backoffice.imports.packages import PACKAGE_IMPORTER
+from kushal.backoffice.imports.providers import PROVIDER_IMPORTER
 from kushal.backoffice.imports.service_areas import SERVICE_AREA_IMPORTER
 from kushal.staff.errors import StaffActionError
 
 IMPORTERS: list[Importer[ImportRow]] = [
     PACKAGE_IMPORTER,
     SERVICE_AREA_IMPORTER,
+    PROVIDER_IMPORTER,
 ]
 
 
