@@ -38,8 +38,8 @@ async def list_refill_defaults(
     rows = await session.execute(
         select(Medicine, last_qty, medicine_pharmacy, member_pharmacy)
         .join(Member, Member.id == Medicine.member_id)
-        .outerjoin(medicine_pharmacy, (medicine_pharmacy.id == Medicine.pharmacy_id) & medicine_pharmacy.verified)
-        .outerjoin(member_pharmacy, (member_pharmacy.id == Member.pharmacy_id) & member_pharmacy.verified)
+        .outerjoin(medicine_pharmacy, (medicine_pharmacy.id == Medicine.pharmacy_id) & medicine_pharmacy.is_verified)
+        .outerjoin(member_pharmacy, (member_pharmacy.id == Member.pharmacy_id) & member_pharmacy.is_verified)
         .where(medicine_filter)
         .options(selectinload(Medicine.schedules))
     )

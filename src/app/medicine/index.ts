@@ -1,11 +1,9 @@
-import type { Services } from '@/shared/services'
+import { createDoseOutboxStore, createDoseSnoozeStore } from '@/entities/medicine'
+import { createReminderStores } from '@/features/sync-reminders'
+
+export * from './MedicineEffects'
+export * from './startMedicineEffects'
 
 export function createMedicineStores() {
-  return {}
-}
-
-export function startMedicineEffects(_services: Services): void {}
-
-export function MedicineEffects() {
-  return null
+  return { doseOutbox: createDoseOutboxStore(), doseSnoozes: createDoseSnoozeStore(), ...createReminderStores() }
 }

@@ -1,1 +1,19 @@
-export const medicineScreens = null
+import { DoseHistoryScreen } from '@/screens/DoseHistory'
+import { DoseReminderScreen } from '@/screens/DoseReminder'
+import { MedicineDetailScreen } from '@/screens/MedicineDetail'
+import { MedicineEditorScreen } from '@/screens/MedicineEditor'
+import { NotificationsScreen } from '@/screens/Notifications'
+import { RefillOrderScreen } from '@/screens/RefillOrder'
+
+import { Stack } from './Stack'
+
+export const medicineScreens = (
+<Stack.Group>
+<Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
+<Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
+<Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
+<Stack.Screen name="DoseReminder" component={DoseReminderScreen} />
+<Stack.Screen name="RefillOrder" component={RefillOrderScreen} />
+<Stack.Screen name="Notifications" component={NotificationsScreen} />
+</Stack.Group>
+)

@@ -1,3 +1,4 @@
+export * from './PharmacySheet'
 export * from './provider'
 export * from './ProviderCard'
 export * from './ProviderFacts'

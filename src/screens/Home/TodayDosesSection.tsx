@@ -1,5 +1,75 @@
-import type { Member } from '@/entities/member'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import Pill from 'lucide-react-native/icons/pill'
+import { useTranslation } from 'react-i18next'
 
-export function TodayDosesSection(_props: { member: Member }) {
-  return null
+import { countDoses, findNextDueTime, getDayRange, type Medicine, MISS_DELAY_MS, useDoses, useMedicinesQuery } from '@/entities/medicine'
+import type { Member } from '@/entities/member'
+import { AddMedicineSheet } from '@/features/edit-medicine'
+import { DoseList, RefusedDoseNotices } from '@/features/log-dose'
+import { ReminderWarning } from '@/features/sync-reminders'
+import { formatDayInSentence, formatTime, getIstDate, useDisclosure } from '@/shared/lib'
+import { useNow } from '@/shared/services'
+import { EmptyCard, QueryBoundary, Section, Text } from '@/shared/ui'
+
+function NoMedicinesCard({ member }: { member: Member }) {
+  const { t } = useTranslation()
+  const addSheet = useDisclosure()
+
+  return (
+    <>
+      <EmptyCard
+        icon={Pill}
+        tone="violet"
+        title={t('medicine.emptyTitle')}
+        message={t('medicine.emptyMessage')}
+        action={{ label: t('medicine.add'), requiresNetwork: true, onPress: addSheet.open }}
+      />
+      <AddMedicineSheet member={member} disclosure={addSheet} />
+    </>
+  )
+}
+
+function NoDosesCard({ medicines }: { medicines: Medicine[] }) {
+  const { t } = useTranslation()
+  const now = useNow()
+  const schedules = medicines.flatMap(medicine => medicine.schedules)
+  const nextDueAtMs = findNextDueTime(schedules, now.getTime())
+  const message =
+    nextDueAtMs === null
+      ? t('schedule.noUpcomingDose')
+      : t('dose.next', { day: formatDayInSentence(nextDueAtMs, now), time: formatTime(nextDueAtMs) })
+
+  return <EmptyCard icon={CalendarCheck} tone="green" title={t('dose.noneToday')} message={message} />
+}
+
+export function TodayDosesSection({ member }: { member: Member }) {
+  const { t } = useTranslation()
+  const medicinesQuery = useMedicinesQuery(member.id)
+  const now = useNow()
+  const today = getDayRange(getIstDate(now))
+  // Shortly after midnight, last night's doses can still be due.
+  const startMs = Math.min(today.startMs, now.getTime() - MISS_DELAY_MS)
+  const doses = useDoses(medicinesQuery.data, { startMs, endMs: today.endMs })
+
+  return (
+    <Section
+      title={t('dose.today')}
+      action={
+        doses.length > 0 && (
+          <Text weight="medium" color="secondaryText">
+            {t('dose.takenOfTotal', { taken: countDoses(doses, 'taken'), total: doses.length })}
+          </Text>
+        )
+      }
+    >
+      <ReminderWarning />
+      <RefusedDoseNotices />
+      <QueryBoundary isCompact query={medicinesQuery}>
+        {medicines => {
+          if (medicines.length === 0) return <NoMedicinesCard member={member} />
+          return doses.length === 0 ? <NoDosesCard medicines={medicines} /> : <DoseList doses={doses} />
+        }}
+      </QueryBoundary>
+    </Section>
+  )
 }

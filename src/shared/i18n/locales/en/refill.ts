@@ -1,1 +1,30 @@
-export const refill = {}
+export const refill = {
+  "refill": "Refill",
+  "stock": "Stock",
+  "stockNotCounted": "Not counted",
+  "offer": "Order {{quantity}} from {{pharmacy}}",
+  "offerWithoutPharmacy": "Choose a pharmacy and order {{quantity}}",
+  "lastOrderDeclined": "The last order couldn't be filled.",
+  "pharmacy": "Pharmacy for refills",
+  "choosePharmacy": "Choose a pharmacy",
+  "noPharmacyTitle": "No chemist near your pincode yet",
+  "noPharmacyMessage": "Find one in Nearby and set it as your pharmacy.",
+  "orderTitle": "Refill order",
+  "statuses": {
+    "sent": "Order sent",
+    "accepted": "Order accepted",
+    "ready": "Ready to collect",
+    "stocked": "Added to stock",
+    "cancelled": "Order cancelled",
+    "declined": "The pharmacy couldn't fill this order"
+  },
+  "stepPending": "Not yet",
+  "pickupHint": "Pay at the pharmacy when you collect it. Carry the prescription.",
+  "addToStock": "Add to stock",
+  "cancel": "Cancel order",
+  "cancelTitle": "Cancel this order?",
+  "cancelMessage": "{{pharmacy}} won't keep this medicine for you.",
+  "confirmCancel": "Yes, cancel it",
+  "keepOrder": "Keep order",
+  "cancelledMessage": "There is nothing to pay. You can order again from the medicine's page."
+}

@@ -1,1 +1,54 @@
-export const reminder = {}
+export const reminder = {
+  "channelName": "Reminders",
+  "doseTitle": "Your {{time}} IST dose",
+  "memberDoseTitle": "{{name}}'s {{time}} IST dose",
+  "doseBody_one": "{{count}} medicine is due.",
+  "doseBody_other": "{{count}} medicines are due.",
+  "fastingTitle": "Fasting starts now for {{name}}",
+  "fastingBody": "Only water until the sample is collected at {{time}} IST.",
+  "renewalTitle": "Open Kushal to keep your reminders",
+  "renewalBody": "The next ones are set when you open the app.",
+  "testTitle": "Reminders are working",
+  "testBody": "This is how a reminder looks and sounds.",
+  "sendTest": "Send a test reminder",
+  "testScheduled": "It rings in {{seconds}} seconds. Try locking your phone.",
+  "screenTitle": "Time for medicine",
+  "obsoleteTitle": "Nothing to take",
+  "obsoleteMessage": "The schedule changed after this reminder was set.",
+  "permissionTitle": "Get a reminder for every dose",
+  "permissionMessage": "Reminders ring even without internet, and you can mark a dose as taken without opening the app.",
+  "allow": "Allow reminders",
+  "check": "Reminder check",
+  "blockedTitle": "Reminders can't ring",
+  "lateTitle": "Reminders may be late",
+  "setUntilTitle": "Reminders are set until {{day}}",
+  "setUntilMessage": "More are added each time you open Kushal or answer a reminder.",
+  "noneSetTitle": "No dose reminders are set",
+  "noneSetMessage": "They start when a medicine has a dose coming up.",
+  "permissions": {
+    "notifications": "Notifications",
+    "exactAlarms": "Exact alarms",
+    "unrestrictedBattery": "Battery"
+  },
+  "granted": {
+    "notifications": "Kushal can notify you.",
+    "exactAlarms": "Reminders ring on the minute.",
+    "unrestrictedBattery": "Battery saving is off for Kushal."
+  },
+  "problems": {
+    "notifications": "Turn on notifications for Kushal.",
+    "exactAlarms": "Allow Kushal to set alarms and reminders.",
+    "unrestrictedBattery": "Turn off battery optimisation for Kushal.",
+    "syncFailed": "This phone couldn't set them. Please try again."
+  },
+  "ok": "OK",
+  "fix": "Fix",
+  "fixNamed": "Fix: {{name}}",
+  "on": "On",
+  "off": "Off",
+  "options": "Options",
+  "showNames": "Show medicine names",
+  "showNamesHint": "Anyone who sees your lock screen can read them.",
+  "memberUnmuted": "Reminders ring on this phone",
+  "memberMuted": "Muted on this phone"
+}

@@ -1,3 +1,42 @@
 import type { Translation } from '../en'
 
-export const dose: Translation['dose'] = {}
+export const dose: Translation['dose'] = {
+  "today": "आज की खुराकें",
+  "takenOfTotal": "{{total}} में से {{taken}} ली",
+  "weekSummary_one": "{{count}} में से {{taken}} खुराक ली",
+  "weekSummary_other": "{{count}} में से {{taken}} खुराकें लीं",
+  "noneDueThisWeek": "अब तक कोई खुराक नहीं",
+  "noneToday": "आज कोई खुराक नहीं",
+  "next": "अगली खुराक {{day}} {{time}} पर।",
+  "dueNow": "अभी लेनी है",
+  "dueCount": "{{count}} बाकी",
+  "take": "लें",
+  "takeNamed": "{{name}} लें",
+  "markTaken": "ले ली",
+  "markAllTaken_one": "ले ली",
+  "markAllTaken_other": "सभी {{count}} ले लीं",
+  "skip": "छोड़ें",
+  "snooze": "{{minutes}} मिनट बाद",
+  "snoozedUntil": "{{time}} पर फिर याद दिलाएँगे",
+  "undo": "वापस लें",
+  "undoNamed": "{{name}} की एंट्री वापस लें",
+  "statuses": {
+    "taken": "ले ली",
+    "skipped": "छोड़ी",
+    "missed": "छूट गई"
+  },
+  "loggedAt": "{{day}} {{time}} पर दर्ज की",
+  "unsent": "इस फ़ोन पर सेव है",
+  "unsentTitle_one": "{{count}} खुराक सिर्फ़ इस फ़ोन पर सेव है",
+  "unsentTitle_other": "{{count}} खुराकें सिर्फ़ इस फ़ोन पर सेव हैं",
+  "unsentMessage": "साइन आउट से पहले इंटरनेट से जुड़ें, वरना यह रिकॉर्ड मिट जाएगा।",
+  "refusedTitle": "सेव नहीं हुई: {{name}}, {{time}}",
+  "history": "इतिहास",
+  "lastDays": "पिछले {{days}} दिन",
+  "previousDay": "पिछला दिन",
+  "nextDay": "अगला दिन",
+  "noneOnDay": "इस दिन कोई खुराक नहीं",
+  "noneOnDayMessage": "खुराकें देखने के लिए कोई और दिन चुनें।",
+  "correctionHint": "सुधारने के लिए खुराक पर टैप करें।",
+  "readOnlyHint": "{{days}} दिन से पुरानी खुराकें बदली नहीं जा सकतीं।"
+}

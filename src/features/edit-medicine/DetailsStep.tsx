@@ -1,0 +1,107 @@
+import { useFormContext } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { FORM_APPEARANCES, type MedicineForm } from '@/entities/medicine'
+import { PharmacySheet, useProviderQuery } from '@/entities/provider'
+import { listKeys, useDisclosure } from '@/shared/lib'
+import { createStylesHook, radius, spacing } from '@/shared/theme'
+import { Column, FieldError, FormTextField, Grid, IconTile, PickerField, Text, Touchable } from '@/shared/ui'
+
+import { DEFAULT_UNITS, type MedicineFormValues } from './formValues'
+import { useFormField } from './useFormField'
+
+function FormPicker() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const form = useFormField('form')
+  const unit = useFormField('unit')
+
+  function selectForm(newForm: MedicineForm) {
+    if (newForm !== form.value) {
+      form.setValue(newForm)
+      unit.setValue(DEFAULT_UNITS[newForm])
+    }
+  }
+
+  return (
+    <Column role="radiogroup" aria-label={t('medicine.form')} gap="xs">
+      <Text variant="caption" color="secondaryText">
+        {t('medicine.form')}
+      </Text>
+      <Grid columnCount={3}>
+        {listKeys(FORM_APPEARANCES).map(option => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === form.value}
+            onPress={() => selectForm(option)}
+            style={[styles.tile, option === form.value && styles.selectedTile]}
+          >
+            <IconTile {...FORM_APPEARANCES[option]} size="small" />
+            <Text weight="medium" align="center" color={option === form.value ? 'primary' : 'text'}>
+              {t(`medicine.forms.${option}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </Grid>
+      <FieldError message={form.error} />
+    </Column>
+  )
+}
+
+function SelectedPharmacyField({ pharmacyId, onPress }: { pharmacyId: string; onPress(): void }) {
+  const { t } = useTranslation()
+
+  return <PickerField label={t('refill.pharmacy')} valueText={useProviderQuery(pharmacyId).data?.name} onPress={onPress} />
+}
+
+export function DetailsStep({ defaultPharmacyId }: { defaultPharmacyId: string | null }) {
+  const { t } = useTranslation()
+  const { control, getValues, setFocus } = useFormContext<MedicineFormValues>()
+  const pharmacyField = useFormField('pharmacyId')
+  const pharmacyId = pharmacyField.value ?? defaultPharmacyId ?? undefined
+  const pharmacySheet = useDisclosure()
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('medicine.name')}
+        maxLength={80}
+        autoFocus={getValues('name') === ''}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('strength')}
+      />
+      <FormTextField
+        control={control}
+        name="strength"
+        label={t('medicine.strength')}
+        placeholder={t('medicine.strengthExample')}
+        maxLength={80}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <FormPicker />
+      {pharmacyId === undefined ? <PickerField label={t('refill.pharmacy')} valueText={undefined} onPress={pharmacySheet.open} /> : <SelectedPharmacyField pharmacyId={pharmacyId} onPress={pharmacySheet.open} />}
+      <PharmacySheet disclosure={pharmacySheet} value={pharmacyId} onChange={pharmacyField.setValue} />
+    </>
+  )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selectedTile: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+}))

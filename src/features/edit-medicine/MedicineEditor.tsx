@@ -1,0 +1,104 @@
+import { useState } from 'react'
+import { FormProvider, useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { type Medicine, type MedicineDraft, parseQuantity } from '@/entities/medicine'
+import type { Member } from '@/entities/member'
+import { useNearestChemistQuery } from '@/entities/provider'
+import { getIstDate } from '@/shared/lib'
+import { useNow } from '@/shared/services'
+import { Badge, FormScreen, StackHeader, useAndroidBackButton } from '@/shared/ui'
+
+import { DetailsStep } from './DetailsStep'
+import { buildSchedules, getDraftValues, getSavedValues, MANUAL_ENTRY_DRAFT, type MedicineFormValues } from './formValues'
+import { useSaveMedicineMutation } from './mutations'
+import { ScheduleStep } from './ScheduleStep'
+import { validateMedicineForm } from './validation'
+
+function AndroidBackHandler({ onBack }: { onBack(): void }) {
+  useAndroidBackButton(onBack)
+  return null
+}
+
+interface MedicineEditorProps {
+  member: Member
+  /** Undefined for a new medicine. */
+  medicine: Medicine | undefined
+  draft: MedicineDraft | undefined
+  /** Such as "1 of 2", while stepping through several drafts. */
+  progressLabel: string | undefined
+  onSaved(medicine: Medicine): void
+}
+
+/** One form in two steps: the medicine's details, then its schedule and stock. */
+export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved }: MedicineEditorProps) {
+  const { t } = useTranslation()
+  const today = getIstDate(useNow())
+  const [defaultValues] = useState(() =>
+    medicine ? getSavedValues(medicine, today) : getDraftValues(draft ?? MANUAL_ENTRY_DRAFT, today),
+  )
+  const form = useForm({ defaultValues, resolver: validateMedicineForm, mode: 'onChange' })
+  const isScheduled = useWatch({ control: form.control, name: 'isScheduled' })
+  const firstStep = defaultValues.name !== '' && defaultValues.form !== null ? 'schedule' : 'details'
+  const [step, setStep] = useState(firstStep)
+  const nearestChemistId = useNearestChemistQuery().data?.id ?? null
+  // A medicine without a pharmacy follows the member's. With neither, the nearest keeps the first refill to one tap.
+  const defaultPharmacyId = medicine?.pharmacyId ?? (member.pharmacyId === null ? nearestChemistId : null)
+  const saveMedicine = useSaveMedicineMutation(member.id, medicine?.id)
+  const returnToFirstStep = step === firstStep ? undefined : step === 'details' ? submitDetails : () => setStep('details')
+
+  async function submitDetails() {
+    if (await form.trigger(['name', 'form'], { shouldFocus: true })) {
+      setStep('schedule')
+    }
+  }
+
+  function submitValues(values: MedicineFormValues) {
+    saveMedicine.mutate({
+      name: values.name,
+      strength: values.strength.trim() || null,
+      form: values.form ?? 'other',
+      unit: values.unit,
+      pharmacyId: values.pharmacyId ?? defaultPharmacyId,
+      schedules: buildSchedules(values),
+      // Doses may have been taken since the form opened, so an untouched stock must not overwrite the server's.
+      ...(values.stock !== defaultValues.stock && { pillsLeft: parseQuantity(values.stock) }),
+    })
+  }
+
+  const { title, ...submitProps } =
+    step === 'details'
+      ? {
+          title: medicine ? t('medicine.editTitle') : t('medicine.add'),
+          submitLabel: t('common.continue'),
+          onSubmit: submitDetails,
+        }
+      : {
+          title: t('schedule.title'),
+          submitLabel: isScheduled && medicine === undefined ? t('schedule.saveAndRemind') : t('common.save'),
+          onSubmit: form.handleSubmit(submitValues),
+        }
+
+  return (
+    <FormScreen
+      {...submitProps}
+      header={
+        <StackHeader title={title} onBack={returnToFirstStep}>
+          {progressLabel !== undefined && <Badge tone="green" label={progressLabel} />}
+        </StackHeader>
+      }
+      isDirty={form.formState.isDirty || draft !== undefined}
+      mutation={saveMedicine}
+      onSaved={onSaved}
+    >
+      <FormProvider {...form}>
+        {step === 'details' ? (
+          <DetailsStep defaultPharmacyId={defaultPharmacyId ?? member.pharmacyId} />
+        ) : (
+          <ScheduleStep member={member} medicine={medicine} onEditDetails={() => setStep('details')} />
+        )}
+      </FormProvider>
+      {returnToFirstStep && <AndroidBackHandler onBack={returnToFirstStep} />}
+    </FormScreen>
+  )
+}

@@ -1,0 +1,94 @@
+import BellOff from 'lucide-react-native/icons/bell-off'
+import { useFormContext } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { FORM_APPEARANCES, getMedicineTitle, type Medicine } from '@/entities/medicine'
+import { getFirstName, type Member } from '@/entities/member'
+import { listKeys, useDisclosure } from '@/shared/lib'
+import { Chip, Column, FormTextField, IconTile, ListRow, Notice, SegmentedControl, SelectSheet } from '@/shared/ui'
+
+import { CourseDateFields } from './CourseDateFields'
+import { DoseTimesSection } from './DoseTimesSection'
+import type { MedicineFormValues } from './formValues'
+import { ScheduleSummary } from './ScheduleSummary'
+import { useFormField } from './useFormField'
+import { WeekdaysSection } from './WeekdaysSection'
+
+function UnitMenu() {
+  const { t } = useTranslation()
+  const unit = useFormField('unit')
+  const sheet = useDisclosure()
+  const labels = t('medicine.units', { returnObjects: true })
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={labels[unit.value]}
+        accessibilityLabel={`${t('schedule.unit')}: ${labels[unit.value]}`}
+        onPress={sheet.open}
+      />
+      <SelectSheet
+        disclosure={sheet}
+        title={t('schedule.unit')}
+        options={listKeys(labels).map(value => ({ value, label: labels[value] }))}
+        value={unit.value}
+        onChange={unit.setValue}
+      />
+    </>
+  )
+}
+
+interface ScheduleStepProps {
+  member: Member
+  medicine: Medicine | undefined
+  onEditDetails(): void
+}
+
+export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepProps) {
+  const { t } = useTranslation()
+  const { control, getValues } = useFormContext<MedicineFormValues>()
+  const isScheduled = useFormField('isScheduled')
+  const unit = useFormField('unit').value
+
+  return (
+    <Column gap="md">
+      <Column>
+        <ListRow
+          title={getMedicineTitle(getValues())}
+          subtitle={t('medicine.forMember', { name: getFirstName(member.name) })}
+          leading={<IconTile {...FORM_APPEARANCES[getValues('form') ?? 'other']} />}
+          action={<UnitMenu />}
+          onPress={onEditDetails}
+        />
+        <SegmentedControl
+          options={[
+            { value: true, label: t('schedule.atSetTimes') },
+            { value: false, label: t('schedule.whenNeeded') },
+          ]}
+          value={isScheduled.value}
+          onChange={isScheduled.setValue}
+        />
+      </Column>
+      {isScheduled.value ? (
+        <>
+          <DoseTimesSection />
+          <WeekdaysSection />
+          <CourseDateFields />
+        </>
+      ) : (
+        <Notice icon={BellOff} tone="blue" title={t('schedule.whenNeededMessage')} />
+      )}
+      <FormTextField
+        control={control}
+        name="stock"
+        label={t('schedule.stock', { unit: t(`medicine.units.${unit}`) })}
+        placeholder={t('schedule.stockHint')}
+        inputMode="decimal"
+        enterKeyHint="done"
+        maxLength={10}
+      />
+      <ScheduleSummary medicine={medicine} />
+    </Column>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './AddMedicineSheet'
+export * from './MedicineEditor'
+export { useDeleteMedicineMutation, useTogglePauseMutation } from './mutations'

@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next'
+
+import {
+  describeDose,
+  type Dose,
+  FORM_APPEARANCES,
+  getDoseKey,
+  getMedicineTitle,
+  isDoseLogged,
+  MINUTE_MS,
+  useSnooze,
+} from '@/entities/medicine'
+import { useIsOnline } from '@/shared/api'
+import { formatTime, useDisclosure } from '@/shared/lib'
+import { useNow } from '@/shared/services'
+import { Button, IconTile, ListCard, ListRow, Row, Text, TextButton } from '@/shared/ui'
+
+import { DoseSheet } from './DoseSheet'
+import { DoseStatusBadge } from './DoseStatusBadge'
+import { useDoseActions } from './useDoseActions'
+
+const UNDO_OFFER_MS = MINUTE_MS
+
+function DoseTime({ dose }: { dose: Dose }) {
+  const { t } = useTranslation()
+  const nowMs = useNow().getTime()
+  const snooze = useSnooze({ memberId: dose.medicine.memberId, dueAtMs: dose.dueAtMs })
+  const isSnoozed = snooze !== undefined && snooze.untilMs > nowMs && !isDoseLogged(dose)
+
+  if (dose.status !== 'due' && !isSnoozed) {
+    return formatTime(dose.dueAtMs)
+  }
+  return (
+    <Text weight="medium" color="amber">
+      {isSnoozed ? t('dose.snoozedUntil', { time: formatTime(snooze.untilMs) }) : t('dose.dueNow')}
+    </Text>
+  )
+}
+
+/** Take for a due dose, and Undo for one that was just logged. */
+function DoseRowAction({ dose }: { dose: Dose }) {
+  const { t } = useTranslation()
+  const { logDoses } = useDoseActions()
+  const name = getMedicineTitle(dose.medicine)
+
+  if (dose.status === 'due') {
+    return (
+      <Button
+        size="small"
+        label={t('dose.take')}
+        accessibilityLabel={t('dose.takeNamed', { name })}
+        onPress={() => logDoses([dose], 'taken')}
+      />
+    )
+  }
+  // The badge takes the position of Take, so that a double tap cannot undo the dose.
+  return (
+    <Row gap="md">
+      <TextButton
+        label={t('dose.undo')}
+        accessibilityLabel={t('dose.undoNamed', { name })}
+        onPress={() => logDoses([dose], 'undone')}
+      />
+      <DoseStatusBadge status={dose.status} />
+    </Row>
+  )
+}
+
+function DoseRow({ dose, isReadOnly }: { dose: Dose; isReadOnly?: boolean }) {
+  const { t } = useTranslation()
+  const sheet = useDisclosure()
+  const isOnline = useIsOnline()
+  const isActionRecent = (dose.actionAtMs ?? 0) + UNDO_OFFER_MS > useNow().getTime()
+  const hasAction = dose.status === 'due' || (isDoseLogged(dose) && isActionRecent)
+  // An online log is normally sent within a moment, so the label would only flicker.
+  const isWaiting = dose.isUnsent && !(isOnline && isActionRecent)
+  const details = isWaiting ? `${describeDose(dose)} · ${t('dose.unsent')}` : describeDose(dose)
+
+  return (
+    <>
+      <ListRow
+        title={getMedicineTitle(dose.medicine)}
+        subtitle={
+          <Text color="secondaryText">
+            <DoseTime dose={dose} /> · {details}
+          </Text>
+        }
+        leading={<IconTile {...FORM_APPEARANCES[dose.medicine.form]} />}
+        trailing={!hasAction && <DoseStatusBadge status={dose.status} />}
+        action={dose.status === 'upcoming' ? undefined : hasAction && <DoseRowAction dose={dose} />}
+        onPress={isReadOnly ? undefined : sheet.open}
+      />
+      {sheet.isOpen && <DoseSheet dose={dose} disclosure={sheet} />}
+    </>
+  )
+}
+
+export function DoseList({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: boolean }) {
+  return (
+    <ListCard>
+      {doses.map(dose => (
+        <DoseRow key={getDoseKey(dose)} dose={dose} isReadOnly={isReadOnly} />
+      ))}
+    </ListCard>
+  )
+}

@@ -1,0 +1,4 @@
+export * from './DoseList'
+export { DOSE_STATUS_APPEARANCES } from './DoseStatusBadge'
+export * from './RefusedDoseNotices'
+export * from './useDoseActions'

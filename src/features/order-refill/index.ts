@@ -1,0 +1,4 @@
+export * from './RefillButton'
+export * from './RefillNotice'
+export * from './RefillOrderActions'
+export * from './useRefillOffer'

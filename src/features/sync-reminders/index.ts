@@ -1,0 +1,7 @@
+export * from './createReminderSync'
+export * from './OptionRows'
+export * from './permissions'
+export * from './PermissionSheet'
+export * from './ReminderWarning'
+export * from './stores'
+export { parseBookingId, parseDoseGroup } from './notificationIds'

@@ -1,0 +1,1 @@
+export { DoseHistoryScreen } from './DoseHistoryScreen'

@@ -1,0 +1,1 @@
+export { DoseReminderScreen } from './DoseReminderScreen'

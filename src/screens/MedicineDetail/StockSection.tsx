@@ -1,0 +1,45 @@
+import Package from 'lucide-react-native/icons/package'
+import Store from 'lucide-react-native/icons/store'
+import { useTranslation } from 'react-i18next'
+
+import { formatQuantity, type Medicine } from '@/entities/medicine'
+import { getRefillStatus, useRefillOrderQuery } from '@/entities/refill'
+import { RefillButton, useRefillOffer } from '@/features/order-refill'
+import { formatDay } from '@/shared/lib'
+import { useRootNavigation } from '@/shared/navigation'
+import { useNow } from '@/shared/services'
+import { IconTile, ListCard, ListRow, Section } from '@/shared/ui'
+
+export function StockSection({ medicine }: { medicine: Medicine }) {
+  const { t } = useTranslation()
+  const { navigate } = useRootNavigation()
+  const now = useNow()
+  const order = useRefillOrderQuery(medicine.id).data
+  const offer = useRefillOffer(medicine)
+  const canOrder = order?.closedAt !== null
+
+  return (
+    <Section title={t('refill.stock')}>
+      <ListCard>
+        <ListRow
+          title={
+            medicine.pillsLeft === null
+              ? t('refill.stockNotCounted')
+              : t('medicine.stockLeft', { stock: formatQuantity(medicine.pillsLeft, medicine.unit) })
+          }
+          subtitle={canOrder ? offer.description : undefined}
+          leading={<IconTile icon={Package} tone={medicine.needsRefill ? 'amber' : 'green'} size="small" />}
+          action={canOrder && <RefillButton medicine={medicine} />}
+        />
+        {order && (
+          <ListRow
+            title={t(`refill.statuses.${getRefillStatus(order)}`)}
+            subtitle={`${order.pharmacy.name} · ${formatDay(order.createdAt, now)}`}
+            leading={<IconTile icon={Store} tone="blue" size="small" />}
+            onPress={() => navigate('RefillOrder', { medicineId: medicine.id })}
+          />
+        )}
+      </ListCard>
+    </Section>
+  )
+}

@@ -1,0 +1,1 @@
+export { MedicineEditorScreen } from './MedicineEditorScreen'

@@ -1,0 +1,1 @@
+export { RefillOrderScreen } from './RefillOrderScreen'
