@@ -22,7 +22,11 @@ function ReminderBanner({ notification }: { notification: StoredNotification }) 
         <strong>{title}</strong>
         {body}
       </button>
-      <button className="dismiss" aria-label="Dismiss" onClick={() => notificationCenter.scheduler.cancelDisplayed([id])}>
+      <button
+        className="dismiss"
+        aria-label="Dismiss"
+        onClick={() => notificationCenter.scheduler.cancelDisplayed([id])}
+      >
         ×
       </button>
       {hasDoseActions &&
@@ -39,8 +43,9 @@ function ReminderBanner({ notification }: { notification: StoredNotification }) 
 function HeadsUp({ notification, displayedCount }: { notification: StoredNotification; displayedCount: number }) {
   const [isCollapsed, setIsCollapsed] = useState(false)
   useEffect(() => {
-    const timer = setTimeout(() => setIsCollapsed(true), HEADS_UP_DURATION_MS)
-    return () => clearTimeout(timer)
+    const collapseUnlessHovered = () => setIsCollapsed(document.querySelector('.banner.reminder:hover') === null)
+    const timer = setInterval(collapseUnlessHovered, HEADS_UP_DURATION_MS)
+    return () => clearInterval(timer)
   }, [isCollapsed])
 
   return isCollapsed ? (
@@ -56,5 +61,9 @@ export function ReminderBanners() {
   const displayed = useStore(notificationCenter.store, state => state.displayed)
   const latest = displayed.at(-1)
 
-  return latest && <HeadsUp key={`${latest.id}/${latest.fireAtMs}`} notification={latest} displayedCount={displayed.length} />
+  return (
+    latest && (
+      <HeadsUp key={`${latest.id}/${latest.fireAtMs}`} notification={latest} displayedCount={displayed.length} />
+    )
+  )
 }

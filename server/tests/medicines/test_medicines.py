@@ -75,7 +75,7 @@ async def test_invalid_schedule_is_refused(account, overrides):
 async def test_unknown_pharmacy_is_refused(account):
     response = await post_medicine(account, pharmacyId=str(uuid4()))
 
-    assert response.is_client_error
+    assert get_refusal(response) == (409, "pharmacy_unavailable")
 
 
 async def test_medicine_count_is_limited(account, medicine, monkeypatch):
@@ -132,3 +132,12 @@ async def test_needs_refill(account, pills_left, schedule_overrides, expected):
     medicine = await create_medicine(account, pillsLeft=pills_left, schedules=[build_schedule(**schedule_overrides)])
 
     assert medicine["needsRefill"] is expected
+
+
+async def test_deleting_a_member_deletes_their_medicines(account, client):
+    parent = await create_member(client)
+    await log_dose(client, await create_medicine(account, memberId=parent["id"]), "2027-01-11 20:00")
+
+    await client.delete(f"/members/{parent['id']}")
+
+    assert await list_items(client, "/medicines") == []

@@ -8,12 +8,12 @@ import { RefillOrderScreen } from '@/screens/RefillOrder'
 import { Stack } from './Stack'
 
 export const medicineScreens = (
-<Stack.Group>
-<Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
-<Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
-<Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
-<Stack.Screen name="DoseReminder" component={DoseReminderScreen} />
-<Stack.Screen name="RefillOrder" component={RefillOrderScreen} />
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-</Stack.Group>
+  <Stack.Group>
+    <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
+    <Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
+    <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
+    <Stack.Screen name="DoseReminder" component={DoseReminderScreen} />
+    <Stack.Screen name="RefillOrder" component={RefillOrderScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+  </Stack.Group>
 )

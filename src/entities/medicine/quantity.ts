@@ -8,11 +8,7 @@ const METRIC_UNITS: DoseUnit[] = ['ml', 'mg', 'unit']
 
 /** Returns the value of "2", ".5", "0,5", "1/2", "1½" or "1,000", or null unless it has at most 2 decimals. */
 export function parseQuantity(text: string): number | null {
-  const normalizedText = normalizeDigits(text)
-    .replace('¼', ' 1/4')
-    .replace('½', ' 1/2')
-    .replace('¾', ' 3/4')
-    .trim()
+  const normalizedText = normalizeDigits(text).replace('¼', ' 1/4').replace('½', ' 1/2').replace('¾', ' 3/4').trim()
   const fractionMatch = /^(?:(\d+)\s+)?([13])\s*\/\s*([24])$/.exec(normalizedText)
   if (fractionMatch !== null) {
     const [, whole = 0, numerator, denominator] = fractionMatch

@@ -25,6 +25,7 @@ export function useRefillDefaultQuery(medicineId: string, memberPharmacyId: stri
     queryKey: [...REFILLS_QUERY_KEY, 'defaults', memberPharmacyId],
     queryFn: async () => (await readBody(api.GET('/refill-defaults'))).items,
     select: defaults => defaults.find(refillDefault => refillDefault.medicineId === medicineId),
+    staleTime: 0,
   })
 }
 

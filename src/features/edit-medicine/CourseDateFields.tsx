@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next'
 
-import { addDays, combineIst, countDaysBetween, formatDay, formatDayAndMonth, getIstDate, useDisclosure } from '@/shared/lib'
+import {
+  addDays,
+  combineIst,
+  countDaysBetween,
+  formatDay,
+  formatDayAndMonth,
+  getIstDate,
+  useDisclosure,
+} from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Button, Column, DateField, DateTimePicker, PickerField, Row, SelectSheet } from '@/shared/ui'
 

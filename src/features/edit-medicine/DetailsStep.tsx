@@ -52,7 +52,9 @@ function FormPicker() {
 function SelectedPharmacyField({ pharmacyId, onPress }: { pharmacyId: string; onPress(): void }) {
   const { t } = useTranslation()
 
-  return <PickerField label={t('refill.pharmacy')} valueText={useProviderQuery(pharmacyId).data?.name} onPress={onPress} />
+  return (
+    <PickerField label={t('refill.pharmacy')} valueText={useProviderQuery(pharmacyId).data?.name} onPress={onPress} />
+  )
 }
 
 export function DetailsStep({ defaultPharmacyId }: { defaultPharmacyId: string | null }) {
@@ -86,7 +88,11 @@ export function DetailsStep({ defaultPharmacyId }: { defaultPharmacyId: string |
         enterKeyHint="done"
       />
       <FormPicker />
-      {pharmacyId === undefined ? <PickerField label={t('refill.pharmacy')} valueText={undefined} onPress={pharmacySheet.open} /> : <SelectedPharmacyField pharmacyId={pharmacyId} onPress={pharmacySheet.open} />}
+      {pharmacyId === undefined ? (
+        <PickerField label={t('refill.pharmacy')} valueText={undefined} onPress={pharmacySheet.open} />
+      ) : (
+        <SelectedPharmacyField pharmacyId={pharmacyId} onPress={pharmacySheet.open} />
+      )}
       <PharmacySheet disclosure={pharmacySheet} value={pharmacyId} onChange={pharmacyField.setValue} />
     </>
   )

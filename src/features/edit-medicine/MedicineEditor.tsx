@@ -10,7 +10,13 @@ import { useNow } from '@/shared/services'
 import { Badge, FormScreen, StackHeader, useAndroidBackButton } from '@/shared/ui'
 
 import { DetailsStep } from './DetailsStep'
-import { buildSchedules, getDraftValues, getSavedValues, MANUAL_ENTRY_DRAFT, type MedicineFormValues } from './formValues'
+import {
+  buildSchedules,
+  getDraftValues,
+  getSavedValues,
+  MANUAL_ENTRY_DRAFT,
+  type MedicineFormValues,
+} from './formValues'
 import { useSaveMedicineMutation } from './mutations'
 import { ScheduleStep } from './ScheduleStep'
 import { validateMedicineForm } from './validation'
@@ -45,7 +51,8 @@ export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved
   // A medicine without a pharmacy follows the member's. With neither, the nearest keeps the first refill to one tap.
   const defaultPharmacyId = medicine?.pharmacyId ?? (member.pharmacyId === null ? nearestChemistId : null)
   const saveMedicine = useSaveMedicineMutation(member.id, medicine?.id)
-  const returnToFirstStep = step === firstStep ? undefined : step === 'details' ? submitDetails : () => setStep('details')
+  const returnToFirstStep =
+    step === firstStep ? undefined : step === 'details' ? submitDetails : () => setStep('details')
 
   async function submitDetails() {
     if (await form.trigger(['name', 'form'], { shouldFocus: true })) {

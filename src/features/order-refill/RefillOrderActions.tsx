@@ -16,7 +16,12 @@ export function RefillOrderActions({ order }: { order: RefillOrder }) {
     <>
       <ErrorNotice error={addToStock.error} onRetry={addToStock.mutate} />
       {order.state === 'ready' && (
-        <Button label={t('refill.addToStock')} requiresNetwork isPending={addToStock.isPending} onPress={addToStock.mutate} />
+        <Button
+          label={t('refill.addToStock')}
+          requiresNetwork
+          isPending={addToStock.isPending}
+          onPress={addToStock.mutate}
+        />
       )}
       <Button variant="dangerOutline" label={t('refill.cancel')} requiresNetwork onPress={cancelSheet.open} />
       <ConfirmSheet

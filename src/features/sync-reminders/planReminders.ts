@@ -15,9 +15,7 @@ export interface Fast {
 
 type DoseReminderSubject = { kind: 'dose'; doses: Dose[] } & DoseGroup
 export type Reminder = { id: string; fireAtMs: number } & (
-  | DoseReminderSubject
-  | { kind: 'fasting'; fast: Fast }
-  | { kind: 'renewal' }
+  DoseReminderSubject | { kind: 'fasting'; fast: Fast } | { kind: 'renewal' }
 )
 
 export interface PlanInput {

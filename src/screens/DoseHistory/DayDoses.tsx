@@ -26,7 +26,9 @@ function DosesOrEmptyCard({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: b
   const { t } = useTranslation()
 
   if (doses.length === 0) {
-    return <EmptyCard icon={CalendarCheck} tone="green" title={t('dose.noneOnDay')} message={t('dose.noneOnDayMessage')} />
+    return (
+      <EmptyCard icon={CalendarCheck} tone="green" title={t('dose.noneOnDay')} message={t('dose.noneOnDayMessage')} />
+    )
   }
   return (
     <>

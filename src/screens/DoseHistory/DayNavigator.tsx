@@ -14,7 +14,11 @@ export function DayNavigator({ date, onChange }: { date: string; onChange(date: 
 
   return (
     <Row justify="space-between">
-      <IconButton icon={ChevronLeft} accessibilityLabel={t('dose.previousDay')} onPress={() => onChange(addDays(date, -1))} />
+      <IconButton
+        icon={ChevronLeft}
+        accessibilityLabel={t('dose.previousDay')}
+        onPress={() => onChange(addDays(date, -1))}
+      />
       <Chip hasMenu label={formatDay(date, now)} onPress={picker.open} />
       <IconButton
         icon={ChevronRight}

@@ -43,12 +43,20 @@ export function DoseReminderScreen({ route, navigation }: RootStackScreenProps<'
   return (
     <Screen header={<StackHeader title={t('reminder.screenTitle')} />} footer={footer}>
       {member && (
-        <ListRow title={member.name} subtitle={formatDayAndTime(dueAtMs, now)} leading={<MemberAvatar member={member} />} />
+        <ListRow
+          title={member.name}
+          subtitle={formatDayAndTime(dueAtMs, now)}
+          leading={<MemberAvatar member={member} />}
+        />
       )}
       <QueryBoundary query={medicinesQuery}>
         {() =>
           doses.length === 0 ? (
-            <EmptyState icon={CalendarCheck} title={t('reminder.obsoleteTitle')} message={t('reminder.obsoleteMessage')} />
+            <EmptyState
+              icon={CalendarCheck}
+              title={t('reminder.obsoleteTitle')}
+              message={t('reminder.obsoleteMessage')}
+            />
           ) : (
             <DoseList doses={doses} />
           )

@@ -2,7 +2,15 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import Pill from 'lucide-react-native/icons/pill'
 import { useTranslation } from 'react-i18next'
 
-import { countDoses, findNextDueTime, getDayRange, type Medicine, MISS_DELAY_MS, useDoses, useMedicinesQuery } from '@/entities/medicine'
+import {
+  countDoses,
+  findNextDueTime,
+  getDayRange,
+  type Medicine,
+  MISS_DELAY_MS,
+  useDoses,
+  useMedicinesQuery,
+} from '@/entities/medicine'
 import type { Member } from '@/entities/member'
 import { AddMedicineSheet } from '@/features/edit-medicine'
 import { DoseList, RefusedDoseNotices } from '@/features/log-dose'

@@ -28,7 +28,14 @@ function StatusNotice({ medicine, schedule }: { medicine: Medicine; schedule: Sc
     return <Notice icon={Pause} tone="blue" title={t('medicine.paused')} message={t('medicine.pausedMessage')} />
   }
   if (status === 'finished') {
-    return <Notice icon={CalendarCheck} tone="green" title={t('medicine.finished')} message={t('medicine.finishedMessage')} />
+    return (
+      <Notice
+        icon={CalendarCheck}
+        tone="green"
+        title={t('medicine.finished')}
+        message={t('medicine.finishedMessage')}
+      />
+    )
   }
   if (schedule === undefined) {
     return <Notice icon={BellOff} tone="blue" title={t('schedule.whenNeededMessage')} />

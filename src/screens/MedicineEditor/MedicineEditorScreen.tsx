@@ -1,7 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getCurrentSchedules, getMedicineTitle, type Medicine, RemovedMedicineScreen, useMedicinesQuery } from '@/entities/medicine'
+import {
+  getCurrentSchedules,
+  getMedicineTitle,
+  type Medicine,
+  RemovedMedicineScreen,
+  useMedicinesQuery,
+} from '@/entities/medicine'
 import { useMembersQuery } from '@/entities/member'
 import { MedicineEditor } from '@/features/edit-medicine'
 import { PermissionSheet, useReminderOptions } from '@/features/sync-reminders'
@@ -55,7 +61,9 @@ export function MedicineEditorScreen({ route, navigation }: RootStackScreenProps
               medicine={medicine}
               draft={drafts[draftIndex]}
               progressLabel={
-                drafts.length > 1 ? t('common.countOfTotal', { count: draftIndex + 1, total: drafts.length }) : undefined
+                drafts.length > 1
+                  ? t('common.countOfTotal', { count: draftIndex + 1, total: drafts.length })
+                  : undefined
               }
               onSaved={handleSaved}
             />

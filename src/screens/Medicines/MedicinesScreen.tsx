@@ -35,7 +35,12 @@ export function MedicinesScreen() {
         emptyState={
           <QueryBoundary query={screenQuery}>
             {() => (
-              <EmptyState icon={Pill} title={t('medicine.emptyTitle')} message={t('medicine.emptyMessage')} action={addAction} />
+              <EmptyState
+                icon={Pill}
+                title={t('medicine.emptyTitle')}
+                message={t('medicine.emptyMessage')}
+                action={addAction}
+              />
             )}
           </QueryBoundary>
         }

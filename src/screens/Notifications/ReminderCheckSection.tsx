@@ -91,7 +91,9 @@ export function ReminderCheckSection() {
             <ListCard>
               {listKeys(PERMISSION_ICONS).map(permission => {
                 const isGranted = permissions[permission]
-                return isGranted !== null && <PermissionRow key={permission} permission={permission} isGranted={isGranted} />
+                return (
+                  isGranted !== null && <PermissionRow key={permission} permission={permission} isGranted={isGranted} />
+                )
               })}
             </ListCard>
             <Button

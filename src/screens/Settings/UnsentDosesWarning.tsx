@@ -11,5 +11,7 @@ export function UnsentDosesWarning() {
   if (count === 0) {
     return null
   }
-  return <Notice icon={CloudOff} tone="amber" title={t('dose.unsentTitle', { count })} message={t('dose.unsentMessage')} />
+  return (
+    <Notice icon={CloudOff} tone="amber" title={t('dose.unsentTitle', { count })} message={t('dose.unsentMessage')} />
+  )
 }

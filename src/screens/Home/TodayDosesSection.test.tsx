@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildMedicine, buildSchedule } from '../../../dev/fixture-server/builders/medicine'
+import { buildRefusal } from '../../../dev/fixture-server/createFixtureApp'
+import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicine'
+import { createTestNotifications } from '../../../test/device/notification'
+import { pressButton, renderTab } from '../../../test/renderScreen'
+
+function renderDueDose({ memberId = 'member-self', routes = {}, permissions = {} } = {}) {
+  const medicine = buildMedicine({ memberId, schedules: [buildSchedule({ times: ['08:30'] })] })
+  return renderTab('Home', {
+    routes: { ...createMedicineRoutes([medicine]), ...routes },
+    device: { notifications: createTestNotifications(permissions).notifications },
+  })
+}
+
+it('takes a due dose with one tap', async () => {
+  await renderDueDose()
+
+  await pressButton('Take Telma 40')
+
+  expect(await screen.findByText('1 of 1 taken')).toBeOnTheScreen()
+})
+
+it('makes a dose due again on Undo', async () => {
+  await renderDueDose()
+  await pressButton('Take Telma 40')
+
+  await pressButton('Undo Telma 40')
+
+  expect(await screen.findByText('Due now')).toBeOnTheScreen()
+})
+
+it('shows when a snoozed dose rings again', async () => {
+  await renderDueDose()
+  await pressButton(/^Telma 40/)
+
+  await pressButton('Snooze 10 minutes')
+
+  expect(await screen.findByText('Snoozed until 9:10 am')).toBeOnTheScreen()
+})
+
+it('flags a dose that is due for another member', async () => {
+  await renderDueDose({ memberId: 'member-parent' })
+
+  expect(await screen.findByText('1 due')).toBeOnTheScreen()
+})
+
+it('shows a log that the server refused', async () => {
+  await renderDueDose({ routes: { 'PUT /dose-logs': () => buildRefusal(422, 'dose_not_scheduled', 'No such dose.') } })
+
+  await pressButton('Take Telma 40')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Not saved: Telma 40.*No such dose/)
+})
+
+it('warns about unsent doses at sign-out', async () => {
+  await renderDueDose({ routes: { 'PUT /dose-logs': () => new Response(null, { status: 503 }) } })
+  await pressButton('Take Telma 40')
+
+  await pressButton('Settings')
+  await pressButton('Sign out')
+
+  expect(await screen.findByText('1 dose is saved only on this phone')).toBeOnTheScreen()
+})
+
+it('warns when notifications are denied', async () => {
+  await renderDueDose({ permissions: { notifications: false } })
+
+  expect(await screen.findByText("Reminders can't ring")).toBeOnTheScreen()
+})
+
+it('leads from the exact alarm warning to its settings page', async () => {
+  const { device } = await renderDueDose({ permissions: { exactAlarms: false } })
+
+  await pressButton(/^Reminders may be late/)
+  await pressButton('Fix: Exact alarms')
+
+  expect(device.notifications.openSettings).toHaveBeenCalledWith('exactAlarms')
+})

@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native'
+
+import { buildMedicine, buildSchedule } from '../../../dev/fixture-server/builders/medicine'
+import { buildChemist } from '../../../dev/fixture-server/builders/provider'
+import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicine'
+import { fillField, pressButton, pressRadio, renderScreen } from '../../../test/renderScreen'
+
+const DRAFT = {
+  name: 'Glycomet',
+  form: 'tablet',
+  doses: [{ time: '08:00', quantity: 1 }],
+  weekdays: [1, 2, 3, 4, 5, 6, 7],
+}
+
+/** Opens the editor, and returns the services and the bodies of the save requests. */
+async function renderEditor(params, medicines = []) {
+  const savedBodies = []
+  function saveMedicine({ body }) {
+    savedBodies.push(body)
+    return buildMedicine({ name: body.name })
+  }
+  const services = await renderScreen('MedicineEditor', {
+    params: { memberId: 'member-self', ...params },
+    routes: {
+      ...createMedicineRoutes(medicines),
+      'POST /medicines': saveMedicine,
+      'PUT /medicines/{medicine_id}': saveMedicine,
+    },
+  })
+  return { services, savedBodies }
+}
+
+async function saveForm() {
+  await pressButton(/^Save/)
+  await screen.findByText('Get a reminder for every dose')
+}
+
+it.each(['.5', '0,5', '1/2', '½'])('saves a dose typed as %p as 0.5', async text => {
+  const { savedBodies } = await renderEditor({ drafts: [DRAFT] })
+
+  await fillField('Dose at 8:00 am', text)
+  await saveForm()
+
+  expect(savedBodies[0].schedules[0].dose).toBe(0.5)
+})
+
+it.each(['0', '-1', 'abc'])('refuses a dose typed as %p', async text => {
+  const { savedBodies } = await renderEditor({ drafts: [DRAFT] })
+
+  await fillField('Dose at 8:00 am', text)
+  await pressButton('Save and remind me')
+
+  expect(await screen.findByText(/^Enter each dose as a number above 0/)).toBeOnTheScreen()
+  expect(savedBodies).toEqual([])
+})
+
+it('reads back 14 units in the morning and 10 at night', async () => {
+  await renderEditor({})
+  await fillField('Medicine name', 'Mixtard')
+  await pressRadio('Injection')
+  await pressButton('Continue')
+
+  await fillField('Dose at 8:00 am', '14')
+  await pressButton('Add a time')
+  await fillField('Dose at 8:00 pm', '10')
+
+  expect(await screen.findByText('14 units at 8:00 am and 10 units at 8:00 pm, daily')).toBeOnTheScreen()
+})
+
+it('counts the first day in the duration of a draft', async () => {
+  await renderEditor({ drafts: [{ ...DRAFT, durationDays: 5 }] })
+
+  expect(await screen.findByText('15 Jan · 5 days')).toBeOnTheScreen()
+})
+
+it('leaves the unknown fields of a draft blank', async () => {
+  await renderEditor({ drafts: [{ name: 'Glycomet', form: 'tablet', doses: [{ time: '08:00' }] }] })
+
+  expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
+  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull()
+})
+
+it('steps to the next draft after saving one', async () => {
+  await renderEditor({ drafts: [DRAFT, { ...DRAFT, name: 'Pan 40' }] })
+  await screen.findByText('1 of 2')
+
+  await pressButton('Save and remind me')
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
+  expect(screen.getByText('Pan 40')).toBeOnTheScreen()
+})
+
+it('preselects the nearest chemist', async () => {
+  const { savedBodies } = await renderEditor({ drafts: [DRAFT] })
+
+  await saveForm()
+
+  expect(savedBodies[0].pharmacyId).toBe(buildChemist().id)
+})
+
+it('asks for the notification permission at the first save', async () => {
+  const { services } = await renderEditor({ drafts: [DRAFT] })
+  await saveForm()
+
+  await pressButton('Allow reminders')
+
+  expect(services.device.notifications.requestPermission).toHaveBeenCalledTimes(1)
+})
+
+it('omits an unchanged stock from an edit', async () => {
+  const { savedBodies } = await renderEditor({ medicineId: 'medicine-1' }, [buildMedicine()])
+
+  await fillField('Dose at 8:00 pm', '2')
+  await saveForm()
+
+  expect(savedBodies[0]).not.toHaveProperty('pillsLeft')
+})
+
+it("says that new times start tomorrow once one of today's doses is due", async () => {
+  await renderEditor({ medicineId: 'medicine-1' }, [
+    buildMedicine({ schedules: [buildSchedule({ times: ['08:00'] })] }),
+  ])
+
+  await pressButton('Add a time')
+
+  expect(await screen.findByText('The new times start tomorrow')).toBeOnTheScreen()
+})
