@@ -89,7 +89,7 @@ test('doses and reminders', async ({ app, page }) => {
   await app.setPhoneSettings({ isAirplaneMode: false, deniedPermissions: ['notifications', 'exactAlarms'] })
   await expect(app.getText("Reminders can't ring")).toBeVisible()
   await captureScreen(page, 'reminders-warning')
-  await app.pressButton(/^Reminders can't ring/)
+  await app.pressButton('Fix')
   await captureScreen(page, 'reminders-check-denied')
   await app.pressButton('Fix: Notifications')
   await app.pressButton('Fix: Exact alarms')

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { listKeys } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
-import { Notice } from '@/shared/ui'
+import { Button, Notice } from '@/shared/ui'
 
 import { useNotificationPermissionsQuery } from './permissions'
 import { useReminderStatus } from './stores'
@@ -31,7 +31,7 @@ export function ReminderWarning() {
       tone={isBlocking ? 'red' : 'amber'}
       title={isBlocking ? t('reminder.blockedTitle') : t('reminder.lateTitle')}
       message={t(`reminder.problems.${problem}`)}
-      onPress={() => navigate('Notifications')}
+      action={<Button size="small" label={t('reminder.fix')} onPress={() => navigate('Notifications')} />}
     />
   )
 }

@@ -73,7 +73,7 @@ it('warns when notifications are denied', async () => {
 it('leads from the exact alarm warning to its settings page', async () => {
   const { device } = await renderDueDose({ permissions: { exactAlarms: false } })
 
-  await pressButton(/^Reminders may be late/)
+  await pressButton('Fix')
   await pressButton('Fix: Exact alarms')
 
   expect(device.notifications.openSettings).toHaveBeenCalledWith('exactAlarms')
