@@ -688,6 +688,70 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_import_drafts_token_digest"), "import_drafts", ["token_digest"], unique=False)
     op.create_table(
+        "medicines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("strength", sa.Text(), nullable=True),
+        sa.Column(
+            "form",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "syrup",
+                "injection",
+                "drops",
+                "inhaler",
+                "cream",
+                "powder",
+                "other",
+                name="medicineform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "ml",
+                "teaspoon",
+                "unit",
+                "drop",
+                "puff",
+                "application",
+                "sachet",
+                "mg",
+                "dose",
+                name="doseunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pills_left", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("misses_checked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("pills_left >= 0", name=op.f("ck_medicines_pills_left")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_medicines_member_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["providers.id"], name=op.f("fk_medicines_pharmacy_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_medicines_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medicines")),
+        sa.UniqueConstraint("member_id", "idempotency_key", name=op.f("uq_medicines_member_id_idempotency_key")),
+    )
+    op.create_index(op.f("ix_medicines_misses_checked_until"), "medicines", ["misses_checked_until"], unique=False)
+    op.create_index(op.f("ix_medicines_pharmacy_id"), "medicines", ["pharmacy_id"], unique=False)
+    op.create_index(op.f("ix_medicines_user_id"), "medicines", ["user_id"], unique=False)
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -705,11 +769,173 @@ def upgrade() -> None:
     op.create_index(
         "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
     )
+    op.create_table(
+        "refill_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=100001), nullable=False),
+        sa.Column("medicine_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "ml",
+                "teaspoon",
+                "unit",
+                "drop",
+                "puff",
+                "application",
+                "sachet",
+                "mg",
+                "dose",
+                name="doseunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("sent", "accepted", "ready", "cancelled", name="refillstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_declined", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_refill_orders_qty")),
+        sa.ForeignKeyConstraint(
+            ["medicine_id"], ["medicines.id"], name=op.f("fk_refill_orders_medicine_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["pharmacy_id"], ["providers.id"], name=op.f("fk_refill_orders_pharmacy_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refill_orders")),
+        sa.UniqueConstraint("number", name=op.f("uq_refill_orders_number")),
+    )
+    op.create_index(op.f("ix_refill_orders_medicine_id"), "refill_orders", ["medicine_id"], unique=False)
+    op.create_index(op.f("ix_refill_orders_pharmacy_id"), "refill_orders", ["pharmacy_id"], unique=False)
+    op.create_index(
+        "ix_refill_orders_queue",
+        "refill_orders",
+        ["state", "number"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "uq_refill_orders_open",
+        "refill_orders",
+        ["medicine_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("medicine_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("dose", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "ml",
+                "teaspoon",
+                "unit",
+                "drop",
+                "puff",
+                "application",
+                "sachet",
+                "mg",
+                "dose",
+                name="doseunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("times", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column(
+            "food_timing",
+            sa.Enum("any", "before_food", "after_food", name="foodtiming", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("effective_from", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_until", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("dose > 0", name=op.f("ck_schedules_dose")),
+        sa.ForeignKeyConstraint(
+            ["medicine_id"], ["medicines.id"], name=op.f("fk_schedules_medicine_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(op.f("ix_schedules_medicine_id"), "schedules", ["medicine_id"], unique=False)
+    op.create_table(
+        "dose_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("medicine_id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dose", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "tablet",
+                "capsule",
+                "ml",
+                "teaspoon",
+                "unit",
+                "drop",
+                "puff",
+                "application",
+                "sachet",
+                "mg",
+                "dose",
+                name="doseunit",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("taken", "skipped", "missed", "undone", name="dosestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("subtracted_stock", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["medicine_id"], ["medicines.id"], name=op.f("fk_dose_logs_medicine_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["schedules.id"], name=op.f("fk_dose_logs_schedule_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dose_logs")),
+        sa.UniqueConstraint("medicine_id", "due_at", name=op.f("uq_dose_logs_medicine_id_due_at")),
+    )
+    op.create_index(op.f("ix_dose_logs_schedule_id"), "dose_logs", ["schedule_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_dose_logs_schedule_id"), table_name="dose_logs")
+    op.drop_table("dose_logs")
+    op.drop_index(op.f("ix_schedules_medicine_id"), table_name="schedules")
+    op.drop_table("schedules")
+    op.drop_index("uq_refill_orders_open", table_name="refill_orders", postgresql_where=sa.text("closed_at IS NULL"))
+    op.drop_index("ix_refill_orders_queue", table_name="refill_orders", postgresql_where=sa.text("closed_at IS NULL"))
+    op.drop_index(op.f("ix_refill_orders_pharmacy_id"), table_name="refill_orders")
+    op.drop_index(op.f("ix_refill_orders_medicine_id"), table_name="refill_orders")
+    op.drop_table("refill_orders")
     op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
     op.drop_table("refunds")
+    op.drop_index(op.f("ix_medicines_user_id"), table_name="medicines")
+    op.drop_index(op.f("ix_medicines_pharmacy_id"), table_name="medicines")
+    op.drop_index(op.f("ix_medicines_misses_checked_until"), table_name="medicines")
+    op.drop_table("medicines")
     op.drop_index(op.f("ix_import_drafts_token_digest"), table_name="import_drafts")
     op.drop_table("import_drafts")
     op.drop_index(
