@@ -19,3 +19,35 @@ test('back office labs', async ({ app }) => {
   await page.getByRole('button', { name: 'Sign out' }).click()
   await captureScreen(page, 'backoffice-sign-in')
 })
+
+test('back office queues and catalog', async ({ app }) => {
+  const page = await openBackOffice(app.page, 'bookings?queue=report_due')
+  await captureScreen(page, 'backoffice-bookings')
+  await page.getByRole('link', { name: 'Packages' }).click()
+  await captureScreen(page, 'backoffice-packages')
+  await page.getByRole('link', { name: 'Diabetes Care', exact: true }).click()
+  await captureScreen(page, 'backoffice-package')
+  await page.getByRole('link', { name: 'Service areas' }).click()
+  await page.getByRole('button', { name: 'Remove' }).first().click()
+  await captureScreen(page, 'backoffice-service-areas')
+
+  await page.setViewportSize({ width: 390, height: 844 })
+  await page.getByRole('link', { name: 'Bookings' }).click()
+  await captureScreen(page, 'backoffice-bookings-phone')
+})
+
+test('back office import', async ({ app }) => {
+  const page = await openBackOffice(app.page, 'imports')
+  await captureScreen(page, 'backoffice-import')
+
+  for (const [screenName, price] of Object.entries({ errors: 'on request', preview: 'Rs. 850/-' })) {
+    const buffer = Buffer.from(
+      `Test name,MRP,Price,Sample\nFull Body Checkup,3499,1399,Blood\nCopper,1100,${price},Serum`,
+    )
+    await page.getByLabel('CSV or Excel file').setInputFiles({ name: 'rates.csv', mimeType: 'text/csv', buffer })
+    await page.getByLabel('Default lab').fill('Sahyog Diagnostics')
+    await page.getByRole('button', { name: 'Preview changes' }).click()
+    await captureScreen(page, `backoffice-import-${screenName}`)
+    await page.getByRole('link', { name: 'Choose another file' }).click()
+  }
+})

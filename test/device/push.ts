@@ -1,5 +1,7 @@
 import type { PushDevice } from '@/shared/device'
 
+import { FakePushGateway } from '../../dev/FakePushGateway'
+
 export function createPushTestDevice(): PushDevice {
-  return {}
+  return { pushGateway: new FakePushGateway() }
 }

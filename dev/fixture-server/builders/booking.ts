@@ -77,6 +77,30 @@ export function buildConfirmedBooking(overrides: Partial<Booking> = {}): Booking
   return buildBooking({ state: 'confirmed', paymentState: 'captured', confirmedAt: FIXTURE_NOW, ...overrides })
 }
 
+export function buildUnpricedBooking(overrides: Partial<Booking> = {}): Booking {
+  return buildBooking({
+    state: 'awaiting_quote',
+    items: [],
+    packageIds: [],
+    amountPaise: null,
+    paymentDueAt: null,
+    ...overrides,
+  })
+}
+
+export function buildReportedBooking(overrides: Partial<Booking> = {}): Booking {
+  return buildConfirmedBooking({
+    state: 'report_ready',
+    collectorAssignedAt: FIXTURE_NOW,
+    sampleCollectedAt: FIXTURE_NOW,
+    reportReadyAt: FIXTURE_NOW,
+    reportFileId: 'report-1',
+    canCancel: false,
+    canReschedule: false,
+    ...overrides,
+  })
+}
+
 export function buildRefundedBooking(overrides: Partial<Booking> = {}): Booking {
   return buildConfirmedBooking({
     state: 'cancelled',

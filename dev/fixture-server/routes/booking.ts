@@ -6,6 +6,7 @@ import {
   buildDaySlots,
   buildPackage,
   buildRefundedBooking,
+  buildUnpricedBooking,
 } from '../builders/booking'
 import { buildPage, findById, type FixtureRoutes } from '../createFixtureApp'
 
@@ -37,9 +38,19 @@ export function createBookingRoutes(baseUrl: string): FixtureRoutes {
       items: [...buildDaySlots('2027-01-11', 'below_min_lead_time'), ...buildDaySlots('2027-01-12', 'available')],
     }),
     'GET /booking-defaults': () => ({ items: [] }),
-    'GET /bookings': () => buildPage(bookings),
+    'GET /bookings': ({ params }) => buildPage(params.scope === 'reports' ? [] : bookings),
     'GET /bookings/{booking_id}': ({ params }) => findById(bookings, params.booking_id),
-    'POST /bookings': () => storeBooking(buildBooking()),
+    'POST /files': () => ({
+      id: 'file-1',
+      kind: 'prescription',
+      mime: 'image/jpeg',
+      sizeBytes: 250_000,
+      url: '/files/file-1',
+    }),
+    'POST /bookings': ({ body: { packageIds = [], customTests = [], prescriptionFileId = null } }) => {
+      const needsQuote = customTests.length > 0 || packageIds.length === 0
+      return storeBooking(needsQuote ? buildUnpricedBooking({ customTests, prescriptionFileId }) : buildBooking())
+    },
     'POST /bookings/{booking_id}/payment': () => ({
       checkoutUrl: `${baseUrl}/checkout`,
       returnUrl: `${baseUrl}/checkout?`,

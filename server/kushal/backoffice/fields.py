@@ -1,6 +1,7 @@
 """Field types that read values as staff type them, in forms and in imported files."""
 
 import re
+import unicodedata
 from decimal import Decimal
 from typing import Annotated, Literal
 
@@ -8,6 +9,7 @@ from pydantic import BeforeValidator
 
 from kushal.catalog.schemas import FastingHours
 from kushal.core.money import format_rupees
+from kushal.core.schemas import Pincode
 
 MAX_PRICE_PAISE = 50_000_000
 
@@ -24,7 +26,7 @@ ZERO_DURATION_WORDS = {"no", "none", "nil", "notrequired"}
 
 def parse_rupees(text: str) -> int:
     """Return the paise in `text`, such as "₹1,299" or "Rs. 1299/-". The ambiguous "1.299" raises ValueError."""
-    match = RUPEES_PATTERN.fullmatch("".join(text.split()))
+    match = RUPEES_PATTERN.fullmatch("".join(unicodedata.normalize("NFKC", text).split()))
     if match is None:
         raise ValueError("Enter a price in rupees, such as 1299 or 1299.50")
     amount_paise = int(Decimal(f"{match['rupees'].replace(',', '')}.{match['paise'] or 0}") * 100)
@@ -53,6 +55,8 @@ def _split_list(text: str) -> list[str]:
 RupeeAmount = Annotated[int, BeforeValidator(parse_rupees)]
 FastingDuration = Annotated[FastingHours, BeforeValidator(_parse_hours)]
 TurnaroundDuration = Annotated[Literal[24, 48], BeforeValidator(_parse_hours)]
+# A spreadsheet that treats a pincode as a number saves 411038 as "4,11,038" or "411038.0".
+PincodeCell = Annotated[Pincode, BeforeValidator(lambda text: re.sub(r",|\.0{1,2}$", "", text))]
 
 SeparatedList = BeforeValidator(_split_list)
 # For numbers below 1,000, in which a comma cannot be a group separator.

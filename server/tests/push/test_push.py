@@ -128,6 +128,13 @@ async def test_sockets_are_limited_per_account(register_socket, account):
         await register_socket(account.token)
 
 
+async def test_closed_sockets_do_not_count_toward_the_limit(register_socket, account):
+    for _ in range(MAX_SOCKETS_PER_ACCOUNT):
+        await (await register_socket(account.token)).close()
+
+    assert (await register_socket(account.token)).close_code is None
+
+
 async def test_sockets_resync_after_the_database_connection_is_lost(register_socket, session, account):
     websocket = await register_socket(account.token)
 

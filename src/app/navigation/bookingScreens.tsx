@@ -3,6 +3,8 @@ import { BookingStatusScreen } from '@/screens/BookingStatus'
 import { BookingsScreen } from '@/screens/Bookings'
 import { PackageDetailScreen } from '@/screens/PackageDetail'
 import { PaymentScreen } from '@/screens/Payment'
+import { ReportScreen } from '@/screens/Report'
+import { ReportsScreen } from '@/screens/Reports'
 import { RescheduleScreen } from '@/screens/Reschedule'
 
 import { Stack } from './Stack'
@@ -15,5 +17,7 @@ export const bookingScreens = (
     <Stack.Screen name="BookingStatus" component={BookingStatusScreen} />
     <Stack.Screen name="Reschedule" component={RescheduleScreen} />
     <Stack.Screen name="Bookings" component={BookingsScreen} />
+    <Stack.Screen name="Reports" component={ReportsScreen} />
+    <Stack.Screen name="Report" component={ReportScreen} />
   </Stack.Group>
 )

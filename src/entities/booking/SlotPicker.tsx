@@ -10,9 +10,10 @@ import { ChoiceTile, Column, DateStrip, Grid, Notice, QueryFallback, Skeleton } 
 import { formatSlotHours } from './booking'
 import type { Slot, SlotSelection } from './useSlotSelection'
 
-function UnavailableSlotNotice({ slot, firstAvailableSlot }: { slot: Slot; firstAvailableSlot: Slot | undefined }) {
+function UnavailableSlotNotice({ slot, selection }: { slot: Slot; selection: SlotSelection }) {
   const { t } = useTranslation()
   const now = useNow()
+  const { firstAvailableSlot, minLeadHours } = selection
 
   if (slot.availability === 'at_capacity') {
     return <Notice tone="red" icon={Clock} title={t('booking.slotFullTitle')} message={t('booking.slotFullMessage')} />
@@ -23,7 +24,7 @@ function UnavailableSlotNotice({ slot, firstAvailableSlot }: { slot: Slot; first
       day: formatDayInSentence(firstAvailableSlot.slotStart, now),
       hours: formatSlotHours(firstAvailableSlot.slotStart),
     })
-  return <Notice tone="red" icon={Clock} title={t('booking.minLeadTime')} message={message} />
+  return <Notice tone="red" icon={Clock} title={t('booking.minLeadTime', { hours: minLeadHours })} message={message} />
 }
 
 function SlotPickerSkeleton() {
@@ -65,7 +66,7 @@ export function SlotPicker({ selection }: { selection: SlotSelection }) {
         })}
       </Grid>
       {chosenSlot && chosenSlot.availability !== 'available' && (
-        <UnavailableSlotNotice slot={chosenSlot} firstAvailableSlot={selection.firstAvailableSlot} />
+        <UnavailableSlotNotice slot={chosenSlot} selection={selection} />
       )}
     </Column>
   )

@@ -26,8 +26,9 @@ export function isAwaitingCollection(booking: Booking): boolean {
 
 /** "Full Body Checkup + 2 more" */
 export function getBookingTitle(booking: Booking): string {
-  const [firstName, ...otherNames] =
-    booking.items.length > 0 ? booking.items.map(item => item.name) : booking.customTests
+  // A quote turns the custom tests into items.
+  const unpricedNames = booking.quotedAt === null ? booking.customTests : []
+  const [firstName, ...otherNames] = [...booking.items.map(item => item.name), ...unpricedNames]
   if (firstName === undefined) {
     return i18n.t('booking.prescriptionTests')
   }

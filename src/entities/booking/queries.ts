@@ -48,14 +48,14 @@ export function useBookingDefaultsQuery() {
   })
 }
 
-export function useSlotsQuery(pincode: string | undefined) {
+export function useSlotsQuery(pincode: string | undefined, minLeadHours: number) {
   const { api } = useServices()
   return useQuery({
-    queryKey: [...BOOKINGS_QUERY_KEY, 'slots', pincode],
+    queryKey: [...BOOKINGS_QUERY_KEY, 'slots', pincode, minLeadHours],
     queryFn:
       pincode === undefined
         ? skipToken
-        : async () => (await readBody(api.GET('/slots', { params: { query: { pincode } } }))).items,
+        : async () => (await readBody(api.GET('/slots', { params: { query: { pincode, minLeadHours } } }))).items,
     staleTime: 0,
     refetchInterval: SLOTS_REFETCH_INTERVAL_MS,
     meta: { persistence: 'none' },

@@ -5,12 +5,14 @@ import { getIstDate } from '@/shared/lib'
 
 import { useSlotsQuery } from './queries'
 
+const DEFAULT_MIN_LEAD_HOURS = 3
+
 export type Slot = Schemas['SlotResponse']
 export type SlotSelection = ReturnType<typeof useSlotSelection>
 
 /** Holds the slot picker's state. Until the user chooses, the first available slot is selected. */
-export function useSlotSelection(pincode: string | undefined) {
-  const slotsQuery = useSlotsQuery(pincode)
+export function useSlotSelection(pincode: string | undefined, minLeadHours = DEFAULT_MIN_LEAD_HOURS) {
+  const slotsQuery = useSlotsQuery(pincode, minLeadHours)
   const [choice, setChoice] = useState<{ date: string; slotStart?: string }>()
 
   const slots = slotsQuery.data ?? []
@@ -21,6 +23,7 @@ export function useSlotSelection(pincode: string | undefined) {
 
   return {
     slotsQuery,
+    minLeadHours,
     dates,
     date,
     daySlots: slots.filter(slot => getIstDate(slot.slotStart) === date),

@@ -6,6 +6,11 @@ import type { LabPackage } from './queries'
 
 interface CartState {
   packages: LabPackage[]
+  /** Names typed by the user, which staff price. */
+  customTests: string[]
+  /** The text in the test name field, or null while that field is closed. */
+  customTestDraft: string | null
+  prescriptionFileId: string | null
 }
 
 declare module '@/shared/services' {
@@ -14,21 +19,39 @@ declare module '@/shared/services' {
   }
 }
 
+export const MAX_CUSTOM_TESTS = 20
+export const MAX_TEST_NAME_LENGTH = 80
+
+const EMPTY_CART: CartState = { packages: [], customTests: [], customTestDraft: null, prescriptionFileId: null }
+
 export function createCartStore() {
-  return createPersistedStore<CartState>({ name: 'cart', version: 1, initialState: { packages: [] } })
+  return createPersistedStore<CartState>({ name: 'cart', version: 1, initialState: EMPTY_CART })
+}
+
+/** Returns `names` with `text` added, unless it is blank or already there in any case. */
+export function appendTestName(names: string[], text: string): string[] {
+  const newName = text.trim().replace(/\s+/g, ' ').slice(0, MAX_TEST_NAME_LENGTH)
+  const isListed = names.some(name => name.toLowerCase() === newName.toLowerCase())
+  return newName === '' || isListed ? names : [...names, newName]
 }
 
 export function useCart() {
   const store = useServices().stores.cart
-  const packages = useStore(store, state => state.packages)
+  const state = useStore(store)
+  const { packages, customTests, prescriptionFileId } = state
   const listOtherPackages = (packageId: string) => store.getState().packages.filter(({ id }) => id !== packageId)
 
   return {
-    packages,
+    ...state,
+    itemCount: packages.length + customTests.length + (prescriptionFileId === null ? 0 : 1),
     hasPackage: (packageId: string) => packages.some(({ id }) => id === packageId),
     addPackage: (labPackage: LabPackage) =>
       store.setState({ packages: [...listOtherPackages(labPackage.id), labPackage] }),
     removePackage: (packageId: string) => store.setState({ packages: listOtherPackages(packageId) }),
-    replacePackages: (newPackages: LabPackage[]) => store.setState({ packages: newPackages }),
+    addCustomTest: (text: string) => store.setState({ customTests: appendTestName(customTests, text) }),
+    removeCustomTest: (name: string) => store.setState({ customTests: customTests.filter(other => other !== name) }),
+    setCustomTestDraft: (customTestDraft: string | null) => store.setState({ customTestDraft }),
+    setPrescription: (fileId: string | null) => store.setState({ prescriptionFileId: fileId }),
+    resetCart: (contents: Partial<CartState> = {}) => store.setState({ ...EMPTY_CART, ...contents }),
   }
 }

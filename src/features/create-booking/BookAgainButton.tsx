@@ -8,7 +8,7 @@ import { useRootNavigation } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
 import { Button, type ButtonProps, showErrorToast, showToast } from '@/shared/ui'
 
-/** Fills the cart with the packages of `booking` at today's prices, and opens the booking form. */
+/** Fills the cart with the tests of `booking`, its packages at today's prices, and opens the booking form. */
 export function BookAgainButton({ booking, variant }: { booking: Booking; variant?: ButtonProps['variant'] }) {
   const { t } = useTranslation()
   const { api, queryClient } = useServices()
@@ -32,7 +32,12 @@ export function BookAgainButton({ booking, variant }: { booking: Booking; varian
       if (packages.includes(null)) {
         showToast(t('booking.somePackagesUnavailable'))
       }
-      cart.replacePackages(packages.filter(labPackage => labPackage !== null))
+      cart.resetCart({
+        packages: packages.filter(labPackage => labPackage !== null),
+        customTests: booking.customTests,
+        // Staff would decline the same prescription again.
+        prescriptionFileId: booking.cancelReason === 'quote_declined' ? null : booking.prescriptionFileId,
+      })
       navigation.navigate('Booking', {
         memberId: booking.memberId ?? undefined,
         addressId: booking.addressId ?? undefined,

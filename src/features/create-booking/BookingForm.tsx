@@ -1,32 +1,58 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Address } from '@/entities/address'
 import { FastingNotice, SlotPicker, useSlotSelection } from '@/entities/booking'
-import { TotalPrice, useCart } from '@/entities/lab-package'
+import { appendTestName, TotalPrice, useCart } from '@/entities/lab-package'
 import type { Member } from '@/entities/member'
 import { getRefusal } from '@/shared/api'
+import { useDisclosure } from '@/shared/lib'
 import { Button, Column, ErrorNotice, IconLabel, ListCard, Row, Screen, Section, StackHeader, Text } from '@/shared/ui'
 
 import { CartSection } from './CartSection'
 import { CollectionAddressRow } from './CollectionAddressRow'
 import { PatientRow } from './PatientRow'
+import { PrescriptionSheet } from './PrescriptionSheet'
+import { UploadFailureNotice } from './UploadFailureNotice'
 import { useCreateBookingMutation } from './useCreateBookingMutation'
+import { usePrescriptionUpload } from './usePrescriptionUpload'
 
 interface BookingFormProps {
   member: Member
   address: Address | undefined
+  /** Opens the form with the prescription sheet showing. */
+  shouldAddPrescription: boolean
   onMemberChange(memberId: string): void
   onAddressChange(addressId: string): void
 }
 
-export function BookingForm({ member, address, onMemberChange, onAddressChange }: BookingFormProps) {
+export function BookingForm({
+  member,
+  address,
+  shouldAddPrescription,
+  onMemberChange,
+  onAddressChange,
+}: BookingFormProps) {
   const { t } = useTranslation()
-  const { packages } = useCart()
+  const { packages, prescriptionFileId, ...cart } = useCart()
+  const prescriptionSheet = useDisclosure()
+  const upload = usePrescriptionUpload()
   const slotSelection = useSlotSelection(address?.pincode)
   const createBooking = useCreateBookingMutation()
+  const askForPrescription = useEffectEvent(() => prescriptionFileId === null && prescriptionSheet.open())
+  useEffect(() => {
+    if (shouldAddPrescription) {
+      askForPrescription()
+    }
+  }, [shouldAddPrescription])
+
   const { slotStart } = slotSelection
-  const isComplete = address !== undefined && slotStart !== undefined && packages.length > 0
+  // A name that is still in its field counts, although the user has not pressed Add.
+  const customTests = appendTestName(cart.customTests, cart.customTestDraft ?? '')
+  const needsQuote = customTests.length > 0 || packages.length === 0
+  const hasTests = cart.itemCount > 0 || customTests.length > 0
+  const isComplete = address !== undefined && slotStart !== undefined && hasTests && !upload.isUploading
 
   function submitBooking() {
     if (isComplete) {
@@ -37,6 +63,8 @@ export function BookingForm({ member, address, onMemberChange, onAddressChange }
         addressId: address.id,
         slotStart,
         packageIds: packages.map(({ id }) => id),
+        customTests,
+        prescriptionFileId,
       })
     }
   }
@@ -52,12 +80,13 @@ export function BookingForm({ member, address, onMemberChange, onAddressChange }
 
   const footer = (
     <>
+      <UploadFailureNotice upload={upload} />
       <ErrorNotice error={createBooking.error} onRetry={retryBooking} />
       <Row gap="xxl">
-        <TotalPrice packages={packages} />
+        {!needsQuote && <TotalPrice packages={packages} />}
         <Column flex={1}>
           <Button
-            label={t('booking.continue')}
+            label={needsQuote ? t('booking.requestQuote') : t('booking.continue')}
             isDisabled={!isComplete}
             isPending={createBooking.isPending}
             requiresNetwork
@@ -86,8 +115,14 @@ export function BookingForm({ member, address, onMemberChange, onAddressChange }
           fastingHours={Math.max(0, ...packages.map(({ fastingHours }) => fastingHours))}
         />
       )}
-      <CartSection unavailablePackageId={getRefusal(createBooking.error)?.params.packageId?.toString()} />
-      <IconLabel icon={ShieldCheck} label={t('booking.refundPromise')} />
+      <CartSection
+        unavailablePackageId={getRefusal(createBooking.error)?.params.packageId?.toString()}
+        needsQuote={needsQuote}
+        isUploading={upload.isUploading}
+        onAddPrescription={prescriptionSheet.open}
+      />
+      <IconLabel icon={ShieldCheck} label={needsQuote ? t('booking.quotePromise') : t('booking.refundPromise')} />
+      <PrescriptionSheet disclosure={prescriptionSheet} onSelect={upload.pickFile} />
     </Screen>
   )
 }

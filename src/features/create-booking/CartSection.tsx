@@ -1,57 +1,94 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native'
 
+import { CustomTestRow, PrescriptionRow } from '@/entities/booking'
 import { CategoryIcon, useCart } from '@/entities/lab-package'
 import { formatRupees } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
-import { EmptyCard, IconButton, ListCard, ListRow, Section, Text, TextButton } from '@/shared/ui'
+import { useTheme } from '@/shared/theme'
+import { IconButton, ListCard, ListRow, Section, Text, TextButton } from '@/shared/ui'
 
-export function CartSection({ unavailablePackageId }: { unavailablePackageId: string | undefined }) {
+import { AddTestsRow } from './AddTestsRow'
+
+function RemoveButton({ name, onPress }: { name: string; onPress(): void }) {
   const { t } = useTranslation()
+
+  return (
+    <IconButton
+      icon={X}
+      iconSize={18}
+      color="secondaryText"
+      accessibilityLabel={t('catalog.removeNamed', { name })}
+      onPress={onPress}
+    />
+  )
+}
+
+interface CartSectionProps {
+  unavailablePackageId: string | undefined
+  needsQuote: boolean
+  isUploading: boolean
+  onAddPrescription(): void
+}
+
+export function CartSection({ unavailablePackageId, needsQuote, isUploading, onAddPrescription }: CartSectionProps) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
   const navigation = useRootNavigation()
   const cart = useCart()
+  const hasPrescription = cart.prescriptionFileId !== null
 
   return (
     <Section
       title={t('booking.tests')}
       action={<TextButton label={t('booking.addMore')} onPress={() => navigation.popTo('Tabs', { screen: 'Tests' })} />}
     >
-      {cart.packages.length === 0 ? (
-        <EmptyCard
-          icon={FlaskConical}
-          tone="teal"
-          title={t('booking.emptyCartTitle')}
-          message={t('booking.emptyCartMessage')}
-        />
-      ) : (
-        <ListCard>
-          {cart.packages.map(({ id, name, category, tests, offerPricePaise }) => (
-            <ListRow
-              key={id}
-              leading={<CategoryIcon category={category} />}
-              title={name}
-              subtitle={
-                id === unavailablePackageId ? (
-                  <Text color="red">{t('booking.packageUnavailable')}</Text>
-                ) : (
-                  t('catalog.testCount', { count: tests.length })
-                )
-              }
-              trailing={<Text variant="label">{formatRupees(offerPricePaise)}</Text>}
-              action={
-                <IconButton
-                  icon={X}
-                  iconSize={18}
-                  color="secondaryText"
-                  accessibilityLabel={t('catalog.removeNamed', { name })}
-                  onPress={() => cart.removePackage(id)}
-                />
-              }
-            />
-          ))}
-        </ListCard>
-      )}
+      <ListCard>
+        {cart.itemCount === 0 && !isUploading && (
+          <ListRow
+            leading={<CategoryIcon category="other" />}
+            title={t('booking.emptyCartTitle')}
+            subtitle={t('booking.emptyCartMessage')}
+          />
+        )}
+        {cart.packages.map(({ id, name, category, tests, offerPricePaise }) => (
+          <ListRow
+            key={id}
+            leading={<CategoryIcon category={category} />}
+            title={name}
+            subtitle={
+              id === unavailablePackageId ? (
+                <Text color="red">{t('booking.packageUnavailable')}</Text>
+              ) : (
+                t('catalog.testCount', { count: tests.length })
+              )
+            }
+            trailing={<Text variant="label">{formatRupees(offerPricePaise)}</Text>}
+            action={<RemoveButton name={name} onPress={() => cart.removePackage(id)} />}
+          />
+        ))}
+        {cart.customTests.map(name => (
+          <CustomTestRow
+            key={name}
+            name={name}
+            action={<RemoveButton name={name} onPress={() => cart.removeCustomTest(name)} />}
+          />
+        ))}
+        {isUploading && !hasPrescription && (
+          <PrescriptionRow
+            subtitle={t('prescription.uploading')}
+            action={<ActivityIndicator aria-hidden color={colors.primary} />}
+          />
+        )}
+        {hasPrescription && (
+          <PrescriptionRow
+            subtitle={needsQuote ? t('prescription.testsToBePriced') : t('prescription.attachedOnly')}
+            action={<RemoveButton name={t('prescription.title')} onPress={() => cart.setPrescription(null)} />}
+          />
+        )}
+        <AddTestsRow canAddPrescription={!hasPrescription && !isUploading} onAddPrescription={onAddPrescription} />
+      </ListCard>
     </Section>
   )
 }

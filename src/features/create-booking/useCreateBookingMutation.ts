@@ -16,7 +16,7 @@ export function useCreateBookingMutation() {
   function openSavedBooking(screenName: 'Payment' | 'BookingStatus', bookingId: string) {
     navigation.popToTop()
     navigation.navigate(screenName, { bookingId })
-    cart.replacePackages([])
+    cart.resetCart()
   }
 
   return useMutation({

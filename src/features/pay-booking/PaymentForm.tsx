@@ -43,7 +43,7 @@ export function PaymentForm({ booking }: { booking: PayableBooking }) {
   )
   return (
     <Screen header={<StackHeader title={t('payment.title')} />} footer={footer}>
-      <PaymentDeadlineNotice paymentDueAt={booking.paymentDueAt} />
+      <PaymentDeadlineNotice booking={booking} />
       <BookingSummary booking={booking} />
       <Section title={t('payment.bill')}>
         <Bill booking={booking} />

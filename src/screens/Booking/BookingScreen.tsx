@@ -23,6 +23,7 @@ export function BookingScreen({ route, navigation }: RootStackScreenProps<'Booki
           <BookingForm
             member={member}
             address={addresses.find(({ id }) => id === addressId) ?? addresses[0]}
+            shouldAddPrescription={route.params?.shouldAddPrescription ?? false}
             onMemberChange={id => navigation.setParams({ memberId: id, addressId: undefined })}
             onAddressChange={id => navigation.setParams({ addressId: id })}
           />

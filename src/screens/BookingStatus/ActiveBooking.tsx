@@ -1,51 +1,76 @@
-import MapPin from 'lucide-react-native/icons/map-pin'
+import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
 
-import {
-  Bill,
-  type Booking,
-  FastingNotice,
-  formatSlot,
-  getBookingStatus,
-  isAwaitingCollection,
-  isPayable,
-} from '@/entities/booking'
-import { getFirstName } from '@/entities/member'
+import { Bill, type Booking, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
 import { CancelBookingButton } from '@/features/cancel-booking'
+import { BookAgainButton } from '@/features/create-booking'
 import { PaymentDeadlineNotice } from '@/features/pay-booking'
 import { useRootNavigation } from '@/shared/navigation'
-import { useNow } from '@/shared/services'
-import { Button, Column, GradientPanel, IconLabel, Row, Text } from '@/shared/ui'
+import { Avatar, Button, CallButton, Column, ListCard, ListRow, Notice, Row } from '@/shared/ui'
 
 import { BookingTimeline } from './BookingTimeline'
+import { QuoteRequest } from './QuoteRequest'
+import { StatusPanel } from './StatusPanel'
+
+function CollectorCard({ name, phone }: { name: string; phone: string }) {
+  const { t } = useTranslation()
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Avatar name={name} tone="teal" />}
+        title={name}
+        subtitle={t('booking.collector')}
+        action={<CallButton name={name} phone={phone} />}
+      />
+    </ListCard>
+  )
+}
+
+/** What the user needs to know or do in the booking's current state. */
+function CurrentStep({ booking }: { booking: Booking }) {
+  const { t } = useTranslation()
+  const { collectorName, collectorPhone } = booking
+
+  if (booking.state === 'awaiting_quote') {
+    return <QuoteRequest booking={booking} />
+  }
+  if (booking.needsNewSlot) {
+    const message = t('booking.slotTooCloseMessage', { hours: booking.minLeadHours })
+    return <Notice tone="amber" icon={Clock} title={t('booking.slotTooCloseTitle')} message={message} />
+  }
+  if (booking.isDelayed) {
+    return <Notice tone="amber" icon={Clock} title={t('report.delayedTitle')} message={t('report.delayedMessage')} />
+  }
+  if (!isPayable(booking) && !isAwaitingCollection(booking)) {
+    return null
+  }
+  return (
+    <>
+      {isPayable(booking) && <PaymentDeadlineNotice booking={booking} />}
+      {collectorName !== null && collectorPhone !== null && (
+        <CollectorCard name={collectorName} phone={collectorPhone} />
+      )}
+      <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />
+    </>
+  )
+}
 
 export function ActiveBooking({ booking }: { booking: Booking }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const now = useNow()
+  const isPaid = booking.confirmedAt !== null
 
   return (
     <>
-      <GradientPanel>
-        <Text color="onGradient">{t(`booking.statuses.${getBookingStatus(booking)}`)}</Text>
-        <Text variant="heading" color="onGradient">
-          {formatSlot(booking.slotStart, now)}
-        </Text>
-        <IconLabel
-          variant="body"
-          color="onGradient"
-          icon={MapPin}
-          label={`${getFirstName(booking.patientName)} · ${booking.addressLine}, ${booking.pincode}`}
-        />
-      </GradientPanel>
-      {isPayable(booking) && <PaymentDeadlineNotice paymentDueAt={booking.paymentDueAt} />}
-      {isAwaitingCollection(booking) && (
-        <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />
-      )}
+      <StatusPanel booking={booking} />
+      <CurrentStep booking={booking} />
+      {!isPaid && <Bill booking={booking} />}
       <BookingTimeline booking={booking} />
-      <Bill booking={booking} />
+      {isPaid && <Bill booking={booking} />}
+      {booking.state === 'report_ready' && <BookAgainButton booking={booking} variant="tonal" />}
       <Row gap="md">
-        {booking.canReschedule && (
+        {booking.canReschedule && !booking.needsNewSlot && (
           <Column flex={1}>
             <Button
               variant="tonal"

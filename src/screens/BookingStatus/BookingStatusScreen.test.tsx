@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
 
-import { buildBooking, buildRefundedBooking } from '../../../dev/fixture-server/builders/booking'
+import {
+  buildBooking,
+  buildConfirmedBooking,
+  buildRefundedBooking,
+  buildReportedBooking,
+} from '../../../dev/fixture-server/builders/booking'
 import { pressButton, renderScreen } from '../../../test/renderScreen'
 
 function renderStatus(booking, device = {}) {
@@ -21,6 +27,14 @@ it('offers Pay and Cancel with 20 minutes left, 10 minutes after booking', async
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeEnabled()
 })
 
+it('warns that a quote paid after its fasting time starts needs a new slot', async () => {
+  await renderStatus(
+    buildBooking({ quotedAt: '2027-01-11T03:30:00Z', paymentDueAt: '2027-01-12T03:30:00Z', minLeadHours: 10 }),
+  )
+
+  expect(await screen.findByText("After 9:00 pm today, you'll need a new slot.")).toBeOnTheScreen()
+})
+
 it('explains the refund of a payment that arrived after expiry', async () => {
   await renderStatus(buildRefundedBooking({ cancelReason: 'payment_expired', confirmedAt: null }))
 
@@ -34,4 +48,29 @@ it('books again without the packages that are no longer offered', async () => {
 
   await screen.findByText('Book home collection')
   expect(services.stores.cart.getState().packages.map(({ id }) => id)).toEqual(['package-1'])
+})
+
+it('books a finished booking again with its typed tests and prescription', async () => {
+  const contents = { customTests: ['Serum ferritin'], prescriptionFileId: 'file-1' }
+  const services = await renderStatus(buildReportedBooking(contents))
+
+  await pressButton('Book again')
+
+  await screen.findByText('Book home collection')
+  expect(services.stores.cart.getState()).toMatchObject(contents)
+})
+
+it('dials the collector', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  await renderStatus(
+    buildConfirmedBooking({
+      state: 'collector_assigned',
+      collectorName: 'Ravi Pawar',
+      collectorPhone: '+919822055555',
+    }),
+  )
+
+  await pressButton('Call Ravi Pawar')
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+919822055555')
 })

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -28,6 +29,11 @@ export function BookingStatusScreen({ route, navigation }: RootStackScreenProps<
     if (isPayable(booking)) {
       const label = t('payment.pay', { amount: formatRupees(booking.amountPaise) })
       return <Button label={label} requiresNetwork onPress={() => navigation.navigate('Payment', { bookingId })} />
+    }
+    if (booking.reportFileId !== null) {
+      return (
+        <Button icon={FileText} label={t('report.view')} onPress={() => navigation.navigate('Report', { bookingId })} />
+      )
     }
     return booking.state === 'cancelled' && <BookAgainButton booking={booking} />
   }

@@ -22,9 +22,11 @@ export function BookingTimeline({ booking }: { booking: Booking }) {
     reportDueAt === null
       ? t('booking.reportWithin', { hours: booking.turnaroundHours })
       : t('booking.reportDue', { time: formatTime(reportDueAt), day: formatDayInSentence(reportDueAt, now) })
+  const hasQuoteStep = booking.state === 'awaiting_quote' || booking.quotedAt !== null
   return (
     <Timeline
       steps={[
+        ...(hasQuoteStep ? [buildStep(t('booking.quotedStep'), booking.quotedAt, t('booking.afterReview'))] : []),
         buildStep(t('booking.confirmedStep'), booking.confirmedAt, t('booking.afterPayment')),
         buildStep(t('booking.statuses.collector_assigned'), booking.collectorAssignedAt, t('booking.beforeSlot')),
         buildStep(

@@ -1,10 +1,11 @@
+import FileText from 'lucide-react-native/icons/file-text'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { BookingCard, useBookingsQuery } from '@/entities/booking'
 import type { RootStackScreenProps } from '@/shared/navigation'
-import { EmptyState, ListToolbar, PagedList, ScreenFrame, SegmentedControl, StackHeader } from '@/shared/ui'
+import { Chip, EmptyState, Icon, ListToolbar, PagedList, ScreenFrame, SegmentedControl, StackHeader } from '@/shared/ui'
 
 const SCOPES = ['upcoming', 'past'] as const
 
@@ -14,7 +15,17 @@ export function BookingsScreen({ navigation }: RootStackScreenProps<'Bookings'>)
   const bookingsQuery = useBookingsQuery({ scope })
 
   return (
-    <ScreenFrame header={<StackHeader title={t('booking.listTitle')} />}>
+    <ScreenFrame
+      header={
+        <StackHeader title={t('booking.listTitle')}>
+          <Chip
+            label={t('report.listTitle')}
+            leading={<Icon icon={FileText} size={16} />}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        </StackHeader>
+      }
+    >
       <ListToolbar>
         <SegmentedControl
           options={SCOPES.map(value => ({ value, label: t(`booking.${value}`) }))}

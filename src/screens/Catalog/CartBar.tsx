@@ -13,9 +13,9 @@ export function CartBar() {
   const styles = useStyles()
   const navigation = useRootNavigation()
   const isOnline = useIsOnline()
-  const { packages } = useCart()
+  const { packages, itemCount } = useCart()
 
-  if (packages.length === 0) {
+  if (itemCount === 0) {
     return null
   }
   const amount = formatRupees(sumBy(packages, labPackage => labPackage.offerPricePaise))
@@ -28,7 +28,9 @@ export function CartBar() {
     >
       <Column flex={1}>
         <Text variant="label" color={color}>
-          {t('catalog.cartSummary', { count: packages.length, amount })}
+          {itemCount === packages.length
+            ? t('catalog.cartSummary', { count: itemCount, amount })
+            : t('catalog.itemCount', { count: itemCount })}
         </Text>
       </Column>
       <Text variant="label" color={color}>

@@ -59,3 +59,13 @@ it('loads the list on Retry after a server failure', async () => {
 
   expect(await screen.findByText('Full Body Checkup')).toBeOnTheScreen()
 })
+
+it('offers to book a search with no result as a typed test', async () => {
+  const services = await renderTab('Tests', { routes: { 'GET /packages': () => buildPage([]) } })
+  await fillField(SEARCH_LABEL, 'Serum copper')
+
+  await pressButton('Book “Serum copper”')
+
+  await screen.findByText('Book home collection')
+  expect(services.stores.cart.getState().customTests).toEqual(['Serum copper'])
+})

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import MapPinOff from 'lucide-react-native/icons/map-pin-off'
-import SearchX from 'lucide-react-native/icons/search-x'
+import Upload from 'lucide-react-native/icons/upload'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -11,7 +11,6 @@ import { useRootNavigation } from '@/shared/navigation'
 import {
   Chip,
   ChipSelect,
-  EmptyState,
   Icon,
   ListToolbar,
   Notice,
@@ -25,6 +24,7 @@ import {
 } from '@/shared/ui'
 
 import { CartBar } from './CartBar'
+import { NoResults } from './NoResults'
 
 function CatalogSkeleton() {
   return (
@@ -71,14 +71,23 @@ export function CatalogScreen() {
         query={packagesQuery}
         skeleton={<CatalogSkeleton />}
         header={
-          coverage?.isServed === false && (
+          <>
+            {coverage?.isServed === false && (
+              <Notice
+                tone="amber"
+                icon={MapPinOff}
+                title={t('address.notServed')}
+                message={t('catalog.notServedMessage', { pincode: coverage.pincode })}
+              />
+            )}
             <Notice
-              tone="amber"
-              icon={MapPinOff}
-              title={t('address.notServed')}
-              message={t('catalog.notServedMessage', { pincode: coverage.pincode })}
+              tone="blue"
+              icon={Upload}
+              title={t('prescription.promptTitle')}
+              message={t('prescription.promptMessage')}
+              onPress={() => navigate('Booking', { shouldAddPrescription: true })}
             />
-          )
+          </>
         }
         renderItem={labPackage => (
           <PackageCard
@@ -87,11 +96,10 @@ export function CatalogScreen() {
           />
         )}
         emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={t('catalog.noResultsTitle')}
-            message={t('catalog.noResultsMessage')}
-            action={category === null ? undefined : { label: t('catalog.searchAll'), onPress: () => setCategory(null) }}
+          <NoResults
+            searchQuery={searchQuery}
+            hasCategory={category !== null}
+            onClearCategory={() => setCategory(null)}
           />
         }
       />

@@ -1,8 +1,10 @@
 export type BookingRoutes = {
   PackageDetail: { packageId: string }
-  Booking: { memberId?: string; addressId?: string } | undefined
+  Booking: { memberId?: string; addressId?: string; shouldAddPrescription?: boolean } | undefined
   Payment: { bookingId: string }
   BookingStatus: { bookingId: string }
   Reschedule: { bookingId: string }
   Bookings: undefined
+  Reports: undefined
+  Report: { bookingId: string }
 }

@@ -93,7 +93,7 @@ PACKAGE_IMPORTER = Importer(
     name="packages",
     title="Packages",
     description=(
-        "Rows are matched by lab and code, or by name where there is no code. One price means no discount. "
+        "Rows are matched by lab and code, or by name where there is no code. A row with one price has no discount. "
         "A new lab is added as not certified, so its packages stay hidden until you certify it."
     ),
     columns=[

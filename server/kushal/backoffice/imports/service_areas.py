@@ -5,16 +5,16 @@ from pydantic import model_validator
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kushal.backoffice.fields import DecimalComma
+from kushal.backoffice.fields import DecimalComma, PincodeCell
 from kushal.backoffice.imports.importer import Column, Importer, ImportRow
 from kushal.catalog.models import ServiceArea
 from kushal.catalog.schemas import DEFAULT_SLOT_CAPACITY, ServiceAreaInput, SlotCapacity
 from kushal.catalog.service_areas import upsert_service_areas
-from kushal.core.schemas import Latitude, Longitude, Name, Pincode
+from kushal.core.schemas import Latitude, Longitude, Name
 
 
 class ServiceAreaRow(ImportRow):
-    pincode: Pincode
+    pincode: PincodeCell
     city: Name
     lat: Annotated[Latitude, DecimalComma] | None = None
     lng: Annotated[Longitude, DecimalComma] | None = None

@@ -23,7 +23,9 @@
     {% if prescription %}
     {% set url = "%s/files/%s"|format(path, prescription.id) %}
     {% call ui.card("Prescription") %}
-    {% if prescription.mime.startswith("image/") %}<img class="document-image" src="{{ url }}" alt="The uploaded prescription">{% endif %}
+    {% if booking.state == "awaiting_quote" and prescription.mime.startswith("image/") %}
+    <img class="document-image" src="{{ url }}" alt="The uploaded prescription">
+    {% endif %}
     {{ ui.link_button(url, "Open prescription", "file-text", "tinted", target="_blank") }}
     {% endcall %}
     {% endif %}

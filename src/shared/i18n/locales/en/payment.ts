@@ -2,6 +2,7 @@ export const payment = {
   title: 'Payment',
   heldFor: 'Your slot is held for {{countdown}}',
   heldUntil: 'Pay by {{time}} {{day}}',
+  slotDeadline: "After {{time}} {{day}}, you'll need a new slot.",
   heldMessage: 'Pay before then to confirm it.',
   overdueTitle: 'The time to pay has run out',
   overdueMessage: "If you have just paid, we'll confirm the booking or refund you.",

@@ -1,1 +1,23 @@
-export const prescription = {}
+export const prescription = {
+  title: 'Prescription',
+  promptTitle: 'Have a prescription?',
+  promptMessage: "Upload it and we'll price the tests",
+  add: 'Add prescription',
+  sheetTitle: 'Add your prescription',
+  sources: {
+    camera: { title: 'Take a photo', hint: 'Keep the whole page in view' },
+    gallery: { title: 'Choose from gallery', hint: 'A JPEG or PNG, up to {{megabytes}} MB' },
+    pdf: { title: 'Choose a PDF', hint: 'Up to {{megabytes}} MB' },
+  },
+  privacy: 'Only you and our team can see it.',
+  uploading: 'Uploading…',
+  testsToBePriced: "We'll price the tests on it",
+  attachedOnly: 'For reference. Only the tests above are booked.',
+  tooLarge: 'That file is over {{megabytes}} MB. Please choose a smaller one.',
+  cameraDeniedTitle: 'Allow the camera in Settings',
+  cameraDeniedMessage: 'It is needed to photograph the prescription. You can also choose a photo or a PDF.',
+  typeTest: 'Type a test name',
+  testName: 'Test name',
+  testNameExample: 'Serum ferritin',
+  toBePriced: "We'll send you the price",
+}

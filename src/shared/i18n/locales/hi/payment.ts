@@ -4,6 +4,7 @@ export const payment: Translation['payment'] = {
   title: 'भुगतान',
   heldFor: 'आपका समय {{countdown}} तक सुरक्षित है',
   heldUntil: '{{day}} {{time}} तक भुगतान करें',
+  slotDeadline: '{{day}} {{time}} के बाद आपको नया समय चुनना होगा।',
   heldMessage: 'बुकिंग पक्की करने के लिए उससे पहले भुगतान करें।',
   overdueTitle: 'भुगतान का समय खत्म हो गया',
   overdueMessage: 'अगर आपने अभी भुगतान किया है, तो हम बुकिंग पक्की करेंगे या पैसा लौटा देंगे।',
