@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url'
 import { transformAsync } from '@babel/core'
 import { defineConfig, type Plugin } from 'vite'
 
+import { createPdfPrinterPlugin } from './pdfPrinterPlugin.mts'
+
 // Libraries ship their browser code in .web files.
 const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json']
 const MODULE_TYPES = { '.js': 'jsx' } as const
@@ -31,7 +33,7 @@ export default defineConfig(({ mode }) => {
   return {
     clearScreen: false,
     define: { ...define, 'import.meta.env.API_URL': JSON.stringify(`http://127.0.0.1:${process.env.PORT ?? 8000}`) },
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin(), createPdfPrinterPlugin()],
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
       extensions: EXTENSIONS,

@@ -1,5 +1,19 @@
-import type { FixtureRoutes } from '../createFixtureApp'
+import { addDays } from '@/shared/lib/time'
+
+import { FIXTURE_NOW } from '../builders/account'
+import { buildHealthSummary, buildMetricSummary, buildReading } from '../builders/health'
+import { buildPage, type FixtureRoutes } from '../createFixtureApp'
 
 export function createHealthRoutes(): FixtureRoutes {
-  return {}
+  return {
+    'GET /health-summary': ({ params: { days, metric = 'steps' } }) =>
+      buildHealthSummary({
+        startDate: addDays(FIXTURE_NOW, 1 - Number(days)),
+        metrics: metric === 'steps' ? [buildMetricSummary()] : [],
+      }),
+    'GET /health-samples': () =>
+      buildPage([buildReading(), buildReading({ id: 2, value: 9100, at: '2027-01-06T15:00:00Z' })]),
+    'POST /health-samples': ({ body }) => ({ storedCount: body.samples.length, rejectedCount: 0 }),
+    'DELETE /health-samples/{sample_id}': () => null,
+  }
 }

@@ -40,4 +40,4 @@ class FutureReadingError(RefusalError):
 class PressurePairError(RefusalError):
     status_code = 422
     error_code = "pressure_pair_invalid"
-    message_template = "Enter both blood pressure numbers, with the larger one as systolic."
+    message_template = "Enter both numbers, from {min} to {max}, with the larger one as systolic."

@@ -11,7 +11,7 @@ from kushal.core.errors import RefusalError
 from kushal.health.errors import FutureReadingError, PressurePairError
 from kushal.health.models import HealthMetric, HealthSource
 from kushal.health.schemas import HealthSampleInput, SampleMetric
-from kushal.health.units import convert_to_stored_unit
+from kushal.health.units import SCALE_BY_METRIC, convert_to_stored_unit
 
 # A phone whose clock runs slightly fast must still be able to save a reading taken now.
 MAX_CLOCK_SKEW = timedelta(minutes=2)
@@ -47,12 +47,12 @@ def _group_by_reading(samples: Iterable[HealthSampleInput]) -> Iterator[list[Hea
 
 
 def _build_pressure_reading(samples: list[HealthSampleInput]) -> Reading:
-    if len(samples) != 2:
-        raise PressurePairError
     metric = HealthMetric.BLOOD_PRESSURE
-    systolic, diastolic = (convert_to_stored_unit(metric, value=sample.value, unit=sample.unit) for sample in samples)
-    if systolic <= diastolic:
-        raise PressurePairError
+    scale = SCALE_BY_METRIC[metric]
+    pressures = [round(sample.value) for sample in samples if sample.unit is scale.unit]
+    if len(pressures) != 2 or not scale.max_value >= pressures[0] > pressures[1] >= scale.min_value:
+        raise PressurePairError(min=scale.min_value, max=scale.max_value)
+    systolic, diastolic = pressures
     return Reading(metric, systolic, diastolic, samples[0].at, samples[0].source, is_daily_total=False)
 
 

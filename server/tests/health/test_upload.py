@@ -34,6 +34,13 @@ async def test_sample_is_converted_to_the_stored_unit(account, sample, expected)
     assert (reading["value"], reading["unit"]) == expected
 
 
+@pytest.mark.parametrize("at", ["2027-01-11T08:00:00.000+0530", "2027-01-11T02:30:00.000000001Z"])
+async def test_time_formats_of_healthkit_and_health_connect_are_accepted(account, at):
+    await store_samples(account, [build_sample("weight", 60) | {"at": at}])
+
+    assert [reading["at"] for reading in await list_readings(account)] == ["2027-01-11T02:30:00Z"]
+
+
 async def test_2500_readings_in_three_batches_synced_twice_are_stored_once(account):
     samples = build_heart_rate_samples(2_500)
 
@@ -98,6 +105,7 @@ async def test_invalid_store_sample_does_not_fail_its_batch(account, invalid_sam
         ([build_sample("weight", "sixty")], "invalid_input"),
         ([build_sample("bpDia", 80)], "pressure_pair_invalid"),
         (build_pressure_samples(80, 120), "pressure_pair_invalid"),
+        (build_pressure_samples(120, 8), "pressure_pair_invalid"),
     ],
 )
 async def test_invalid_manual_reading_is_refused(account, samples, expected_error_code):

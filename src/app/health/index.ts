@@ -1,11 +1,13 @@
+import { createSeenTierStore } from '@/features/celebrate-tier'
+import { createHealthSyncStore } from '@/features/sync-health'
 import type { Services } from '@/shared/services'
 
+export { HealthEffects } from './HealthEffects'
+
 export function createHealthStores() {
-  return {}
+  return { healthSync: createHealthSyncStore(), seenTier: createSeenTierStore() }
 }
 
-export function startHealthEffects(_services: Services): void {}
-
-export function HealthEffects() {
-  return null
+export function startHealthEffects({ auth, device }: Services): void {
+  auth.onAccountRemoved(device.pdfWriter.deletePdfs)
 }

@@ -1,1 +1,5 @@
-export type CommunityRoutes = {}
+export type CommunityRoutes = {
+  CommunityProfile: undefined
+  Points: undefined
+  Cheers: undefined
+}

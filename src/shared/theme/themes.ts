@@ -22,6 +22,11 @@ export const lightTheme = {
     violet: '#6640BF',
     rose: '#B02D65',
     teal: '#0A6B73',
+    chartMuted: '#8FBD9E',
+    gold: '#FFD98A',
+    silver: '#DDE2E6',
+    bronze: '#F0C49C',
+    onMedal: '#4A3200',
   },
   /** The background on which the color of the same name is drawn. */
   tints: {
@@ -67,6 +72,11 @@ export const darkTheme: Theme = {
     violet: '#BFA8F7',
     rose: '#F79DC2',
     teal: '#75D5DC',
+    chartMuted: '#467A55',
+    gold: '#FFD98A',
+    silver: '#DDE2E6',
+    bronze: '#F0C49C',
+    onMedal: '#4A3200',
   },
   tints: {
     green: '#1A3524',

@@ -1,3 +1,25 @@
 import type { Translation } from '../en'
 
-export const healthExport: Translation['healthExport'] = {}
+export const healthExport: Translation['healthExport'] = {
+  action: 'एक्सपोर्ट',
+  title: 'सेहत का सारांश',
+  contents: 'इस PDF में',
+  share: 'PDF शेयर करें',
+  failed: 'PDF नहीं बन पाई। कृपया फिर कोशिश करें।',
+  born: 'जन्म {{date}}',
+  sourceNote: 'रीडिंग निजी उपकरणों से ली गई हैं या परिवार ने लिखी हैं। तारीख और समय IST में हैं।',
+  readings: 'रीडिंग',
+  noReadings: 'इस अवधि में कोई रीडिंग नहीं',
+  recordedDays: 'दर्ज दिन',
+  metricPreview: '{{days}} · औसत {{mean}} {{unit}}',
+  stepsCaption: 'हर दिन के कुल कदम · टूटी रेखा {{goal}} कदम पर है',
+  dailyMeanCaption: 'हर दिन का औसत',
+  medicines: 'चल रही दवाइयाँ',
+  noMedicines: 'कोई दर्ज नहीं',
+  medicine: 'दवा',
+  schedule: 'खुराक और समय',
+  since: '{{date}} से',
+  doses: 'ली गई खुराकें',
+  noDoses: 'इस अवधि में कोई खुराक नहीं',
+  adherence: '{{doseCount}} में से {{takenCount}} लीं · {{skippedCount}} छोड़ीं · {{missedCount}} छूट गईं',
+}

@@ -5,5 +5,5 @@ export const healthRefusals = {
   reading_out_of_range: '{{min}} से {{max}} {{unit}} के बीच की संख्या लिखें।',
   reading_unit_unsupported: 'यह रीडिंग {{unit}} में लिखें।',
   future_reading: 'रीडिंग का समय आगे का नहीं हो सकता।',
-  pressure_pair_invalid: 'ब्लड प्रेशर की दोनों संख्याएँ लिखें। बड़ी संख्या सिस्टोलिक होती है।',
+  pressure_pair_invalid: 'दोनों संख्याएँ {{min}} से {{max}} के बीच लिखें। बड़ी संख्या सिस्टोलिक होती है।',
 }

@@ -1,0 +1,7 @@
+export * from './chartModel'
+export * from './format'
+export * from './MetricChart'
+export * from './metrics'
+export * from './queries'
+export * from './selects'
+export * from './uploadReadings'

@@ -1,0 +1,2 @@
+export { createSeenTierStore } from './seenTierStore'
+export { TierCelebration } from './TierCelebration'

@@ -1,0 +1,2 @@
+export { DeleteReadingButton } from './DeleteReadingButton'
+export { ReadingForm } from './ReadingForm'

@@ -1,0 +1,3 @@
+export type { ExportContents } from './buildSummaryHtml'
+export { describeAdherence } from './buildSummaryHtml'
+export { SharePdfButton } from './SharePdfButton'

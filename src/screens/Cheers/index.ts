@@ -1,0 +1,1 @@
+export { CheersScreen } from './CheersScreen'

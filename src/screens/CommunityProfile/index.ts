@@ -1,0 +1,1 @@
+export { CommunityProfileScreen } from './CommunityProfileScreen'

@@ -1,0 +1,1 @@
+export { HealthExportScreen } from './HealthExportScreen'

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+
+import { useSelectedMemberQuery } from '@/entities/member'
+import { ReadingForm } from '@/features/edit-reading'
+import type { RootStackScreenProps } from '@/shared/navigation'
+import { QueryScreen, showToast } from '@/shared/ui'
+
+export function ReadingFormScreen({ route, navigation }: RootStackScreenProps<'ReadingForm'>) {
+  const { t } = useTranslation()
+  const memberQuery = useSelectedMemberQuery()
+
+  function handleSaved() {
+    showToast(t('health.form.saved'))
+    navigation.goBack()
+  }
+
+  return (
+    <QueryScreen query={memberQuery} title={t('health.addReading')}>
+      {member => <ReadingForm member={member} initialMetric={route.params.metric} onSaved={handleSaved} />}
+    </QueryScreen>
+  )
+}
