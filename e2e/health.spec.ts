@@ -22,7 +22,7 @@ test('acceptance 8: with health access denied, Health shows the Connect card and
   await expect(app.getButton('Connect')).toBeEnabled()
   await expect(app.getText(DISCLAIMER)).toBeVisible()
   await app.pressButton('Add a reading')
-  await app.fillField('Steps', '4,200')
+  await app.fillField('Number of steps', '4,200')
   await app.pressButton('Save reading')
   await expect(app.getButton('Delete 4,200 steps')).toBeVisible()
 })

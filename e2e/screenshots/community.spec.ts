@@ -38,7 +38,7 @@ test('tier celebration', async ({ app, page }) => {
   await app.openTab('Health')
   await expect(app.getText('No readings yet')).toBeVisible()
   await app.pressButton('Add a reading')
-  await app.fillField('Steps', '8000')
+  await app.fillField('Number of steps', '8000')
   await app.pressButton('Save reading')
   await expect(app.getText(/^510 points/)).toBeVisible()
   await captureScreen(page, 'community-celebration')

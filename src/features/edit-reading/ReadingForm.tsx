@@ -60,7 +60,7 @@ export function ReadingForm({ member, initialMetric, onSaved }: ReadingFormProps
   const allowsDecimals = metric === 'weight' || metric === 'glucose'
   const metricName = t(`health.metrics.${metric}`)
   const valueLabel =
-    metric === 'steps' ? metricName : `${isPressure ? t('health.form.systolic') : metricName} (${unit})`
+    metric === 'steps' ? t('health.form.steps') : `${isPressure ? t('health.form.systolic') : metricName} (${unit})`
 
   function selectMetric(newMetric: HealthMetric) {
     form.setValue('metric', newMetric)

@@ -65,6 +65,7 @@ export const health = {
   },
   form: {
     titleFor: 'Add a reading for {{name}}',
+    steps: 'Number of steps',
     systolic: 'Systolic, upper',
     diastolic: 'Diastolic, lower',
     unit: 'Unit',

@@ -66,6 +66,7 @@ export const health: Translation['health'] = {
   },
   form: {
     titleFor: '{{name}} की रीडिंग जोड़ें',
+    steps: 'कदमों की संख्या',
     systolic: 'सिस्टोलिक, ऊपर वाला',
     diastolic: 'डायस्टोलिक, नीचे वाला',
     unit: 'इकाई',

@@ -1,0 +1,81 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { buildCommunityProfile, buildLeaderboardRow } from '../../../dev/fixture-server/builders/community'
+import { pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
+
+function renderWithProfile(profile) {
+  return renderTab('Community', { routes: { 'GET /community/profile': () => profile } })
+}
+
+it.each([
+  [{ totalPoints: 1340, tier: 'Active' }, '660 points to Achiever'],
+  [{ totalPoints: 10_000, tier: 'Legend' }, "You've reached the top tier"],
+])('describes the progress of %j', async (overrides, expectedText) => {
+  await renderWithProfile(buildCommunityProfile(overrides))
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it('does not celebrate the tier that the user signed in with', async () => {
+  await renderWithProfile(buildCommunityProfile({ totalPoints: 510, tier: 'Active' }))
+
+  await screen.findByText('Active tier')
+
+  expect(screen.queryByText("You've reached Active")).toBeNull()
+})
+
+it('celebrates a new tier until it is dismissed', async () => {
+  const profile = buildCommunityProfile()
+  const { queryClient } = await renderWithProfile(profile)
+  await screen.findByText('Starter tier')
+  Object.assign(profile, { totalPoints: 510, tier: 'Active' })
+  await act(() => queryClient.invalidateQueries({ queryKey: ['community', 'profile'] }))
+  await screen.findByText("You've reached Active")
+
+  await pressButton('Keep going')
+
+  expect(screen.queryByText("You've reached Active")).toBeNull()
+})
+
+it('fills the cheer button in the feed after a cheer on the leaderboard', async () => {
+  await renderTab('Community')
+  await pressButton('Cheer Farah K.')
+
+  await pressRadio('Feed')
+
+  expect(await screen.findByRole('button', { name: 'Cheered Farah K.' })).toBeOnTheScreen()
+})
+
+it('asks a user to join before cheering, and suggests only their first name', async () => {
+  await renderWithProfile(buildCommunityProfile({ displayName: null }))
+
+  await pressButton('Cheer Farah K.')
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Asha')
+})
+
+it('welcomes the only user of a neighborhood', async () => {
+  await renderTab('Community', {
+    routes: { 'GET /leaderboards': () => ({ items: [buildLeaderboardRow({ isSelf: true })] }) },
+  })
+
+  expect(await screen.findByText("You're the first one here")).toBeOnTheScreen()
+})
+
+it('shows progress and the days left after joining a challenge', async () => {
+  await renderTab('Community')
+
+  await pressButton(/^Join challenge/)
+
+  expect(await screen.findByText('6,240 so far · 7 days left')).toBeOnTheScreen()
+})
+
+it('invites a user who left to join again', async () => {
+  await renderTab('Community')
+  await pressButton('Profile')
+  await pressButton('Leave the community')
+
+  await pressButton('Yes, leave')
+
+  expect(await screen.findByRole('button', { name: 'Join the community' })).toBeOnTheScreen()
+})
