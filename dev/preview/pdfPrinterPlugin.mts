@@ -4,7 +4,7 @@ import { chromium } from '@playwright/test'
 import type { Connect, Plugin } from 'vite'
 import which from 'which'
 
-async function printPdf(html: string): Promise<Buffer> {
+async function printPdf(html: string): Promise<Uint8Array> {
   const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')) })
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true })

@@ -6,10 +6,13 @@ import { countDaysBetween } from '@/shared/lib'
 import { createStylesHook, radius, useTheme } from '@/shared/theme'
 import { Column, Row, Text } from '@/shared/ui'
 
-import { buildChartModel, type ChartLine } from './chartModel'
-import { CHART_HEIGHT, CHART_PADDING, ChartPlot, getDayWidth } from './ChartPlot'
+import { buildChartModel, type ChartLine, createChartScale } from './chartModel'
+import { ChartPlot } from './ChartPlot'
 import { formatStatistic, formatUnit } from './format'
 import type { HealthSummary, MetricSummary } from './metrics'
+
+const CHART_HEIGHT = 170
+const CHART_PADDING = { top: 10, right: 2, bottom: 26, left: 36 }
 
 interface MetricChartProps {
   period: HealthSummary
@@ -42,11 +45,12 @@ export function MetricChart({ period, summary, selectedDate, onSelectDate }: Met
   const styles = useStyles()
   const [width, setWidth] = useState(0)
   const model = useMemo(() => buildChartModel(period, summary, t), [period, summary, t])
-  const dayWidth = getDayWidth(model, width)
-  const getDayLeft = (date: string) => CHART_PADDING.left + countDaysBetween(period.startDate, date) * dayWidth
+  const frame = useMemo(() => ({ width, height: CHART_HEIGHT, padding: CHART_PADDING }), [width])
+  const { dayWidth, scaleX } = createChartScale(model, frame)
+  const getDayCenter = (date: string) => scaleX(countDaysBetween(period.startDate, date))
 
   function selectNearestDate({ nativeEvent }: GestureResponderEvent) {
-    const distances = summary.days.map(({ day }) => Math.abs(getDayLeft(day) + dayWidth / 2 - nativeEvent.locationX))
+    const distances = summary.days.map(({ day }) => Math.abs(getDayCenter(day) - nativeEvent.locationX))
     onSelectDate(summary.days[distances.indexOf(Math.min(...distances))]?.day)
   }
 
@@ -73,9 +77,9 @@ export function MetricChart({ period, summary, selectedDate, onSelectDate }: Met
       >
         <View style={styles.plot}>
           {selectedDate !== undefined && (
-            <View style={[styles.highlight, { left: getDayLeft(selectedDate), width: dayWidth }]} />
+            <View style={[styles.highlight, { left: getDayCenter(selectedDate) - dayWidth / 2, width: dayWidth }]} />
           )}
-          {width > 0 && <ChartPlot model={model} width={width} />}
+          {width > 0 && <ChartPlot model={model} frame={frame} />}
         </View>
       </View>
       {model.lines.length > 1 && <Legend lines={model.lines} />}

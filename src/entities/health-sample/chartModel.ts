@@ -121,3 +121,21 @@ export function buildChartModel(period: HealthSummary, { metric, days }: MetricS
 export function listMarkedPoints({ dayCount }: ChartModel, { segments }: ChartLine): ChartPoint[] {
   return segments.filter(segment => dayCount <= DAYS_PER_WEEK || segment.length === 1).flat()
 }
+
+export interface ChartFrame {
+  width: number
+  height: number
+  padding: { top: number; right: number; bottom: number; left: number }
+}
+
+/** Maps day indexes and values to positions in a frame. */
+export function createChartScale({ dayCount, domain }: ChartModel, { width, height, padding }: ChartFrame) {
+  const [minY, maxY] = domain.y
+  const dayWidth = (width - padding.left - padding.right) / dayCount
+  const plotHeight = height - padding.top - padding.bottom
+  return {
+    dayWidth,
+    scaleX: (dayIndex: number) => padding.left + (dayIndex + 0.5) * dayWidth,
+    scaleY: (value: number) => padding.top + ((maxY - value) / (maxY - minY)) * plotHeight,
+  }
+}

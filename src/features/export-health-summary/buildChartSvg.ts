@@ -1,23 +1,18 @@
-import { type ChartLine, type ChartModel, listMarkedPoints } from '@/entities/health-sample'
+import { type ChartLine, type ChartModel, createChartScale, listMarkedPoints } from '@/entities/health-sample'
 import { lightTheme } from '@/shared/theme'
 
 import { type Html, html } from './html'
 
-const WIDTH = 680
-const HEIGHT = 140
-const PLOT = { left: 40, top: 8, width: 636, height: 110 }
+const FRAME = { width: 680, height: 140, padding: { top: 8, right: 4, bottom: 22, left: 40 } }
 const MAX_BAR_WIDTH = 36
 
 const { colors } = lightTheme
 
 /** Draws `model` as markup, since victory-native renders only to a screen. */
 export function buildChartSvg(model: ChartModel): Html {
-  const [minY, maxY] = model.domain.y
-  const dayWidth = PLOT.width / model.dayCount
+  const { dayWidth, scaleX, scaleY } = createChartScale(model, FRAME)
   const barWidth = Math.min(dayWidth * 0.65, MAX_BAR_WIDTH)
-  const scaleX = (dayIndex: number) => PLOT.left + (dayIndex + 0.5) * dayWidth
-  const scaleY = (value: number) => PLOT.top + ((maxY - value) / (maxY - minY)) * PLOT.height
-  const getRulePath = (value: number) => `M${PLOT.left} ${scaleY(value)}h${PLOT.width}`
+  const getRulePath = (value: number) => `M${FRAME.padding.left} ${scaleY(value)}H${FRAME.width}`
 
   function buildLine(line: ChartLine): Html[] {
     const color = colors[line.color]
@@ -33,10 +28,10 @@ export function buildChartSvg(model: ChartModel): Html {
 
   const yAxis = model.yTicks.map(({ value, label }) => [
     html`<path d="${getRulePath(value)}" stroke="${colors.divider}" />`,
-    html`<text x="${PLOT.left - 8}" y="${scaleY(value) + 4}" text-anchor="end">${label}</text>`,
+    html`<text x="${FRAME.padding.left - 8}" y="${scaleY(value) + 4}" text-anchor="end">${label}</text>`,
   ])
   const xAxis = model.xTicks.map(
-    ({ value, label }) => html`<text x="${scaleX(value)}" y="${HEIGHT - 6}" text-anchor="middle">${label}</text>`,
+    ({ value, label }) => html`<text x="${scaleX(value)}" y="${FRAME.height - 6}" text-anchor="middle">${label}</text>`,
   )
   const bars = model.bars.map(({ x, y, color }) => {
     const path = `M${scaleX(x)} ${scaleY(0)}V${scaleY(y)}`
@@ -45,5 +40,7 @@ export function buildChartSvg(model: ChartModel): Html {
   const goalLine =
     model.goal !== null && html`<path d="${getRulePath(model.goal)}" stroke="${colors.text}" stroke-dasharray="4" />`
 
-  return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}">${[yAxis, xAxis, goalLine, bars, model.lines.map(buildLine)]}</svg>`
+  return html`<svg viewBox="0 0 ${FRAME.width} ${FRAME.height}">
+    ${[yAxis, xAxis, goalLine, bars, model.lines.map(buildLine)]}
+  </svg>`
 }
