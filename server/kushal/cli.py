@@ -17,7 +17,6 @@ from kushal.core.clock import SystemClock
 from kushal.core.database import create_database_engine
 from kushal.core.settings import DatabaseSettings
 from kushal.files.service import MAX_FILE_BYTES
-from kushal.main import create_api
 from kushal.migrations import upgrade_database
 from kushal.staff.accounts import disable_staff_account, save_staff_account
 from kushal.staff.audit import add_audit_entry
@@ -112,4 +111,7 @@ def import_file(
 @cli.command("export-openapi")
 def export_openapi() -> None:
     """Print the API's OpenAPI document."""
+    # Imported here, because building every route would slow the start of the other commands.
+    from kushal.main import create_api
+
     typer.echo(json.dumps(create_api().openapi(), indent=2))
