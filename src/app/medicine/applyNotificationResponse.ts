@@ -28,7 +28,14 @@ export async function applyNotificationResponse(
     await snoozeDoses(services, group)
     return
   }
-  const medicines = await queryClient.ensureQueryData(getMedicinesQueryOptions(api))
+  const medicines = queryClient.getQueryData(getMedicinesQueryOptions(api).queryKey)
+  // An app update can discard the query cache while its reminders stay scheduled.
+  if (medicines === undefined) {
+    await stores.reminderStatus.setState(({ deferredResponses }) => ({
+      deferredResponses: [...deferredResponses, { notificationId, action }],
+    }))
+    return
+  }
   const unloggedDoses = listDoses({
     medicines: medicines.filter(({ memberId }) => memberId === group.memberId),
     outboxEntries: stores.doseOutbox.getState().entries,
@@ -36,4 +43,10 @@ export async function applyNotificationResponse(
     nowMs: services.device.clock.getNow().getTime(),
   }).filter(dose => !isDoseLogged(dose))
   await logDoses(services, unloggedDoses, action === 'take' ? 'taken' : 'skipped')
+}
+
+export async function applyDeferredResponses(services: Services): Promise<void> {
+  const { deferredResponses } = services.stores.reminderStatus.getState()
+  services.stores.reminderStatus.setState({ deferredResponses: [] })
+  await Promise.all(deferredResponses.map(response => applyNotificationResponse(services, response)))
 }

@@ -106,6 +106,19 @@ describe('the notification handler, with no React tree', () => {
     expect(listStatuses(app)).toEqual(['missed'])
   })
 
+  it('keeps an offline Taken that arrives after the query cache was discarded', async () => {
+    const app = await startHeadlessApp([buildMedicine()])
+    await AsyncStorage.removeItem('kushal.queries')
+    await app.restart()
+    disconnectNetwork()
+    await respondAt(app, '11 20:00', 'take')
+
+    await app.restart()
+    await app.refetchQueries()
+
+    expect(await app.listServerLogs()).toMatchObject([{ status: 'taken' }])
+  })
+
   it('picks up a medicine that another phone paused', async () => {
     const app = await startHeadlessApp([buildMedicine()])
     await app.services.api.POST('/medicines/medicine-1/pause')

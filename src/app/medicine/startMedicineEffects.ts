@@ -10,7 +10,7 @@ import {
 } from '@/features/sync-reminders'
 import type { Services } from '@/shared/services'
 
-import { applyNotificationResponse } from './applyNotificationResponse'
+import { applyDeferredResponses, applyNotificationResponse } from './applyNotificationResponse'
 import { createSerialTask } from './createSerialTask'
 import { removeDeletedMemberData } from './removeDeletedMemberData'
 
@@ -95,6 +95,7 @@ async function refetchReminderSources({ api, auth, queryClient }: Services): Pro
 /** Keeps the outbox flushed and the reminders scheduled, whether or not a React tree is mounted. */
 export function startMedicineEffects(services: Services): void {
   subscribeToQuery(services, MEMBERS_QUERY_KEY, () => removeDeletedMemberData(services))
+  subscribeToQuery(services, MEDICINES_QUERY_KEY, () => applyDeferredResponses(services))
   const requestFlush = startOutboxFlushing(services)
   const requestSync = startReminderSyncing(services)
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useNow } from '@/shared/services'
 import { Badge, Card, Column, IconLabel, IconTile, Row, RowContent, Text } from '@/shared/ui'
 
-import { FORM_APPEARANCES, getTimeAppearance } from './appearance'
+import { getMedicineAppearance, getTimeAppearance } from './appearance'
 import { describeDosage, formatClockTime, listDailyDoses } from './format'
 import { getMedicineStatus, getMedicineTitle, type Medicine } from './medicine'
 import { formatAmount } from './quantity'
@@ -35,7 +35,7 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile {...FORM_APPEARANCES[medicine.form]} />
+        <IconTile {...getMedicineAppearance(medicine)} />
         <Column flex={1} gap="sm">
           <RowContent
             title={getMedicineTitle(medicine)}

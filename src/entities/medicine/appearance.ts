@@ -12,11 +12,12 @@ import Syringe from 'lucide-react-native/icons/syringe'
 import Tablets from 'lucide-react-native/icons/tablets'
 import Wind from 'lucide-react-native/icons/wind'
 
-import { getDayPeriod } from '@/shared/lib'
+import { getDayPeriod, sumBy } from '@/shared/lib'
+import type { Tone } from '@/shared/theme'
 import type { IconAppearance } from '@/shared/ui'
 
 import { parseClockTime } from './format'
-import type { MedicineForm } from './medicine'
+import type { Medicine, MedicineForm } from './medicine'
 
 export const FORM_APPEARANCES: Record<MedicineForm, IconAppearance> = {
   tablet: { icon: Tablets, tone: 'violet' },
@@ -36,6 +37,14 @@ const DAY_PERIOD_APPEARANCES: Record<ReturnType<typeof getDayPeriod>, IconAppear
   afternoon: { icon: Sun, tone: 'blue' },
   evening: { icon: Sunset, tone: 'rose' },
   night: { icon: MoonStar, tone: 'violet' },
+}
+
+const MEDICINE_TONES: Tone[] = ['violet', 'rose', 'blue', 'amber', 'teal']
+
+/** The tone follows from the name, so that a list of tablets is not one color. */
+export function getMedicineAppearance({ name, form }: Pick<Medicine, 'name' | 'form'>): IconAppearance {
+  const checksum = sumBy([...name.trim()], character => character.charCodeAt(0))
+  return { icon: FORM_APPEARANCES[form].icon, tone: MEDICINE_TONES[checksum % MEDICINE_TONES.length] ?? 'violet' }
 }
 
 export function getTimeAppearance(clockTime: string): IconAppearance {

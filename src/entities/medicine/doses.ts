@@ -55,7 +55,7 @@ export function buildLoggedDose(medicine: Medicine, log: Schemas['DoseLogRespons
     quantity: log.dose,
     unit: log.unit,
     foodTiming: medicine.schedules.find(({ id }) => id === log.scheduleId)?.foodTiming ?? 'any',
-    status: log.status === 'undone' ? getUnloggedStatus(dueAtMs, nowMs) : log.status,
+    status: log.status === 'taken' || log.status === 'skipped' ? log.status : getUnloggedStatus(dueAtMs, nowMs),
     actionAtMs: log.at === null ? null : Date.parse(log.at),
     isUnsent: false,
   }

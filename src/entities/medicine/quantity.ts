@@ -4,7 +4,7 @@ import { formatNumber, normalizeDigits } from '@/shared/lib'
 import type { DoseUnit } from './medicine'
 
 const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' }
-const METRIC_UNITS: DoseUnit[] = ['ml', 'mg', 'unit']
+export const METRIC_UNITS: DoseUnit[] = ['ml', 'mg', 'unit']
 
 /** Returns the value of "2", ".5", "0,5", "1/2", "1½" or "1,000", or null unless it has at most 2 decimals. */
 export function parseQuantity(text: string): number | null {

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { FORM_APPEARANCES, type MedicineForm } from '@/entities/medicine'
+import { FORM_APPEARANCES, type MedicineForm, METRIC_UNITS } from '@/entities/medicine'
 import { PharmacySheet, useProviderQuery } from '@/entities/provider'
 import { listKeys, useDisclosure } from '@/shared/lib'
 import { createStylesHook, radius, spacing } from '@/shared/theme'
@@ -13,13 +13,24 @@ import { useFormField } from './useFormField'
 function FormPicker() {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { setValue } = useFormContext<MedicineFormValues>()
   const form = useFormField('form')
   const unit = useFormField('unit')
+  const doses = useFormField('doses')
 
   function selectForm(newForm: MedicineForm) {
-    if (newForm !== form.value) {
-      form.setValue(newForm)
-      unit.setValue(DEFAULT_UNITS[newForm])
+    if (newForm === form.value) {
+      return
+    }
+    const newUnit = DEFAULT_UNITS[newForm]
+    form.setValue(newForm)
+    unit.setValue(newUnit)
+    // "1 tablet" must not silently become "1 ml" or "1 unit".
+    if (newUnit !== unit.value && METRIC_UNITS.includes(newUnit)) {
+      setValue(
+        'doses',
+        doses.value.map(({ time }) => ({ time, quantity: '' })),
+      )
     }
   }
 

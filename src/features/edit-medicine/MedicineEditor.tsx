@@ -51,8 +51,9 @@ export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved
   // A medicine without a pharmacy follows the member's. With neither, the nearest keeps the first refill to one tap.
   const defaultPharmacyId = medicine?.pharmacyId ?? (member.pharmacyId === null ? nearestChemistId : null)
   const saveMedicine = useSaveMedicineMutation(member.id, medicine?.id)
-  const returnToFirstStep =
-    step === firstStep ? undefined : step === 'details' ? submitDetails : () => setStep('details')
+  const showDetails = () => setStep('details')
+  const showOtherStep = step === 'details' ? submitDetails : showDetails
+  const returnToFirstStep = step === firstStep ? undefined : showOtherStep
 
   async function submitDetails() {
     if (await form.trigger(['name', 'form'], { shouldFocus: true })) {
@@ -102,7 +103,7 @@ export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved
         {step === 'details' ? (
           <DetailsStep defaultPharmacyId={defaultPharmacyId ?? member.pharmacyId} />
         ) : (
-          <ScheduleStep member={member} medicine={medicine} onEditDetails={() => setStep('details')} />
+          <ScheduleStep member={member} medicine={medicine} onEditDetails={showDetails} />
         )}
       </FormProvider>
       {returnToFirstStep && <AndroidBackHandler onBack={returnToFirstStep} />}

@@ -2,10 +2,20 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { FORM_APPEARANCES, getMedicineTitle, type Medicine } from '@/entities/medicine'
+import { getMedicineAppearance, getMedicineTitle, type Medicine } from '@/entities/medicine'
 import { getFirstName, type Member } from '@/entities/member'
 import { listKeys, useDisclosure } from '@/shared/lib'
-import { Chip, Column, FormTextField, IconTile, ListRow, Notice, SegmentedControl, SelectSheet } from '@/shared/ui'
+import {
+  Chip,
+  Column,
+  FormTextField,
+  IconTile,
+  ListRow,
+  Notice,
+  SegmentedControl,
+  SelectSheet,
+  Text,
+} from '@/shared/ui'
 
 import { CourseDateFields } from './CourseDateFields'
 import { DoseTimesSection } from './DoseTimesSection'
@@ -56,8 +66,17 @@ export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepPr
       <Column>
         <ListRow
           title={getMedicineTitle(getValues())}
-          subtitle={t('medicine.forMember', { name: getFirstName(member.name) })}
-          leading={<IconTile {...FORM_APPEARANCES[getValues('form') ?? 'other']} />}
+          subtitle={
+            <Text color="secondaryText">
+              {t('medicine.forMember', { name: getFirstName(member.name) })} ·{' '}
+              <Text weight="medium" color="primary">
+                {t('common.edit')}
+              </Text>
+            </Text>
+          }
+          leading={
+            <IconTile {...getMedicineAppearance({ name: getValues('name'), form: getValues('form') ?? 'other' })} />
+          }
           action={<UnitMenu />}
           onPress={onEditDetails}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import {
   describeDose,
   type Dose,
-  FORM_APPEARANCES,
+  getMedicineAppearance,
   getDoseKey,
   getMedicineTitle,
   isDoseLogged,
@@ -85,7 +85,7 @@ function DoseRow({ dose, isReadOnly }: { dose: Dose; isReadOnly?: boolean }) {
             <DoseTime dose={dose} /> · {details}
           </Text>
         }
-        leading={<IconTile {...FORM_APPEARANCES[dose.medicine.form]} />}
+        leading={<IconTile {...getMedicineAppearance(dose.medicine)} />}
         trailing={!hasAction && <DoseStatusBadge status={dose.status} />}
         action={dose.status === 'upcoming' ? undefined : hasAction && <DoseRowAction dose={dose} />}
         onPress={isReadOnly ? undefined : sheet.open}

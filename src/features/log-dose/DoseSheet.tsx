@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next'
 import {
   describeDose,
   type Dose,
-  FORM_APPEARANCES,
+  getMedicineAppearance,
   getMedicineTitle,
   isDoseLogged,
   type OutboxEntry,
@@ -42,7 +42,7 @@ export function DoseSheet({ dose, disclosure }: { dose: Dose; disclosure: Disclo
       <RowContent
         title={describeDose(dose)}
         subtitle={formatDayAndTime(dueAtMs, now)}
-        leading={<IconTile {...FORM_APPEARANCES[medicine.form]} />}
+        leading={<IconTile {...getMedicineAppearance(medicine)} />}
         trailing={<DoseStatusBadge status={status} />}
       />
       {isDoseLogged(dose) && actionAtMs !== null && (

@@ -13,10 +13,13 @@ export interface Fast {
   slotStart: string
 }
 
-type DoseReminderSubject = { kind: 'dose'; doses: Dose[] } & DoseGroup
-export type Reminder = { id: string; fireAtMs: number } & (
-  DoseReminderSubject | { kind: 'fasting'; fast: Fast } | { kind: 'renewal' }
-)
+interface Alarm {
+  id: string
+  fireAtMs: number
+}
+
+type DoseReminder = Alarm & DoseGroup & { kind: 'dose'; doses: Dose[] }
+export type Reminder = DoseReminder | (Alarm & { kind: 'fasting'; fast: Fast }) | (Alarm & { kind: 'renewal' })
 
 export interface PlanInput {
   /** The doses that are not logged, from the past days to PLANNING_DAYS ahead. */
@@ -37,24 +40,28 @@ export interface ReminderPlan {
   overdueIds: string[]
 }
 
-function listDoseReminders({ unloggedDoses, snoozes, mutedMemberIds }: PlanInput): Reminder[] {
-  const subjectsById = new Map<string, DoseReminderSubject>()
-  for (const dose of unloggedDoses) {
-    const group = { memberId: dose.medicine.memberId, dueAtMs: dose.dueAtMs }
-    const id = getDoseNotificationId('dose', group)
-    const subject = subjectsById.get(id) ?? { kind: 'dose', doses: [], ...group }
-    subject.doses.push(dose)
-    subjectsById.set(id, subject)
+function groupByMemberAndMinute(doses: Dose[]): DoseReminder[] {
+  const remindersById = new Map<string, DoseReminder>()
+  for (const dose of doses) {
+    const { dueAtMs } = dose
+    const { memberId } = dose.medicine
+    const id = getDoseNotificationId('dose', { memberId, dueAtMs })
+    const reminder = remindersById.get(id) ?? { kind: 'dose', id, fireAtMs: dueAtMs, memberId, dueAtMs, doses: [] }
+    reminder.doses.push(dose)
+    remindersById.set(id, reminder)
   }
-  const snoozeTimesById = new Map(snoozes.map(snooze => [getDoseNotificationId('dose', snooze), snooze.untilMs]))
+  return [...remindersById.values()]
+}
 
-  return [...subjectsById].flatMap(([id, subject]) => {
-    const snoozedUntilMs = snoozeTimesById.get(id)
+function listDoseReminders({ unloggedDoses, snoozes, mutedMemberIds }: PlanInput): DoseReminder[] {
+  const snoozesById = new Map(snoozes.map(snooze => [getDoseNotificationId('dose', snooze), snooze]))
+  return groupByMemberAndMinute(unloggedDoses).flatMap(reminder => {
+    const snooze = snoozesById.get(reminder.id)
     // A snooze is an explicit request, so it rings for a muted member too.
-    if (snoozedUntilMs !== undefined) {
-      return { ...subject, id: getDoseNotificationId('snooze', subject), fireAtMs: snoozedUntilMs }
+    if (snooze !== undefined) {
+      return { ...reminder, id: getDoseNotificationId('snooze', snooze), fireAtMs: snooze.untilMs }
     }
-    return mutedMemberIds.includes(subject.memberId) ? [] : { ...subject, id, fireAtMs: subject.dueAtMs }
+    return mutedMemberIds.includes(reminder.memberId) ? [] : reminder
   })
 }
 

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand'
 
+import type { NotificationResponse } from '@/shared/device'
 import { createPersistedStore, type PersistedStore, useServices } from '@/shared/services'
 
 interface ReminderOptions {
@@ -14,6 +15,8 @@ interface ReminderStatus {
   hasSyncFailed: boolean
   /** A notification that the user opened, until the navigator has shown its screen. */
   openedNotificationId: string | null
+  /** Taken and Skip responses that arrived while no medicines were cached. */
+  deferredResponses: NotificationResponse[]
 }
 
 declare module '@/shared/services' {
@@ -33,7 +36,7 @@ export function createReminderStores() {
     reminderStatus: createPersistedStore<ReminderStatus>({
       name: 'reminderStatus',
       version: 1,
-      initialState: { coveredUntilMs: null, hasSyncFailed: false, openedNotificationId: null },
+      initialState: { coveredUntilMs: null, hasSyncFailed: false, openedNotificationId: null, deferredResponses: [] },
     }),
   }
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 
 import {
   describeDosage,
-  FORM_APPEARANCES,
+  getMedicineAppearance,
   getMedicineStatus,
   getMedicineTitle,
   type Medicine,
@@ -89,7 +89,7 @@ function MedicineDetail({ medicine }: { medicine: Medicine }) {
       footer={<Actions medicine={medicine} />}
     >
       <Row gap="lg">
-        <IconTile {...FORM_APPEARANCES[medicine.form]} size="large" />
+        <IconTile {...getMedicineAppearance(medicine)} size="large" />
         <Column flex={1}>
           <Text role="heading" variant="heading">
             {title}

@@ -67,6 +67,16 @@ it('reads back 14 units in the morning and 10 at night', async () => {
   expect(await screen.findByText('14 units at 8:00 am and 10 units at 8:00 pm, daily')).toBeOnTheScreen()
 })
 
+it('clears the default dose when the form changes to syrup', async () => {
+  await renderEditor({})
+  await fillField('Medicine name', 'Ascoril')
+
+  await pressRadio('Syrup')
+  await pressButton('Continue')
+
+  expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
+})
+
 it('counts the first day in the duration of a draft', async () => {
   await renderEditor({ drafts: [{ ...DRAFT, durationDays: 5 }] })
 

@@ -37,7 +37,11 @@ export function MedicineList({ medicines, emptyState }: { medicines: Medicine[];
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={<Column style={styles.row}>{emptyState}</Column>}
+      ListEmptyComponent={
+        <Column flex={1} style={styles.row}>
+          {emptyState}
+        </Column>
+      }
       ListHeaderComponent={
         medicines.length === 0 ? null : (
           <Column gap="md" style={styles.row}>
@@ -55,6 +59,6 @@ export function MedicineList({ medicines, emptyState }: { medicines: Medicine[];
 
 const styles = StyleSheet.create({
   // The bottom padding clears the floating Add button.
-  content: { paddingTop: spacing.xs, paddingBottom: 72 },
+  content: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: 72 },
   row: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
 })

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info'
 import { useTranslation } from 'react-i18next'
 
 import {
-  FORM_APPEARANCES,
+  getMedicineAppearance,
   formatQuantity,
   getMedicineTitle,
   type Medicine,
@@ -64,7 +64,7 @@ function OrderSummary({ order, medicine }: { order: RefillOrder; medicine: Medic
       <ListRow
         title={getMedicineTitle(medicine)}
         subtitle={formatQuantity(order.qty, order.unit)}
-        leading={<IconTile {...FORM_APPEARANCES[medicine.form]} />}
+        leading={<IconTile {...getMedicineAppearance(medicine)} />}
       />
       <ListRow
         title={name}

@@ -12,7 +12,7 @@ export const dose = {
   takeNamed: 'Take {{name}}',
   markTaken: 'Mark as taken',
   markAllTaken_one: 'Mark as taken',
-  markAllTaken_other: 'Mark all {{count}} as taken',
+  markAllTaken_other: 'Mark all as taken',
   skip: 'Skip',
   snooze: 'Snooze {{minutes}} minutes',
   snoozedUntil: 'Snoozed until {{time}}',

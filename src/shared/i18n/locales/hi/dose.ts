@@ -14,7 +14,7 @@ export const dose: Translation['dose'] = {
   takeNamed: '{{name}} लें',
   markTaken: 'ले ली',
   markAllTaken_one: 'ले ली',
-  markAllTaken_other: 'सभी {{count}} ले लीं',
+  markAllTaken_other: 'सभी ले लीं',
   skip: 'छोड़ें',
   snooze: '{{minutes}} मिनट बाद',
   snoozedUntil: '{{time}} पर फिर याद दिलाएँगे',
