@@ -1,4 +1,5 @@
 import type { AppPage } from './support/AppPage'
+import { openBackOffice } from './support/backoffice'
 import {
   createMedicine,
   getNotification,
@@ -158,4 +159,22 @@ test('deleting a medicine cancels its reminders', async ({ app, page }) => {
   await app.pressButton('Delete')
 
   await expect.poll(() => page.evaluate(() => localStorage.getItem('preview.notifications'))).not.toContain('dose/')
+})
+
+test('a refill that staff mark as ready can be added to stock', async ({ app, page }) => {
+  const account = await createAccount()
+  const medicine = await createMedicine(account, { pillsLeft: 5 })
+  await account.api.POST('/refills', { body: { medicineId: medicine.id } })
+  const backOffice = await openBackOffice(page, `refills?q=${account.phone}`)
+  await backOffice.getByRole('button', { name: 'Accept' }).click()
+  await backOffice.getByRole('button', { name: 'Mark ready' }).click()
+  await expect(backOffice.getByText('Marked as ready')).toBeVisible()
+  await app.open(account)
+  await app.openTab('Medicines')
+
+  await app.pressButton(/Ready to collect/)
+  await app.pressButton('Add to stock')
+  await app.pressButton('Back')
+
+  await expect(app.getText('35 left')).toBeVisible()
 })

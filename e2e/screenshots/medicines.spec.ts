@@ -1,3 +1,4 @@
+import { openBackOffice } from '../support/backoffice'
 import {
   createMedicine,
   getNotification,
@@ -64,6 +65,40 @@ test('first medicine and refill', async ({ app, page }) => {
   await app.pressButton('Pause')
   await expect(app.getButton('Resume')).toBeVisible()
   await captureScreen(page, 'medicines-paused')
+})
+
+test('refill queue and a ready order', async ({ app, page }) => {
+  const account = await createAccount()
+  for (const name of ['Telma 40', 'Pan 40']) {
+    const medicine = await createMedicine(account, { name, pillsLeft: 4 })
+    await account.api.POST('/refills', { body: { medicineId: medicine.id } })
+  }
+  await createMedicine(account, { name: 'Dolo 650', schedules: [] })
+  await createMedicine(account, {
+    name: 'Azithral 500',
+    schedules: [
+      {
+        dose: 1,
+        unit: 'tablet',
+        times: ['21:00'],
+        weekdays: [1, 3, 5],
+        startDate: '2025-03-03',
+        endDate: '2025-03-07',
+      },
+    ],
+  })
+  const backOffice = await openBackOffice(page, `refills?q=${account.phone}`)
+  await backOffice.getByRole('button', { name: 'Accept' }).first().click()
+  await expect(backOffice.getByRole('button', { name: 'Mark ready' })).toBeVisible()
+  await captureScreen(backOffice, 'backoffice-refills')
+  await backOffice.getByRole('button', { name: 'Mark ready' }).click()
+  await expect(backOffice.getByText('Marked as ready')).toBeVisible()
+  await app.open(account)
+  await app.openTab('Medicines')
+  await expect(app.getButton(/Ready to collect/)).toBeVisible()
+  await captureScreen(page, 'medicines-orders')
+  await app.pressButton(/Ready to collect/)
+  await captureScreen(page, 'refill-ready')
 })
 
 test('doses and reminders', async ({ app, page }) => {

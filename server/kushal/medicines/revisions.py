@@ -1,17 +1,20 @@
 """Changes to a medicine's schedules. Each applies from an instant on, so past doses keep their time and quantity."""
 
 from collections.abc import Iterable, Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from itertools import product
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.core.clock import combine_ist, get_ist_date
+from kushal.core.rate_limits import enforce_rate_limit
 from kushal.medicines.errors import DuplicateDoseTimeError, MixedDoseUnitsError
 from kushal.medicines.expansion import ONE_DAY, list_doses_on_day
 from kushal.medicines.models import Medicine, Schedule
 from kushal.medicines.queries import list_dose_logs
 from kushal.medicines.schemas import ScheduleInput
+
+MAX_REVISIONS_PER_HOUR = 300
 
 
 def _validate_schedules(schedule_inputs: Sequence[ScheduleInput]) -> None:
@@ -59,6 +62,13 @@ def _close_schedules(medicine: Medicine, *, effective_until: datetime) -> None:
 async def _add_revision(
     session: AsyncSession, *, medicine: Medicine, schedule_inputs: Sequence[ScheduleInput], now: datetime
 ) -> None:
+    await enforce_rate_limit(
+        session,
+        key=f"revisions:{medicine.user_id}",
+        max_requests=MAX_REVISIONS_PER_HOUR,
+        window=timedelta(hours=1),
+        now=now,
+    )
     effective_from = await _get_effective_from(session, medicine=medicine, schedule_inputs=schedule_inputs, now=now)
     _close_schedules(medicine, effective_until=effective_from)
     medicine.revision += 1

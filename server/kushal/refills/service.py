@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_event
+from kushal.core.rate_limits import enforce_rate_limit
 from kushal.medicines.models import Medicine
 from kushal.medicines.service import lock_medicine
 from kushal.providers.service import get_verified_chemist
@@ -15,6 +16,8 @@ from kushal.refills.errors import InvalidRefillTransitionError, PharmacyRequired
 from kushal.refills.models import RefillOrder, RefillState
 from kushal.refills.queries import list_refill_defaults
 from kushal.refills.schemas import RefillInput
+
+MAX_ORDERS_PER_HOUR = 40
 
 ALLOWED_TRANSITIONS: dict[RefillState, set[RefillState]] = {
     RefillState.SENT: {RefillState.ACCEPTED, RefillState.CANCELLED},
@@ -41,6 +44,9 @@ async def create_order(
     if open_order is not None:
         return open_order
 
+    await enforce_rate_limit(
+        session, key=f"refills:{user_id}", max_requests=MAX_ORDERS_PER_HOUR, window=timedelta(hours=1), now=now
+    )
     [default] = await list_refill_defaults(session, medicine_filter=Medicine.id == medicine.id)
     if refill_input.pharmacy_id is not None:
         pharmacy = await get_verified_chemist(session, provider_id=refill_input.pharmacy_id)

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from kushal.medicines import service
+from kushal.medicines import revisions, service
 from tests.support.medicines import (
     build_medicine,
     build_schedule,
@@ -87,6 +87,14 @@ async def test_medicine_count_is_limited(account, medicine, monkeypatch):
 @pytest.mark.parametrize(("overrides", "expected"), [({}, 20), ({"pillsLeft": 7.5}, 7.5), ({"pillsLeft": None}, None)])
 async def test_edit_changes_stock_only_if_it_sends_it(client, medicine, overrides, expected):
     assert (await update_medicine(client, medicine, **overrides))["pillsLeft"] == expected
+
+
+async def test_schedule_changes_are_rate_limited(client, medicine, monkeypatch):
+    monkeypatch.setattr(revisions, "MAX_REVISIONS_PER_HOUR", 1)
+
+    response = await client.put(f"/medicines/{medicine['id']}", json=build_medicine(schedules=[]))
+
+    assert get_refusal(response) == (429, "rate_limit_exceeded")
 
 
 async def test_deleting_medicine_deletes_its_logs(account, client, medicine):

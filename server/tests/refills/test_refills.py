@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from kushal.providers.models import Provider
+from kushal.refills import service
 from kushal.refills.models import RefillOrder, RefillState
 from tests.support.medicines import build_schedule, create_medicine, get_medicine, update_medicine
 from tests.support.refills import create_chemist_id, create_refill, post_refill
@@ -97,6 +98,13 @@ async def test_concurrent_requests_create_one_order(account, client, member_phar
     responses = await asyncio.gather(*(post_refill(client, medicine) for _ in range(5)))
 
     assert len({response.json()["id"] for response in responses}) == 1
+
+
+async def test_orders_are_rate_limited(client, order, medicine, monkeypatch):
+    monkeypatch.setattr(service, "MAX_ORDERS_PER_HOUR", 1)
+    await client.post(f"/refills/{order['id']}/cancel")
+
+    assert get_refusal(await post_refill(client, medicine)) == (429, "rate_limit_exceeded")
 
 
 async def test_only_the_latest_order_of_a_medicine_is_listed(client, order, medicine):
