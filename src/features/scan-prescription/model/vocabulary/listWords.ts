@@ -1,0 +1,3 @@
+export function listWords(spaceSeparatedWords: string): string[] {
+  return spaceSeparatedWords.trim().split(/\s+/)
+}
