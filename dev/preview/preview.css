@@ -204,3 +204,18 @@ body {
     cursor: pointer;
   }
 }
+
+.viewfinder {
+  position: absolute;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  padding: 0 32px 112px;
+  object-fit: contain;
+  background: #4a3f35;
+  filter: brightness(0.85);
+}
+
+.viewfinder[data-torch='true'] {
+  filter: none;
+}

@@ -6,6 +6,7 @@ import { healthDevice } from './healthDevice'
 import { nearbyDevice } from './nearbyDevice'
 import { notificationDevice } from './notificationDevice'
 import { createPushDevice } from './pushDevice'
+import { scanDevice } from './scanDevice'
 
 export function createNativeDevice(apiUrl: string): Device {
   return {
@@ -14,6 +15,7 @@ export function createNativeDevice(apiUrl: string): Device {
     ...healthDevice,
     ...nearbyDevice,
     ...notificationDevice,
+    ...scanDevice,
     ...createPushDevice(apiUrl),
   }
 }

@@ -6,6 +6,7 @@ import { createHealthTestDevice } from './health'
 import { createNearbyTestDevice } from './nearby'
 import { createNotificationTestDevice } from './notification'
 import { createPushTestDevice } from './push'
+import { createScanTestDevice } from './scan'
 
 export function createTestDevice(): Device {
   return {
@@ -15,5 +16,6 @@ export function createTestDevice(): Device {
     ...createNearbyTestDevice(),
     ...createNotificationTestDevice(),
     ...createPushTestDevice(),
+    ...createScanTestDevice(),
   }
 }

@@ -1,5 +1,6 @@
 import type { Services } from '@/shared/services'
 
+import { CameraSection } from './CameraSection'
 import { ClockSection } from './ClockSection'
 import { HealthStoreSection } from './HealthStoreSection'
 import { PhoneSection } from './PhoneSection'
@@ -13,6 +14,7 @@ export function DevPanel({ services }: { services: Services }) {
       <SampleDataSection />
       <ClockSection services={services} />
       <PhoneSection />
+      <CameraSection />
       <HealthStoreSection />
     </aside>
   )

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountQuery } from '@/entities/account'
 import { ProfileSetupScreen } from '@/screens/ProfileSetup'
+import { ScanPrescriptionScreen } from '@/screens/ScanPrescription'
 import { QueryFallback, Screen, TabHeader } from '@/shared/ui'
 
 import { accountScreens } from './accountScreens'
@@ -37,6 +38,7 @@ export function SignedInNavigator() {
       {accountScreens}
       {bookingScreens}
       {medicineScreens}
+      <Stack.Screen name="ScanPrescription" component={ScanPrescriptionScreen} />
       {healthScreens}
       {communityScreens}
       {nearbyScreens}

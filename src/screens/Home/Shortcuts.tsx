@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
+import ScanLine from 'lucide-react-native/icons/scan-line'
 import Stethoscope from 'lucide-react-native/icons/stethoscope'
 import Users from 'lucide-react-native/icons/users'
 import { useTranslation } from 'react-i18next'
@@ -32,7 +33,8 @@ export function Shortcuts() {
         label={t('home.bookTest')}
         onPress={() => navigate('Tabs', { screen: 'Tests' })}
       />
-      <Shortcut icon={FileText} tone="blue" label={t('home.reports')} onPress={() => navigate('Bookings')} />
+      <Shortcut icon={ScanLine} tone="violet" label={t('home.scan')} onPress={() => navigate('ScanPrescription')} />
+      <Shortcut icon={FileText} tone="blue" label={t('home.reports')} onPress={() => navigate('Reports')} />
       <Shortcut icon={Stethoscope} tone="rose" label={t('home.nearby')} onPress={() => navigate('Nearby')} />
       <Shortcut icon={Users} tone="amber" label={t('member.family')} onPress={() => navigate('Family')} />
     </Row>

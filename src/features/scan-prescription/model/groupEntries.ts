@@ -4,7 +4,13 @@ import { readFrequency } from './readFrequency'
 import { type Heading, readHeading } from './readHeading'
 import { FORM_BY_WORD } from './vocabulary/forms'
 import { CLOCK_TIME_PATTERN } from './vocabulary/frequencies'
-import { COMPOSITION_PATTERN, DIRECTION_WORDS, LETTERHEAD_PATTERN, type Section, SECTION_LABELS } from './vocabulary/labels'
+import {
+  COMPOSITION_PATTERN,
+  DIRECTION_WORDS,
+  LETTERHEAD_PATTERN,
+  type Section,
+  SECTION_LABELS,
+} from './vocabulary/labels'
 
 const MIN_EVIDENCE = 2
 const MIN_EVIDENCE_IN_NOTES = 3
@@ -50,7 +56,8 @@ function countEvidence(heading: Heading, section: Section | null, nextLines: str
   const signs = [
     heading.formPosition !== null,
     heading.formPosition === 'prefix',
-    heading.hasStrengthUnit || (heading.strength !== null && (isKnown || heading.form !== null || hasFrequency(heading.directions))),
+    heading.hasStrengthUnit ||
+      (heading.strength !== null && (isKnown || heading.form !== null || hasFrequency(heading.directions))),
     hasFrequency(directions),
     // Only prescriptions use this notation, whereas advice also says "twice daily".
     readDosePattern(heading.directions.toLowerCase()) !== null || /\b(OD|BD|TDS|QID|HS|SOS)\b/.test(heading.directions),
@@ -68,7 +75,12 @@ function isMarked(heading: Heading): boolean {
 /** Under "1. Tab Zoclar 500", a line with no number, form or frequency of its own names the ingredients. */
 function isIngredientLine(heading: Heading, entry: Entry): boolean {
   const hasOwnFrequency = hasFrequency(heading.directions) && (!entry.heading.isNumbered || hasFrequency(entry.line))
-  return isMarked(entry.heading) && !isMarked(heading) && !hasOwnFrequency && (heading.form === null || entry.heading.isNumbered)
+  return (
+    isMarked(entry.heading) &&
+    !isMarked(heading) &&
+    !hasOwnFrequency &&
+    (heading.form === null || entry.heading.isNumbered)
+  )
 }
 
 /** Finds the lines that name a medicine, and attaches to each the directions on the lines that follow it. */
@@ -92,10 +104,18 @@ export function groupEntries(lines: string[]): Entry[] {
     const isIngredient = heading !== null && openEntry !== null && isIngredientLine(heading, openEntry)
     const minEvidence = lineSection === 'notes' ? MIN_EVIDENCE_IN_NOTES : MIN_EVIDENCE
 
-    if (heading !== null && !isIngredient && countEvidence(heading, lineSection, lines.slice(index + 1, index + 3)) >= minEvidence) {
+    if (
+      heading !== null &&
+      !isIngredient &&
+      countEvidence(heading, lineSection, lines.slice(index + 1, index + 3)) >= minEvidence
+    ) {
       openEntry = { line, heading, detailLines: [] }
       entries.push(openEntry)
-    } else if (openEntry !== null && openEntry.detailLines.length < MAX_DETAIL_LINES && (isComposition || isIngredient || startsWithDirections(line))) {
+    } else if (
+      openEntry !== null &&
+      openEntry.detailLines.length < MAX_DETAIL_LINES &&
+      (isComposition || isIngredient || startsWithDirections(line))
+    ) {
       openEntry.detailLines.push(line)
     } else if (hasFrequency(line) || /^\d{1,2}[.)] /.test(line)) {
       // An unread medicine or advice: the lines under it are not directions for the entry above.

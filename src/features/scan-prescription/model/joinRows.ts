@@ -1,33 +1,37 @@
 import type { TextFragment } from '@/shared/device'
+import { sumBy } from '@/shared/lib'
 
-// A fragment narrower than this many times its height gives an unreliable slope.
-const MIN_SLOPE_ASPECT_RATIO = 5
+/** Fragments whose baselines differ by less than this fraction of their height share a row. */
+const ROW_TOLERANCE = 0.6
 
-function estimatePageSlope(fragments: TextFragment[]): number {
-  const slopes = fragments
-    .filter(({ start, end, height }) => end.x - start.x > MIN_SLOPE_ASPECT_RATIO * height)
-    .map(({ start, end }) => (end.y - start.y) / (end.x - start.x))
-    .sort((a, b) => a - b)
-  return slopes[Math.floor(slopes.length / 2)] ?? 0
+/** Rotates the fragments' positions so that text runs along x, however the page was photographed. */
+function levelFragments(fragments: TextFragment[]) {
+  const angle = Math.atan2(
+    sumBy(fragments, ({ start, end }) => end.y - start.y),
+    sumBy(fragments, ({ start, end }) => end.x - start.x),
+  )
+  return fragments.map(({ text, height, start }) => ({
+    text,
+    height,
+    x: start.x * Math.cos(angle) + start.y * Math.sin(angle),
+    y: start.y * Math.cos(angle) - start.x * Math.sin(angle),
+  }))
 }
 
 /** Rebuilds the page's lines, top to bottom. Text recognition returns a table's columns as separate fragments. */
 export function joinRows(fragments: TextFragment[]): string[] {
-  const slope = estimatePageSlope(fragments)
-  const getLeveledY = ({ start }: TextFragment) => start.y - slope * start.x
-
-  const rows: { maxY: number; fragments: TextFragment[] }[] = []
-  for (const fragment of [...fragments].sort((a, b) => getLeveledY(a) - getLeveledY(b))) {
+  const rows: { maxY: number; cells: { text: string; x: number }[] }[] = []
+  for (const fragment of levelFragments(fragments).sort((a, b) => a.y - b.y)) {
     const row = rows.at(-1)
-    if (row !== undefined && getLeveledY(fragment) <= row.maxY) {
-      row.fragments.push(fragment)
+    if (row !== undefined && fragment.y <= row.maxY) {
+      row.cells.push(fragment)
     } else {
-      rows.push({ maxY: getLeveledY(fragment) + 0.6 * fragment.height, fragments: [fragment] })
+      rows.push({ maxY: fragment.y + ROW_TOLERANCE * fragment.height, cells: [fragment] })
     }
   }
-  return rows.map(row =>
-    row.fragments
-      .sort((a, b) => a.start.x - b.start.x)
+  return rows.map(({ cells }) =>
+    cells
+      .sort((a, b) => a.x - b.x)
       .map(({ text }) => text)
       .join(' '),
   )

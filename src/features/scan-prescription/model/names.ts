@@ -19,7 +19,11 @@ export function hasSuspectCharacters(name: string): boolean {
 
 /** Maps the characters that OCR confuses with each other to one of them. */
 function mergeLookalikes(word: string): string {
-  return word.replace(/[1i!|]/g, 'l').replace(/0/g, 'o').replace(/[5$]/g, 's').replace(/rn/g, 'm')
+  return word
+    .replace(/[1i!|]/g, 'l')
+    .replace(/0/g, 'o')
+    .replace(/[5$]/g, 's')
+    .replace(/rn/g, 'm')
 }
 
 function isOneEditApart(first: string, second: string): boolean {
@@ -35,7 +39,9 @@ function findIntendedWord(word: string): string | undefined {
   if (lookalike !== undefined || word.length < MIN_MISSPELLING_LENGTH) {
     return lookalike
   }
-  const candidates = [...KNOWN_MEDICINES].filter(medicine => Math.abs(medicine.length - word.length) <= 1 && isOneEditApart(medicine, word))
+  const candidates = [...KNOWN_MEDICINES].filter(
+    medicine => Math.abs(medicine.length - word.length) <= 1 && isOneEditApart(medicine, word),
+  )
   return candidates.length === 1 ? candidates[0] : undefined
 }
 
@@ -47,4 +53,10 @@ export function suggestName(name: string): string | null {
     return null
   }
   return intendedWord.charAt(0).toUpperCase() + intendedWord.slice(1) + name.slice(word.length)
+}
+
+/** Compares names without case, punctuation or a trailing strength: "PAN-D" equals "Pan D 40 mg". */
+export function isSameMedicineName(first: string, second: string): boolean {
+  const normalizeName = (name: string) => name.toLowerCase().replace(/ \d.*|[\s.-]/g, '')
+  return normalizeName(first) === normalizeName(second)
 }

@@ -57,16 +57,24 @@ describe('times', () => {
     expect(parseOne(`Tab Velmotrin 2 ${directions}`).times).toEqual(expected)
   })
 
-  it.each(['once a week', '0-1-0 weekly', 'OD every Sunday', '1 tab twice weekiy'])('never makes "%s" daily', directions => {
-    expect(parseOne(`Tab Methotrexate 7.5 mg ${directions}`)).toMatchObject({ recurrence: 'weekly', times: [] })
-  })
-
-  it.each(['SOS', 'TDS if needed', '1-0-1 TDS', 'BD for 3 days then OD', 'OD on alternate days', 'every 4-6 hours', 'once a month'])(
-    'leaves the times of "%s" blank',
+  it.each(['once a week', '0-1-0 weekly', 'OD every Sunday', '1 tab twice weekiy'])(
+    'never makes "%s" daily',
     directions => {
-      expect(parseOne(`Tab Velmotrin 20 mg ${directions}`).times).toEqual([])
+      expect(parseOne(`Tab Methotrexate 7.5 mg ${directions}`)).toMatchObject({ recurrence: 'weekly', times: [] })
     },
   )
+
+  it.each([
+    'SOS',
+    'TDS if needed',
+    '1-0-1 TDS',
+    'BD for 3 days then OD',
+    'OD on alternate days',
+    'every 4-6 hours',
+    'once a month',
+  ])('leaves the times of "%s" blank', directions => {
+    expect(parseOne(`Tab Velmotrin 20 mg ${directions}`).times).toEqual([])
+  })
 
   it('does not read the opening hours in a footer', () => {
     expect(parseOne('Tab Rosuvas 10', 'Timing: Mon-Sat 10 am to 2 pm').recurrence).toBe('unknown')
@@ -99,7 +107,11 @@ describe('other directions', () => {
   })
 
   it('reads directions on the following lines', () => {
-    expect(parseOne('Rx', 'Velmotrin', '20 mg', '1-0-0', 'On an empty stomach', '10 days')).toMatchObject({ times: ['08:00'], foodTiming: 'before_food', durationDays: 10 })
+    expect(parseOne('Rx', 'Velmotrin', '20 mg', '1-0-0', 'On an empty stomach', '10 days')).toMatchObject({
+      times: ['08:00'],
+      foodTiming: 'before_food',
+      durationDays: 10,
+    })
   })
 
   it('does not attach advice to the medicine above it', () => {
@@ -148,7 +160,21 @@ describe('text that names no medicine to take', () => {
 it('never throws on arbitrary text', () => {
   const fragment = fastCheck.oneof(
     fastCheck.string({ unit: 'binary' }),
-    fastCheck.constantFrom('Tab', 'Rx', '1-0-1', '500 mg', '½', '(', '/', 'x', 'for', 'days', 'constructor', 'every', '1.'),
+    fastCheck.constantFrom(
+      'Tab',
+      'Rx',
+      '1-0-1',
+      '500 mg',
+      '½',
+      '(',
+      '/',
+      'x',
+      'for',
+      'days',
+      'constructor',
+      'every',
+      '1.',
+    ),
   )
   const line = fastCheck.array(fragment).map(fragments => fragments.join(' '))
 

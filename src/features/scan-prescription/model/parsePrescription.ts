@@ -35,7 +35,9 @@ function parseEntry({ line, heading, detailLines }: Entry): ParsedMedicine {
   const form = heading.form ?? findForm(directions)
   const suggestedName = suggestName(name)
 
-  const corroborationCount = [isKnownMedicine(name), strength !== null, form !== null, recurrence !== 'unknown'].filter(Boolean).length
+  const corroborationCount = [isKnownMedicine(name), strength !== null, form !== null, recurrence !== 'unknown'].filter(
+    Boolean,
+  ).length
   const isMisread = hasSuspectCharacters(name) || suggestedName !== null || heading.hasRepairedStrength
   return {
     name,

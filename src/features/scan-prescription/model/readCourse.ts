@@ -1,4 +1,15 @@
-const COUNT_BY_WORD: Record<string, number> = { a: 1, one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, seven: 7, ten: 10, fifteen: 15 }
+const COUNT_BY_WORD: Record<string, number> = {
+  a: 1,
+  one: 1,
+  two: 2,
+  three: 3,
+  four: 4,
+  five: 5,
+  six: 6,
+  seven: 7,
+  ten: 10,
+  fifteen: 15,
+}
 
 /** Keyed by the unit's initial, or by the denominator of the notations 5/7, 2/52 and 3/12. */
 const DAYS_BY_UNIT: Record<string, number> = { d: 1, w: 7, m: 30, 7: 1, 52: 7, 12: 30 }
@@ -10,7 +21,8 @@ const DURATION_PATTERNS = [
 ]
 
 // An interval, a follow-up, a range or days per week, none of which is the length of the course.
-const NON_DURATION_PATTERN = /\b(every|after|in|since) \d+ ?\w+|(?<![\d-])\d+ ?(to|or) \d+|(?<![\d-])\d+-\d+(?= ?[dwm])|\d+ days (a|per) week/g
+const NON_DURATION_PATTERN =
+  /\b(every|after|in|since) \d+ ?\w+|(?<![\d-])\d+ ?(to|or) \d+|(?<![\d-])\d+-\d+(?= ?[dwm])|\d+ days (a|per) week/g
 
 /** Reads the length of the course from lowercase `directions`. */
 export function readDurationDays(directions: string): number | null {

@@ -32,5 +32,7 @@ export function readDose(directions: string): { amount: number; unit: DoseUnit }
 
   const [firstDose] = doses
   const isRangeOrMixedNumber = /\d (to|or) \d|(\d|and( a)?) (1\/2|½|half)/.test(text)
-  return firstDose && !isRangeOrMixedNumber && doses.every(({ amount }) => amount === firstDose.amount) ? firstDose : null
+  return firstDose && !isRangeOrMixedNumber && doses.every(({ amount }) => amount === firstDose.amount)
+    ? firstDose
+    : null
 }

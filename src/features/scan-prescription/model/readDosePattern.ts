@@ -23,7 +23,12 @@ export function readDosePattern(directions: string): number[] | null {
   if (text === undefined || /\b0\d/.test(text)) {
     return null
   }
-  const slots = text.replace(/ ?(ml|tab|u)/g, '').replace(/[ox]/g, '0').replace(/[li|]/g, '1').split(/[ +-]+/).map(parseAmount)
+  const slots = text
+    .replace(/ ?(ml|tab|u)/g, '')
+    .replace(/[ox]/g, '0')
+    .replace(/[li|]/g, '1')
+    .split(/[ +-]+/)
+    .map(parseAmount)
   const doses = slots.filter(dose => dose > 0)
   // Two unequal amounts, as in "5ml-10ml", are a range.
   const maxRatio = slots.length === 2 ? 1 : MAX_DOSE_RATIO

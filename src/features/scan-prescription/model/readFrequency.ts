@@ -40,7 +40,9 @@ function readClockTimes(text: string): string[] {
 function readCountedTimes(text: string): string[][] {
   const countedTimes = listMatches(DAILY_COUNT_PATTERNS, text).map(count => TIMES_BY_DAILY_COUNT[count] ?? [])
   const interval = INTERVAL_PATTERN.exec(text)
-  return interval ? [TIMES_BY_INTERVAL_HOURS[Number(interval[1] ?? interval[2]?.replace(/-$/, ''))] ?? [], ...countedTimes] : countedTimes
+  return interval
+    ? [TIMES_BY_INTERVAL_HOURS[Number(interval[1] ?? interval[2]?.replace(/-$/, ''))] ?? [], ...countedTimes]
+    : countedTimes
 }
 
 function readDailyFrequency(text: string): Frequency {
@@ -51,7 +53,8 @@ function readDailyFrequency(text: string): Frequency {
   const [times, ...otherReadings] = [...(slotTimes ? [slotTimes] : []), ...readCountedTimes(text)]
 
   if (times === undefined) {
-    const impliedTimes = namedTimes.length === 0 && DAILY_PATTERN.test(text) ? (TIMES_BY_DAILY_COUNT[1] ?? []) : namedTimes
+    const impliedTimes =
+      namedTimes.length === 0 && DAILY_PATTERN.test(text) ? (TIMES_BY_DAILY_COUNT[1] ?? []) : namedTimes
     return { recurrence: impliedTimes.length > 0 ? 'daily' : 'unknown', times: impliedTimes }
   }
   if (times.length === 0 || otherReadings.some(reading => reading.length !== times.length)) {
@@ -76,7 +79,11 @@ export function readFrequency(directions: string): Frequency {
   const weekdays = WEEKDAY_PATTERNS.flatMap((pattern, index) => (pattern.test(text) ? [index + 1] : []))
   if (weekdays.length > 0 || WEEKLY_PATTERN.test(text)) {
     // "Mon to Fri" names only its ends, so the days are left for the user to pick.
-    return { recurrence: 'weekly', times: [], weekdays: /(day|mon|tue|wed|thu)( to | ?- ?)(tue|wed|thu|fri|sat|sun)/.test(text) ? [] : weekdays }
+    return {
+      recurrence: 'weekly',
+      times: [],
+      weekdays: /(day|mon|tue|wed|thu)( to | ?- ?)(tue|wed|thu|fri|sat|sun)/.test(text) ? [] : weekdays,
+    }
   }
   return WHEN_NEEDED_PATTERN.test(text) ? { recurrence: 'whenNeeded', times: [] } : readDailyFrequency(text)
 }

@@ -30,7 +30,9 @@ function readFormPrefix(text: string): Pick<Heading, 'form' | 'formPosition'> & 
     return { form, formPosition: 'prefix', remainder }
   }
   const initialForm = FORM_BY_INITIAL.get(word.toLowerCase())
-  return initialForm ? { form: initialForm, formPosition: 'initial', remainder } : { form: null, formPosition: null, remainder: text }
+  return initialForm
+    ? { form: initialForm, formPosition: 'initial', remainder }
+    : { form: null, formPosition: null, remainder: text }
 }
 
 export function findForm(text: string): MedicineForm | null {
@@ -48,7 +50,9 @@ function separateJoinedWords(text: string): string {
 
 function isNameWord(word: string): boolean {
   const lowercaseWord = word.toLowerCase().replace(/\./g, '')
-  const startsLikeName = /^([a-z+&]|[015](?!mg|mcg|ml|tab|cap|tsp|day|week|month|drop|unit|puff)[a-z]{3})/.test(lowercaseWord)
+  const startsLikeName = /^([a-z+&]|[015](?!mg|mcg|ml|tab|cap|tsp|day|week|month|drop|unit|puff)[a-z]{3})/.test(
+    lowercaseWord,
+  )
   const isDosePattern = /^[loix\d](-[loix\d]){2,3}$|^x\d|^q\d/.test(lowercaseWord)
   const endsName = [DIRECTION_WORDS, FORM_BY_WORD, FORM_QUALIFIERS].some(words => words.has(lowercaseWord))
   return startsLikeName && !isDosePattern && !endsName
@@ -66,7 +70,10 @@ function readName(text: string): { name: string; remainder: string } | null {
     if (word !== token) break
   }
   const name = words.join(' ').replace(/ [+&]$/, '')
-  const isPlausible = /[a-z].*[a-z]/i.test(name) && words.length <= MAX_NAME_WORDS && !words.some(word => NON_MEDICINE_WORDS.has(word.toLowerCase()))
+  const isPlausible =
+    /[a-z].*[a-z]/i.test(name) &&
+    words.length <= MAX_NAME_WORDS &&
+    !words.some(word => NON_MEDICINE_WORDS.has(word.toLowerCase()))
   return isPlausible ? { name, remainder: tokens.slice(words.length).join(' ') } : null
 }
 

@@ -7,7 +7,10 @@ const STRENGTH_WITH_UNIT_PATTERN = new RegExp(
   String.raw`^(?:${NUMBER} ?${UNIT}? ?[/+] ?){0,3}${NUMBER} ?${UNIT}(?! ?/ ?d?l\b)(?: ?/ ?[\d.]* ?ml\b)?${RELEASE_SUFFIX}`,
   'i',
 )
-const BARE_STRENGTH_PATTERN = new RegExp(String.raw`^${NUMBER}(?:/${NUMBER}){0,2}${RELEASE_SUFFIX}(?![\w/½]|\.\d|-\w)`, 'i')
+const BARE_STRENGTH_PATTERN = new RegExp(
+  String.raw`^${NUMBER}(?:/${NUMBER}){0,2}${RELEASE_SUFFIX}(?![\w/½]|\.\d|-\w)`,
+  'i',
+)
 
 /** Numbers after a name that belong to the directions. */
 const DIRECTION_NUMBER_PATTERNS = [
@@ -25,7 +28,9 @@ export function repairStrengthDigits(text: string): string {
 }
 
 function formatStrength(text: string): string {
-  return text.replace(/(\d) ?(mg|mcg|µg|ug|gm?|ml|meq)\b/gi, (_, digit, unit) => `${digit} ${unit.toLowerCase()}`).replace(/ ?iu\b/i, ' IU')
+  return text
+    .replace(/(\d) ?(mg|mcg|µg|ug|gm?|ml|meq)\b/gi, (_, digit, unit) => `${digit} ${unit.toLowerCase()}`)
+    .replace(/ ?iu\b/i, ' IU')
 }
 
 /** Reads the strength at the start of `text`, and returns it with the text after it. */
@@ -37,5 +42,9 @@ export function readStrength(text: string): { strength: string; hasUnit: boolean
   if (match === null) {
     return null
   }
-  return { strength: formatStrength(match[0]), hasUnit: matchWithUnit !== null, remainder: candidate.slice(match[0].length) }
+  return {
+    strength: formatStrength(match[0]),
+    hasUnit: matchWithUnit !== null,
+    remainder: candidate.slice(match[0].length),
+  }
 }

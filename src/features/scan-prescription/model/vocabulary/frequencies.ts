@@ -19,7 +19,8 @@ export const TIMES_BY_INTERVAL_HOURS: Record<number, string[]> = {
   24: [MORNING],
 }
 
-export const INTERVAL_PATTERN = /\b(?:every|q) ?([\d -]+|[a-z]+ )(?:h|hrs?|hours?)\b|\b([\d-]+)(?:th)? ?(?:hourly|hrly)\b/
+export const INTERVAL_PATTERN =
+  /\b(?:every|q) ?([\d -]+|[a-z]+ )(?:h|hrs?|hours?)\b|\b([\d-]+)(?:th)? ?(?:hourly|hrly)\b/
 
 export const DAILY_COUNT_PATTERNS: [number, RegExp][] = [
   [1, /\b([o0]d|qd|once|(1|one) time|1 ?x ?(daily|a day|\/ ?day))\b/],
@@ -43,10 +44,19 @@ export const DAILY_PATTERN = /\b(daily|every ?day|(a|per) day)\b/
 
 export const WHEN_NEEDED_PATTERN = /\b(s[o0]s|prn|(as|when|if)( and when)? (needed|required|necessary))\b/
 
-export const WEEKLY_PATTERN = /\b(we{1,2}k[li1]y|wkly|qw|ow|(a|per|every|each) (week|wk)|(every|once in) 7 days)\b|\/ ?(week|wk)\b/
+export const WEEKLY_PATTERN =
+  /\b(we{1,2}k[li1]y|wkly|qw|ow|(a|per|every|each) (week|wk)|(every|once in) 7 days)\b|\/ ?(week|wk)\b/
 
 /** In ISO order. */
-export const WEEKDAY_PATTERNS = [/\bmon(days?)?\b/, /\btue(s|sdays?)?\b/, /\bwed(nesdays?)?\b/, /\bthu(rs|rsdays?)?\b/, /\bfri(days?)?\b/, /\bsat(urdays?)?\b/, /\b(sundays?|(on|every) sun)\b/]
+export const WEEKDAY_PATTERNS = [
+  /\bmon(days?)?\b/,
+  /\btue(s|sdays?)?\b/,
+  /\bwed(nesdays?)?\b/,
+  /\bthu(rs|rsdays?)?\b/,
+  /\bfri(days?)?\b/,
+  /\bsat(urdays?)?\b/,
+  /\b(sundays?|(on|every) sun)\b/,
+]
 
 /** Schedules that a list of weekdays cannot express: single doses, longer cycles and tapering. */
 export const IRREGULAR_PATTERNS = [

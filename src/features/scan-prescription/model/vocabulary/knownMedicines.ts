@@ -32,4 +32,5 @@ export const KNOWN_MEDICINES = new Set(
 )
 
 /** Stems that the names of whole drug classes end with. */
-export const GENERIC_STEM_PATTERN = /[a-z]{2}(azole|cillin|cycline|dipine|floxacin|gliflozin|gliptin|mycin|olol|pril|profen|sartan|statin|tidine|zepam)$/
+export const GENERIC_STEM_PATTERN =
+  /[a-z]{2}(azole|cillin|cycline|dipine|floxacin|gliflozin|gliptin|mycin|olol|pril|profen|sartan|statin|tidine|zepam)$/

@@ -12,8 +12,14 @@ export const SECTION_LABELS: [Section, RegExp][] = [
     'medicines',
     /^((prescribed|current|discharge) )?(medicines?|medications?|meds|drugs?|treatment|prescription)\b( (names?|prescribed|advised|details|(on|at) discharge))?/i,
   ],
-  ['notes', /^((chief|presenting|provisional|final|clinical|past|known|general|special|lab) )?(complaints?|diagnos[ie]s|history|findings|advice|investigations?|tests?|allerg\w+)\b/i],
-  ['notes', /^(adv|advised?|diag|dx|c\/o|k\/c\/o|h\/o|o\/e|vitals?|symptoms?|examination|impression|diet|follow[ -]?up|review|next (visit|review|appointment))\b/i],
+  [
+    'notes',
+    /^((chief|presenting|provisional|final|clinical|past|known|general|special|lab) )?(complaints?|diagnos[ie]s|history|findings|advice|investigations?|tests?|allerg\w+)\b/i,
+  ],
+  [
+    'notes',
+    /^(adv|advised?|diag|dx|c\/o|k\/c\/o|h\/o|o\/e|vitals?|symptoms?|examination|impression|diet|follow[ -]?up|review|next (visit|review|appointment))\b/i,
+  ],
   ['notes', /^(dr|doctor|patient|pt|name|age|date|address|reg|phone|signature|total amount|consultation)\b/i],
 ]
 
@@ -47,4 +53,5 @@ export const NON_MEDICINE_WORDS = new Set(
 )
 
 export const BILL_PATTERN = /\b(invoice|cash memo|gstin|[cs]?gst|mrp|hsn|batch|bill no|amount|discount)\b/gi
-export const LAB_REPORT_PATTERN = /\b(reference (range|interval)|normal range|results?|specimen|sample type|pathologist)\b/gi
+export const LAB_REPORT_PATTERN =
+  /\b(reference (range|interval)|normal range|results?|specimen|sample type|pathologist)\b/gi

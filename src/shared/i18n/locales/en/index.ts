@@ -18,6 +18,7 @@ import { profile } from './profile'
 import { refill } from './refill'
 import { reminder } from './reminder'
 import { report } from './report'
+import { scan } from './scan'
 import { schedule } from './schedule'
 import { settings } from './settings'
 import { signIn } from './signIn'
@@ -44,6 +45,7 @@ export const en = {
   refill,
   reminder,
   report,
+  scan,
   schedule,
   settings,
   signIn,

@@ -19,6 +19,7 @@ import { profile } from './profile'
 import { refill } from './refill'
 import { reminder } from './reminder'
 import { report } from './report'
+import { scan } from './scan'
 import { schedule } from './schedule'
 import { settings } from './settings'
 import { signIn } from './signIn'
@@ -45,6 +46,7 @@ export const hi: Translation = {
   refill,
   reminder,
   report,
+  scan,
   schedule,
   settings,
   signIn,

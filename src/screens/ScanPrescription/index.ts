@@ -1,0 +1,1 @@
+export { ScanPrescriptionScreen } from './ScanPrescriptionScreen'
