@@ -18,6 +18,7 @@ test('acceptance 1: sign-in and profile setup lead to an empty Home with a Self 
   await app.pressButton('Continue')
 
   await expect(app.getRadio('Self')).toBeChecked()
+  await expect(app.getText('No medicines yet')).toBeVisible()
   await expect(app.getText('No tests booked')).toBeVisible()
 })
 

@@ -1,3 +1,4 @@
+import { openBackOffice } from './support/backoffice'
 import { createAccount } from './support/server'
 import { expect, test } from './support/test'
 
@@ -93,4 +94,20 @@ test('a chemist can be set as the pharmacy', async ({ app }) => {
   await app.pressButton('Set as pharmacy')
 
   await expect(app.getText('Pharmacy for Nisha')).toBeVisible()
+})
+
+test('an open appointment shows the confirmation of staff without a reload', async ({ app, page }) => {
+  await app.pressRadio('Physio')
+  await app.pressButton(`Book ${VERIFIED_AT_4_9_KM}`)
+  await app
+    .getRadio(/^\d+:\d\d [ap]m$/)
+    .first()
+    .click()
+  await app.pressButton(/^Request /)
+  await expect(app.getText('Requested')).toBeVisible()
+
+  const staffPage = await openBackOffice(page, 'appointments')
+  await staffPage.getByRole('row', { name: VERIFIED_AT_4_9_KM }).getByRole('button', { name: 'Confirm' }).click()
+
+  await expect(app.getText('Confirmed')).toBeVisible()
 })

@@ -13,7 +13,7 @@ let ocrWorker: Promise<Worker> | undefined
 async function recognizeText(imageUri: string): Promise<TextFragment[]> {
   // tesseract.js appends a file name to langPath; "#" turns that into a fragment of the asset's URL.
   ocrWorker ??= createWorker('eng', OEM.LSTM_ONLY, { workerPath, corePath, langPath: `${languageDataUrl}#` })
-  const { data } = await (await ocrWorker).recognize(imageUri, { rotateAuto: true }, { blocks: true, debug: true })
+  const { data } = await (await ocrWorker).recognize(imageUri, { rotateAuto: true }, { blocks: true })
   return (data.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)

@@ -1,3 +1,4 @@
+import { openBackOffice } from '../support/backoffice'
 import { captureScreen } from '../support/screenshots'
 import { createAccount } from '../support/server'
 import { expect, test } from '../support/test'
@@ -52,4 +53,13 @@ test('nearby states', async ({ app, page }) => {
   await app.setPhoneSettings({ isAirplaneMode: true })
   await app.pressRadio('Doctors')
   await captureScreen(page, 'nearby-offline')
+})
+
+test('staff pages for providers and appointments', async ({ app }) => {
+  const staffPage = await openBackOffice(app.page, 'appointments')
+  await captureScreen(staffPage, 'backoffice-appointments')
+  await staffPage.getByRole('link', { name: 'Providers' }).click()
+  await captureScreen(staffPage, 'backoffice-providers')
+  await staffPage.getByRole('row').getByRole('link').first().click()
+  await captureScreen(staffPage, 'backoffice-provider')
 })

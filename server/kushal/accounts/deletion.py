@@ -13,6 +13,7 @@ from kushal.bookings.models import Booking, CancelReason
 from kushal.bookings.service import cancel_booking
 from kushal.bookings.states import UNPAID_STATES, USER_CANCELLABLE_STATES
 from kushal.core.sms_outbox import QueuedSms
+from kushal.files.service import erase_user_files
 from kushal.members.errors import SelfMemberRequiredError
 from kushal.members.service import get_member
 
@@ -41,6 +42,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     user = await lock_user(session, user_id=user_id)
     is_uncollected = (Booking.user_id == user_id) & Booking.state.in_(USER_CANCELLABLE_STATES)
     await _cancel_bookings(session, condition=is_uncollected, reason=CancelReason.USER_REQUEST, now=now)
+    await erase_user_files(session, user_id=user_id, now=now)
     # These two tables are keyed by phone number, so no foreign key reaches them.
     await session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
     await session.execute(delete(QueuedSms).where(QueuedSms.phone == user.phone))

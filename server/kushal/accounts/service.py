@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.accounts.schemas import AccountResponse, ProfileInput, ProfileResponse
 from kushal.auth.models import User
 from kushal.auth.users import lock_user
+from kushal.community.profiles import update_community_location
 from kushal.members.service import find_self_member, save_self_member
 
 
@@ -25,3 +26,4 @@ async def save_profile(session: AsyncSession, *, user_id: UUID, profile: Profile
     user.city = profile.city
     user.pincode = profile.pincode
     await save_self_member(session, user_id=user_id, person=profile, now=now)
+    await update_community_location(session, user_id=user_id)

@@ -99,7 +99,7 @@ export function groupEntries(lines: string[]): Entry[] {
     const lineSection = label?.section ?? section
     if (lineSection === 'stoppedMedicines' || /allerg(y|ies|ic)( to|:)/i.test(line)) continue
 
-    const isComposition = openEntry !== null && COMPOSITION_PATTERN.test(line) && !/^\(\d+\)/.test(line)
+    const isComposition: boolean = openEntry !== null && COMPOSITION_PATTERN.test(line) && !/^\(\d+\)/.test(line)
     const heading = isComposition ? null : readHeading(label?.remainder ?? line)
     const isIngredient = heading !== null && openEntry !== null && isIngredientLine(heading, openEntry)
     const minEvidence = lineSection === 'notes' ? MIN_EVIDENCE_IN_NOTES : MIN_EVIDENCE
