@@ -100,7 +100,7 @@ export function groupEntries(lines: string[]): Entry[] {
     if (lineSection === 'stoppedMedicines' || /allerg(y|ies|ic)( to|:)/i.test(line)) continue
 
     const isComposition: boolean = openEntry !== null && COMPOSITION_PATTERN.test(line) && !/^\(\d+\)/.test(line)
-    const heading = isComposition ? null : readHeading(label?.remainder ?? line)
+    const heading: Heading | null = isComposition ? null : readHeading(label?.remainder ?? line)
     const isIngredient = heading !== null && openEntry !== null && isIngredientLine(heading, openEntry)
     const minEvidence = lineSection === 'notes' ? MIN_EVIDENCE_IN_NOTES : MIN_EVIDENCE
 
