@@ -13,7 +13,8 @@ let ocrWorker: Promise<Worker> | undefined
 async function recognizeText(imageUri: string): Promise<TextFragment[]> {
   // tesseract.js appends a file name to langPath; "#" turns that into a fragment of the asset's URL.
   ocrWorker ??= createWorker('eng', OEM.LSTM_ONLY, { workerPath, corePath, langPath: `${languageDataUrl}#` })
-  const { data } = await (await ocrWorker).recognize(imageUri, { rotateAuto: true }, { blocks: true })
+  // `debug` captures the progress notes that Tesseract would otherwise log as errors.
+  const { data } = await (await ocrWorker).recognize(imageUri, { rotateAuto: true }, { blocks: true, debug: true })
   return (data.blocks ?? [])
     .flatMap(block => block.paragraphs)
     .flatMap(paragraph => paragraph.lines)
