@@ -46,3 +46,17 @@ test('steps from before joining complete the weekly challenge', async ({ app }) 
   await expect(app.getText('Done')).toBeVisible()
   await expect(app.getButton(/^Starter tier 120 points/)).toBeVisible()
 })
+
+test('a cheer appears on the open Community tab of its recipient', async ({ app }) => {
+  const [sender, recipient] = [await createAccount(), await createAccount()]
+  await sender.api.PUT('/community/profile', { body: { displayName: 'Kabir' } })
+  await recipient.api.PUT('/community/profile', { body: { displayName: 'Nisha' } })
+  await app.open(recipient)
+  await app.openTab('Community')
+  await expect(app.getButton('0 cheers this week')).toBeVisible()
+
+  await sender.api.POST('/cheers', { body: { toUserId: recipient.userId } })
+
+  await app.pressButton('1 cheer this week')
+  await expect(app.getText('Cheered you on')).toBeVisible()
+})

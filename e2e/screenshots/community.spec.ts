@@ -31,6 +31,9 @@ test('community of a new user in an empty neighborhood', async ({ app, page }) =
   await captureScreen(page, 'community-not-joined')
   await app.pressButton('Join the community')
   await captureScreen(page, 'community-join')
+  await app.pressButton('Join')
+  await app.pressButton('0 cheers this week')
+  await captureScreen(page, 'community-cheers-empty')
 })
 
 test('tier celebration', async ({ app, page }) => {

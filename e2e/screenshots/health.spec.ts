@@ -23,9 +23,9 @@ test('health store problems', async ({ app, page }) => {
   await app.setPhoneSettings({ deniedPermissions: ['health'] })
   await app.pressButton('Connect')
   await captureScreen(page, 'health-store-denied')
-  await app.setPhoneSettings({ deniedPermissions: [] })
   for (const mode of ['missing', 'outdated', 'empty', 'failing'] as const) {
     await setHealthStoreMode(app, mode)
+    await app.setPhoneSettings({ deniedPermissions: [] })
     await app.pressButton('Connect')
     await captureScreen(page, `health-store-${mode}`)
   }

@@ -132,10 +132,10 @@ async def seed_community(session: AsyncSession, *, family: SampleFamily, now: da
     await _seed_near_active_tier_login(session, now=now)
     await _seed_challenges(session, family=family, now=now)
 
-    # The family's sample steps and doses earn the points of the last 7 days.
+    # The family's sample steps earn the step awards of the last 7 days.
     ages_by_reason = {
         PointsReason.STEP_GOAL: list(range(8, 64, 2)),
-        PointsReason.DOSE_PLAN: list(range(8, 48)),
+        PointsReason.DOSE_PLAN: list(range(1, 41)),
         PointsReason.CHALLENGE: [13, 27, 41],
     }
     await _insert_points(session, user=family.user, ages_by_reason=ages_by_reason, now=now)

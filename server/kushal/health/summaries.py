@@ -63,7 +63,7 @@ async def _summarize_steps(
 async def _summarize_readings(
     session: AsyncSession, *, member_id: UUID, metric: HealthMetric, start_date: date, end_date: date
 ) -> MetricSummaryResponse | None:
-    # One index range per day is several times faster than converting every sample's time to a date and grouping.
+    # Reading one index range per day avoids converting every sample's time to a date.
     day_start = func.generate_series(combine_ist(start_date), combine_ist(end_date), INTERVAL_24_HOURS)
     calendar = select(day_start.label("day_start")).subquery()
     is_in_day = (

@@ -21,6 +21,10 @@ it('keeps zero and the goal on a step chart', () => {
   expect(buildModel('steps', { '2027-01-11': 300 }).domain.y).toEqual([0, 8000])
 })
 
+it('ends the blood oxygen axis at 100%', () => {
+  expect(buildModel('spo2', { '2027-01-11': 100 }).domain.y[1]).toBe(100)
+})
+
 it('fits any values inside at most five distinct ticks', () => {
   const weight = fc.integer({ min: 10, max: 5000 }).map(tenths => tenths / 10)
 

@@ -7,7 +7,9 @@ import { type HealthSummary, METRIC_APPEARANCES, type MetricSummary } from './me
 
 const DAYS_PER_WEEK = 7
 const Y_INTERVAL_COUNT = 3
+const Y_MARGIN_RATIO = 0.03
 const DATE_TICK_COUNT = 4
+const MAX_PERCENT = 100
 
 /** `x` is a day's index in the period. */
 interface ChartPoint {
@@ -112,8 +114,10 @@ export function buildChartModel(period: HealthSummary, { metric, days }: MetricS
           { name: t('health.diastolic'), color: 'teal', segments: splitAtGaps(diastolicPoints) },
         ]
       : [{ ...line, name: t(`health.metrics.${metric}`) }]
-  // The margin of one unit keeps points off the chart's edges, and gives a constant series a range.
-  const axes = buildAxes(buildYTicks(Math.min(...values) - 1, Math.max(...values) + 1, formatNumber))
+  // The margin keeps points off the chart's edges, and a small change from looking like a large one.
+  const margin = Math.max(1, Math.min(...values) * Y_MARGIN_RATIO)
+  const max = metric === 'spo2' ? MAX_PERCENT : Math.max(...values) + margin
+  const axes = buildAxes(buildYTicks(Math.min(...values) - margin, max, formatNumber))
   return { ...axes, bars: [], lines, goal: null }
 }
 

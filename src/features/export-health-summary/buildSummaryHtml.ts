@@ -74,24 +74,26 @@ function buildStatisticsTable({ metrics }: HealthSummary): Html {
   )
 }
 
-function buildScheduleLine({ dose, unit, foodTiming, times, weekdays, startDate, endDate }: Schedule): Html {
-  const quantity = appendFoodTiming(formatQuantity(dose, unit), foodTiming)
-  const course =
-    endDate === null
-      ? i18n.t('healthExport.since', { date: formatFullDate(startDate) })
-      : formatPeriod({ startDate, endDate })
-  return html`<p>${[quantity, times.map(formatClockTime).join(', '), formatWeekdays(weekdays)].join(' · ')}</p>
-    <p class="secondary">${course}</p>`
+function buildScheduleLine(schedule: Schedule, today: string): Html {
+  const { dose, unit, foodTiming, times, weekdays, startDate, endDate } = schedule
+  const parts = [
+    appendFoodTiming(formatQuantity(dose, unit), foodTiming),
+    times.map(formatClockTime).join(', '),
+    formatWeekdays(weekdays),
+    startDate > today && i18n.t('healthExport.starts', { date: formatFullDate(startDate) }),
+    endDate !== null && i18n.t('healthExport.until', { date: formatFullDate(endDate) }),
+  ]
+  return html`<p>${parts.filter(Boolean).join(' · ')}</p>`
 }
 
-function buildMedicinesTable(medicines: Medicine[]): Html {
+function buildMedicinesTable(medicines: Medicine[], today: string): Html {
   if (medicines.length === 0) {
     return html`<p>${i18n.t('healthExport.noMedicines')}</p>`
   }
   return buildTable(
     [i18n.t('healthExport.medicine'), i18n.t('healthExport.schedule')],
     medicines.map(medicine => {
-      const scheduleLines = getCurrentSchedules(medicine).map(buildScheduleLine)
+      const scheduleLines = getCurrentSchedules(medicine).map(schedule => buildScheduleLine(schedule, today))
       return [getMedicineTitle(medicine), scheduleLines.length > 0 ? scheduleLines : i18n.t('schedule.whenNeeded')]
     }),
   )
@@ -105,12 +107,13 @@ function buildChartCaption({ goal, lines }: ChartModel): Html {
   return html`${i18n.t('healthExport.dailyMeanCaption')}${lines.length > 1 && legend}`
 }
 
-function buildChartSection(period: HealthSummary, summary: MetricSummary): Html {
+/** Each chart repeats the member's name, so that a loose printed page can be identified. */
+function buildChartSection(member: Member, period: HealthSummary, summary: MetricSummary): Html {
   const model = buildChartModel(period, summary, i18n.t)
   const name = i18n.t(`health.metrics.${summary.metric}`)
   return html`<section class="metric">
     <h2>${summary.metric === 'steps' ? name : `${name} (${summary.unit})`}</h2>
-    <p class="secondary">${buildChartCaption(model)}</p>
+    <p class="secondary caption"><span>${buildChartCaption(model)}</span><span>${member.name}</span></p>
     ${buildChartSvg(model)}
   </section>`
 }
@@ -127,9 +130,9 @@ export function buildSummaryHtml({ member, summary, currentMedicines, adherence 
   const birthDate = i18n.t('healthExport.born', { date: formatFullDate(member.dob) })
   const sections = [
     buildSection(i18n.t('healthExport.readings'), buildStatisticsTable(summary)),
-    buildSection(i18n.t('healthExport.medicines'), buildMedicinesTable(currentMedicines)),
+    buildSection(i18n.t('healthExport.medicines'), buildMedicinesTable(currentMedicines, summary.endDate)),
     buildSection(i18n.t('healthExport.doses'), html`<p>${describeAdherence(adherence)}</p>`),
-    ...summary.metrics.map(metricSummary => buildChartSection(summary, metricSummary)),
+    ...summary.metrics.map(metricSummary => buildChartSection(member, summary, metricSummary)),
   ]
 
   return html`<!doctype html>

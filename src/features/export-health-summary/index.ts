@@ -1,3 +1,2 @@
-export type { ExportContents } from './buildSummaryHtml'
-export { describeAdherence } from './buildSummaryHtml'
+export { describeAdherence, type ExportContents } from './buildSummaryHtml'
 export { SharePdfButton } from './SharePdfButton'

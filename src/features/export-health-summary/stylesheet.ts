@@ -9,6 +9,10 @@ export const STYLESHEET = html`<style>
   @page {
     size: A4;
     margin: 14mm;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      font: 9pt sans-serif;
+    }
   }
   body {
     margin: 0;
@@ -41,6 +45,11 @@ export const STYLESHEET = html`<style>
   .metric,
   tr {
     page-break-inside: avoid;
+  }
+  .caption {
+    display: flex;
+    justify-content: space-between;
+    gap: 4mm;
   }
   .brand {
     font-weight: bold;

@@ -17,8 +17,10 @@ const METRIC_APPEARANCES: Record<Challenge['metric'], IconAppearance> = {
 }
 
 function describeProgress({ metric, isJoined, isWeekly, progress, target }: Challenge): string {
-  if (isJoined && isWeekly) {
-    return i18n.t('community.challenge.soFar', { progress: formatNumber(progress) })
+  if (isWeekly) {
+    return isJoined
+      ? i18n.t('community.challenge.soFar', { progress: formatNumber(progress) })
+      : i18n.t('community.challenge.weeklySpan')
   }
   const goal = i18n.t(`community.challenge.targets.${metric}`, { count: target, target: formatNumber(target) })
   return isJoined ? i18n.t('community.challenge.progress', { progress: formatNumber(progress), goal }) : goal

@@ -60,17 +60,15 @@ async function syncMetric(context: SyncContext, metric: HealthMetric, onProgress
   if (hasReadings) {
     stores.healthSync.setState({ syncDateByMetric: { ...syncDateByMetric, [metric]: getIstDate(now) } })
   }
+  // Each chart fills as soon as its metric is uploaded.
   if (storedCount > 0) {
     queryClient.invalidateQueries({ queryKey: HEALTH_QUERY_KEY })
-  }
-  if (storedCount > 0 && metric === 'steps') {
-    queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })
   }
 }
 
 /** Uploads every readable metric. If the store fails on one, the others still sync before this rejects. */
 export async function syncHealthStore(context: SyncContext): Promise<SyncResult> {
-  const { device, stores } = context.services
+  const { device, queryClient, stores } = context.services
   stores.healthSync.setState({ progress: 0 })
   const storeStatus = await device.healthStore.getStatus()
   const readableMetrics = storeStatus === 'available' ? await device.healthStore.listReadableMetrics() : []
@@ -88,6 +86,9 @@ export async function syncHealthStore(context: SyncContext): Promise<SyncResult>
       storeErrors.push(error)
     }
   }
+  // This runs even if nothing was new, since an interrupted sync may have stored readings and earned points.
+  queryClient.invalidateQueries({ queryKey: HEALTH_QUERY_KEY })
+  queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })
   if (storeErrors.length > 0) {
     throw storeErrors[0]
   }

@@ -33,12 +33,12 @@ export function Overview({ member, metric, dayCount, onDayCountChange }: Overvie
   const { t } = useTranslation()
   const { isConnected } = useHealthConnection()
   const summaryQuery = useHealthSummaryQuery({ memberId: member.id, days: dayCount, metric })
-  const hasNoReadings = useTimelineQuery(member.id, {}).data?.length === 0
+  const timelineQuery = useTimelineQuery(member.id, {})
   const isSynced = member.isSelf && isConnected
   const canConnect = member.isSelf && !isConnected
   const syncLabel = isSynced && <SyncLabel />
 
-  if (canConnect && hasNoReadings) {
+  if (canConnect && timelineQuery.data?.length === 0) {
     return (
       <>
         <ConnectCard isCompact={false} />
@@ -48,7 +48,7 @@ export function Overview({ member, metric, dayCount, onDayCountChange }: Overvie
   }
   return (
     <>
-      {canConnect && <ConnectCard isCompact />}
+      {canConnect && !timelineQuery.isLoading && <ConnectCard isCompact />}
       <Card>
         <PeriodSelect value={dayCount} onChange={onDayCountChange} />
         <QueryBoundary query={summaryQuery} skeleton={<TrendSkeleton />}>

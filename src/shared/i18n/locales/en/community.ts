@@ -45,6 +45,7 @@ export const community = {
       step_goal_days_one: '{{target}} goal day',
       step_goal_days_other: '{{target}} goal days',
     },
+    weeklySpan: 'Mon to Sun',
     soFar: '{{progress}} so far',
     progress: '{{progress}} of {{goal}}',
     daysLeft_one: 'Ends today',

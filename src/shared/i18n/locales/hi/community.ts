@@ -47,6 +47,7 @@ export const community: Translation['community'] = {
       step_goal_days_one: '{{target}} लक्ष्य-दिन',
       step_goal_days_other: '{{target}} लक्ष्य-दिन',
     },
+    weeklySpan: 'सोम से रवि',
     soFar: 'अब तक {{progress}}',
     progress: '{{goal}} में से {{progress}}',
     daysLeft_one: 'आज आखिरी दिन',
