@@ -1,6 +1,4 @@
-import { execFileSync } from 'node:child_process'
-
-import { connectHealthStore, DISCLAIMER, readPdfPages, sharePdf } from './support/health'
+import { connectHealthStore, DISCLAIMER, readPdfPages, readPdfPageSize, sharePdf } from './support/health'
 import { type Account, createAccount } from './support/server'
 import { expect, test } from './support/test'
 
@@ -43,7 +41,7 @@ test('acceptance 9: 7 days of synced steps export as a PDF with the disclaimer',
   const [firstPage] = readPdfPages(path)
   expect(firstPage).toContain(DISCLAIMER)
   expect(firstPage).toContain(`Steps steps ${figures.join(' ')} 7`)
-  expect(execFileSync('pdfinfo', [path], { encoding: 'utf8' })).toContain('(A4)')
+  expect(readPdfPageSize(path)).toEqual({ widthMm: 210, heightMm: 297 })
 })
 
 test('a 90-day export keeps each chart on one page, and markup in a name as text', async ({ app }) => {

@@ -47,3 +47,10 @@ export function readPdfPages(path: string) {
     .slice(0, -1)
     .map(pageText => pageText.replace(/\s+/g, ' '))
 }
+
+export function readPdfPageSize(path: string) {
+  const layout = execFileSync('pdftotext', ['-bbox', path, '-'], { encoding: 'utf8' })
+  const [, ...sizeInPoints] = /<page width="(.+?)" height="(.+?)"/.exec(layout)!
+  const [widthMm, heightMm] = sizeInPoints.map(points => Math.round((Number(points) / 72) * 25.4))
+  return { widthMm, heightMm }
+}
