@@ -11,6 +11,13 @@
   src: url('../../assets/fonts/Roboto-Bold.ttf');
 }
 
+/* Roboto has no Devanagari. A phone's fallback font keeps the weight; a browser's must be named. */
+@font-face {
+  font-family: Roboto-Bold;
+  src: local('Noto Sans Devanagari Bold'), local('Kohinoor Devanagari Bold'), local('Nirmala UI Bold');
+  unicode-range: U+0900-097F;
+}
+
 body {
   margin: 0;
   overflow: hidden;

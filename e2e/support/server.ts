@@ -46,7 +46,7 @@ export async function setClockToTomorrow(clockTime: string) {
   await setServerNow((await getServerNow()).add(1, 'day').startOf('day').add(moment.duration(clockTime)))
 }
 
-export async function listSmsTexts(phone: string): Promise<string[]> {
+async function listSmsTexts(phone: string): Promise<string[]> {
   const { items } = await (await fetchOrThrow(`${API_URL}/dev/sms?phone=${phone}`)).json()
   return items.map(sms => sms.text)
 }
