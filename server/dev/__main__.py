@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.clock import AdjustableClock
 from dev.databases import get_database_url, prepare_database
+from dev.loopback import HOST
 from dev.router import create_dev_router
 from dev.sample_data.seed import seed_if_empty
 from dev.sample_values import list_sample_values
@@ -18,7 +19,6 @@ from dev.sms_inbox import SmsInbox
 from kushal.main import create_app, list_jobs
 from tests.fakes.payment_provider import FakePaymentProvider
 
-HOST = "127.0.0.1"
 STORAGE_DIRECTORY = Path(__file__).parent.parent / "storage"
 
 

@@ -1,14 +1,12 @@
 """A local SMTP server that stands in for the email-to-SMS gateway."""
 
-import socket
 from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
+from dev.loopback import HOST, find_free_port
 from kushal.core.schemas import ApiModel
-
-HOST = "127.0.0.1"
 
 
 class ReceivedSms(ApiModel):
@@ -16,15 +14,10 @@ class ReceivedSms(ApiModel):
     text: str
 
 
-def _find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        return int(listener.getsockname()[1])
-
-
 class SmsInbox:
     def __init__(self) -> None:
         self.messages: list[ReceivedSms] = []
-        self.controller = Controller(self, hostname=HOST, port=_find_free_port(), server_hostname="localhost")
+        self.controller = Controller(self, hostname=HOST, port=find_free_port(), server_hostname="localhost")
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)

@@ -20,6 +20,8 @@ from kushal.community.router import router as community_router
 from kushal.core.clock import Clock, SystemClock
 from kushal.core.error_responses import ErrorResponse, register_error_handlers
 from kushal.core.jobs import Job, create_scheduler
+from kushal.core.logs import configure_logging
+from kushal.core.probes import router as probes_router
 from kushal.core.rate_limits import RATE_LIMIT_JOBS
 from kushal.core.runtime import Runtime
 from kushal.core.settings import ProductionSettings, Settings
@@ -35,6 +37,7 @@ from kushal.payments.provider import PaymentProvider
 from kushal.payments.router import router as payments_router
 from kushal.providers.router import router as providers_router
 from kushal.push.hub import run_push_hub
+from kushal.push.router import message_router as push_message_router
 from kushal.push.router import router as push_router
 from kushal.refills.router import router as refills_router
 from kushal.staff.jobs import STAFF_JOBS
@@ -57,6 +60,7 @@ ROUTERS = [
     refills_router,
     health_router,
     community_router,
+    probes_router,
 ]
 
 
@@ -92,11 +96,17 @@ def create_api() -> FastAPI:
         version=version("kushal"),
         lifespan=run_background_services,
         max_body_size=MAX_BODY_BYTES,
+        webhooks=push_message_router,
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "Refusal"},
+            "413": {
+                "model": ErrorResponse,
+                "content": {"text/plain": {"schema": {"type": "string"}}},
+                "description": "Too large. A Content-Length above the route's limit is refused in plain text",
+            },
             "503": {"model": ErrorResponse, "description": "Temporary failure"},
         },
     )
@@ -115,6 +125,7 @@ def create_app(settings: Settings, payment_provider: PaymentProvider, clock: Clo
 
 
 def create_production_app() -> FastAPI:
+    configure_logging()
     settings = ProductionSettings()
     create_payment_provider = resolve_name(settings.payment_provider)
     return create_app(settings, create_payment_provider(), SystemClock())

@@ -3,6 +3,7 @@ from contextlib import AsyncExitStack
 from dataclasses import dataclass
 from itertools import count
 
+import hypothesis
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 
@@ -15,10 +16,18 @@ from kushal.core.database import Base
 from kushal.main import create_app, list_jobs
 from tests.fakes.clock import FrozenClock
 from tests.fakes.payment_provider import FakePaymentProvider
+from tests.support.backoffice import create_staff, sign_in_staff
 from tests.support.members import build_profile
 from tests.support.time import DEFAULT_NOW
 
 BASE_URL = "https://kushal.test"
+
+# `pytest --hypothesis-profile thorough` draws many more examples, and new ones on each run.
+hypothesis.settings.register_profile(
+    "default", max_examples=10, derandomize=True, deadline=None, suppress_health_check=list(hypothesis.HealthCheck)
+)
+hypothesis.settings.load_profile("default")
+hypothesis.settings.register_profile("thorough", max_examples=150, derandomize=False)
 
 
 @dataclass(frozen=True)
@@ -73,14 +82,20 @@ def runtime(app):
 
 @pytest.fixture(autouse=True)
 async def reset_state(runtime, clock, sms_inbox, payment_provider):
-    clock.now = DEFAULT_NOW
-    sms_inbox.messages.clear()
-    payment_provider.is_reachable = True
-    payment_provider.orders.clear()
-    payment_provider.refunded_paise_by_key.clear()
-    async with runtime.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(table.delete())
+    """Reset before each test, and return the function for a test that runs many examples."""
+
+    async def reset():
+        clock.now = DEFAULT_NOW
+        sms_inbox.messages.clear()
+        payment_provider.is_reachable = True
+        payment_provider.orders.clear()
+        payment_provider.refunded_paise_by_key.clear()
+        async with runtime.engine.begin() as connection:
+            for table in reversed(Base.metadata.sorted_tables):
+                await connection.execute(table.delete())
+
+    await reset()
+    return reset
 
 
 @pytest.fixture
@@ -145,3 +160,16 @@ def run_jobs(runtime, payment_provider):
             await job.run(runtime)
 
     return run
+
+
+@pytest.fixture
+async def staff(session, clock):
+    return await create_staff(session, now=clock.now)
+
+
+@pytest.fixture
+async def staff_client(create_client, session, staff, clock):
+    """A signed-in client that follows redirects. Use it with tests.support.backoffice."""
+    new_client = await create_client()
+    await sign_in_staff(new_client, session, staff=staff, now=clock.now)
+    return new_client

@@ -1,5 +1,6 @@
 """Deletes a member or an account. Foreign keys cascade to every table that holds their data."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -10,19 +11,21 @@ from kushal.appointments.states import cancel_member_appointments
 from kushal.auth.models import SignInCode
 from kushal.auth.users import lock_user
 from kushal.bookings.models import Booking, CancelReason
-from kushal.bookings.service import cancel_booking
+from kushal.bookings.service import cancel_bookings
 from kushal.bookings.states import UNPAID_STATES, USER_CANCELLABLE_STATES
 from kushal.core.sms_outbox import QueuedSms
 from kushal.files.service import erase_user_files
 from kushal.members.errors import SelfMemberRequiredError
 from kushal.members.service import get_member
+from kushal.payments.service import lock_user_payments
 
 
-async def _cancel_bookings(
-    session: AsyncSession, *, condition: ColumnElement[bool], reason: CancelReason, now: datetime
-) -> None:
-    for booking in await session.scalars(select(Booking).where(condition).with_for_update()):
-        await cancel_booking(session, booking=booking, reason=reason, now=now)
+async def _lock_bookings(session: AsyncSession, condition: ColumnElement[bool]) -> Sequence[Booking]:
+    """Lock every booking that the cascade will reach.
+
+    A transaction that holds a booking may go on to reference its user or member, so deleting those first can deadlock.
+    """
+    return (await session.scalars(select(Booking).where(condition).with_for_update())).all()
 
 
 async def delete_member(session: AsyncSession, *, user_id: UUID, member_id: UUID, now: datetime) -> None:
@@ -31,8 +34,9 @@ async def delete_member(session: AsyncSession, *, user_id: UUID, member_id: UUID
     member = await get_member(session, user_id=user_id, member_id=member_id)
     if member.is_self:
         raise SelfMemberRequiredError
-    is_unpaid = (Booking.member_id == member_id) & Booking.state.in_(UNPAID_STATES)
-    await _cancel_bookings(session, condition=is_unpaid, reason=CancelReason.MEMBER_DELETED, now=now)
+    bookings = await _lock_bookings(session, Booking.member_id == member_id)
+    unpaid_bookings = [booking for booking in bookings if booking.state in UNPAID_STATES]
+    await cancel_bookings(session, bookings=unpaid_bookings, reason=CancelReason.MEMBER_DELETED, now=now)
     await cancel_member_appointments(session, member_id=member_id)
     await session.delete(member)
 
@@ -40,8 +44,11 @@ async def delete_member(session: AsyncSession, *, user_id: UUID, member_id: UUID
 async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
     """Refund the uncollected bookings of `user_id`, then delete everything except payments and refunds."""
     user = await lock_user(session, user_id=user_id)
-    is_uncollected = (Booking.user_id == user_id) & Booking.state.in_(USER_CANCELLABLE_STATES)
-    await _cancel_bookings(session, condition=is_uncollected, reason=CancelReason.USER_REQUEST, now=now)
+    # Deleting the user updates their payments, which checkout.py requires to be locked before their bookings.
+    await lock_user_payments(session, user_id=user_id)
+    bookings = await _lock_bookings(session, Booking.user_id == user_id)
+    uncollected_bookings = [booking for booking in bookings if booking.state in USER_CANCELLABLE_STATES]
+    await cancel_bookings(session, bookings=uncollected_bookings, reason=CancelReason.USER_REQUEST, now=now)
     await erase_user_files(session, user_id=user_id, now=now)
     # These two tables are keyed by phone number, so no foreign key reaches them.
     await session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))

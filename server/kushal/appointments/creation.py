@@ -16,10 +16,12 @@ from kushal.appointments.queries import build_upcoming_condition
 from kushal.appointments.schemas import AppointmentInput
 from kushal.appointments.slots import list_slot_starts
 from kushal.auth.users import lock_user
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.members.service import get_member
 from kushal.providers.service import get_verified_provider
 
 MAX_UPCOMING_APPOINTMENTS = 16
+MAX_APPOINTMENTS_PER_HOUR = 40
 
 
 async def _enforce_upcoming_limit(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
@@ -55,6 +57,9 @@ async def create_appointment(
     if slot_start not in list_slot_starts(provider, now=now):
         raise AppointmentSlotInvalidError
     await _enforce_upcoming_limit(session, user_id=user_id, now=now)
+    await enforce_account_rate_limit(
+        session, user_id=user_id, action="appointment", max_requests=MAX_APPOINTMENTS_PER_HOUR, now=now
+    )
 
     appointment_id = await session.scalar(
         insert(Appointment)

@@ -9,9 +9,7 @@ from pydantic import BeforeValidator
 
 from kushal.catalog.schemas import FastingHours
 from kushal.core.money import format_rupees
-from kushal.core.schemas import Pincode
-
-MAX_PRICE_PAISE = 50_000_000
+from kushal.core.schemas import MAX_PRICE_PAISE, Pincode
 
 RUPEES_PATTERN = re.compile(
     r"""(?:₹|rs\.?|inr)?

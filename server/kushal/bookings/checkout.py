@@ -11,7 +11,7 @@ from kushal.bookings.service import needs_new_slot
 from kushal.bookings.states import publish_booking_change, transition_booking
 from kushal.payments.models import Payment
 from kushal.payments.provider import PaymentProvider, PaymentState
-from kushal.payments.service import call_processor, create_refund, get_or_create_pending_payment, lock_pending_payment
+from kushal.payments.service import call_processor, create_refunds, get_or_create_pending_payment, lock_pending_payment
 
 
 async def start_payment(
@@ -43,7 +43,7 @@ async def verify_payment(session: AsyncSession, *, provider: PaymentProvider, pa
     if booking is not None and booking.state is BookingState.PENDING_PAYMENT:
         await transition_booking(session, booking=booking, target_state=BookingState.CONFIRMED, now=now)
         return
-    await create_refund(session, payment=payment, now=now)
+    await create_refunds(session, payments=[payment], now=now)
     if booking is not None:
         await publish_booking_change(session, booking=booking)
 

@@ -19,12 +19,14 @@ from kushal.bookings.slots import reserve_slot
 from kushal.bookings.states import UNPAID_STATES
 from kushal.catalog.schemas import PackageResponse
 from kushal.catalog.service import find_listed_packages
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.files.service import attach_prescription
 from kushal.members.addresses import get_address
 from kushal.members.service import get_member
 
 PAYMENT_WINDOW = timedelta(minutes=30)
 MAX_UNPAID_BOOKINGS = 8
+MAX_BOOKINGS_PER_HOUR = 40
 CUSTOM_TEST_TURNAROUND_HOURS = 48
 
 
@@ -82,6 +84,9 @@ async def create_booking(
     elif not packages and not booking_input.custom_tests:
         raise BookingEmptyError
     await _enforce_unpaid_limit(session, user_id=user_id)
+    await enforce_account_rate_limit(
+        session, user_id=user_id, action="booking", max_requests=MAX_BOOKINGS_PER_HOUR, now=now
+    )
     await reserve_slot(session, pincode=address.pincode, slot_start=booking_input.slot_start, now=now)
 
     booking = Booking(

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.notices import enqueue_booking_sms
 from kushal.bookings.schemas import BookingItem
-from kushal.bookings.service import cancel_booking
+from kushal.bookings.service import cancel_bookings
 from kushal.bookings.states import publish_booking_change, transition_booking
 from kushal.catalog.models import PackageCategory
 from kushal.core.settings import Settings
@@ -85,8 +85,8 @@ async def cancel_booking_as_staff(session: AsyncSession, *, booking: Booking, no
     """Cancel `booking`, or decline it if it awaits a quote. The user sees `note` in the app."""
     is_unpriced = booking.state is BookingState.AWAITING_QUOTE
     reason = CancelReason.QUOTE_DECLINED if is_unpriced else CancelReason.STAFF_REQUEST
-    await cancel_booking(session, booking=booking, reason=reason, now=now)
     booking.cancel_note = note
+    await cancel_bookings(session, bookings=[booking], reason=reason, now=now)
     refund_text = " Your payment will be refunded." if booking.confirmed_at else ""
     text = f"Sorry, we had to cancel it. The reason is in the app.{refund_text}"
     await enqueue_booking_sms(session, booking=booking, text=text, now=now)

@@ -1,5 +1,6 @@
 import logging
 from functools import partial
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,9 +9,9 @@ from kushal.bookings.checkout import verify_payment, verify_pending_payment
 from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.notices import enqueue_booking_sms
 from kushal.bookings.queues import build_delay_condition
-from kushal.bookings.service import cancel_booking
+from kushal.bookings.service import cancel_bookings
 from kushal.bookings.states import publish_booking_change
-from kushal.core.jobs import MAX_ROWS_PER_SWEEP, Job, process_due_rows
+from kushal.core.jobs import Job, process_due_ids, process_due_rows
 from kushal.core.runtime import Runtime
 from kushal.payments.errors import ProcessorUnavailableError
 from kushal.payments.models import Payment
@@ -38,24 +39,23 @@ async def expire_unpaid_bookings(runtime: Runtime, *, provider: PaymentProvider)
     """Cancel each booking past `payment_due_at`, once the processor has confirmed that it is unpaid."""
     now = runtime.clock.get_now()
     is_due = (Booking.state == BookingState.PENDING_PAYMENT) & (Booking.payment_due_at <= now)
-    async with runtime.session_factory() as session:
-        booking_ids = (await session.scalars(select(Booking.id).where(is_due).limit(MAX_ROWS_PER_SWEEP))).all()
+
+    async def expire_booking(session: AsyncSession, booking_id: UUID) -> None:
+        try:
+            await verify_pending_payment(session, provider=provider, booking_id=booking_id, now=now)
+        except ProcessorUnavailableError:
+            logger.warning("Processor unavailable; expiry of booking_id=%s is postponed", booking_id)
+            return
+        booking = await session.scalar(
+            select(Booking).where(Booking.id == booking_id, is_due).with_for_update(skip_locked=True)
+        )
+        if booking is not None:
+            await cancel_bookings(session, bookings=[booking], reason=CancelReason.PAYMENT_EXPIRED, now=now)
+            text = "It wasn't paid in time, so it is cancelled. You can book again in the app."
+            await enqueue_booking_sms(session, booking=booking, text=text, now=now)
 
     # process_due_rows would lock the booking before its payment, against the lock order in checkout.py.
-    for booking_id in booking_ids:
-        async with runtime.session_factory.begin() as session:
-            try:
-                await verify_pending_payment(session, provider=provider, booking_id=booking_id, now=now)
-            except ProcessorUnavailableError:
-                logger.warning("Processor unavailable; expiry of booking_id=%s is postponed", booking_id)
-                continue
-            booking = await session.scalar(
-                select(Booking).where(Booking.id == booking_id, is_due).with_for_update(skip_locked=True)
-            )
-            if booking is not None:
-                await cancel_booking(session, booking=booking, reason=CancelReason.PAYMENT_EXPIRED, now=now)
-                text = "It wasn't paid in time, so it is cancelled. You can book again in the app."
-                await enqueue_booking_sms(session, booking=booking, text=text, now=now)
+    await process_due_ids(runtime, model=Booking, is_due=is_due, process_id=expire_booking)
 
 
 async def announce_delayed_reports(runtime: Runtime) -> None:

@@ -3,8 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, select, true, tuple_
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -14,11 +13,8 @@ from kushal.bookings.schemas import BookingDefaultResponse, BookingResponse, Boo
 from kushal.bookings.service import can_reschedule, get_lead_hours, needs_new_slot
 from kushal.bookings.states import FINAL_STATES, USER_CANCELLABLE_STATES
 from kushal.core.errors import NotFoundError
-from kushal.core.pagination import Page, decode_cursor, split_page
-from kushal.core.schemas import Instant
+from kushal.core.pagination import Page, paginate_by_time, split_page
 from kushal.payments.models import Payment
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 
 SELECT_BOOKINGS = select(Booking).options(joinedload(Booking.payments).joinedload(Payment.refund))
 
@@ -69,20 +65,18 @@ async def list_bookings(
     now: datetime,
 ) -> Page[BookingResponse]:
     """Return upcoming bookings soonest first, and those of any other `scope` latest first."""
-    is_ascending = scope is BookingScope.UPCOMING
     statement = SELECT_BOOKINGS.where(Booking.user_id == user_id, SCOPE_CONDITIONS[scope])
     if member_id is not None:
         statement = statement.where(Booking.member_id == member_id)
-    if cursor is not None:
-        sort_key = tuple_(Booking.slot_start, Booking.id)
-        last_sort_key = decode_cursor(cursor, SORT_KEY_ADAPTER)
-        statement = statement.where(sort_key > last_sort_key if is_ascending else sort_key < last_sort_key)
-    if is_ascending:
-        statement = statement.order_by(Booking.slot_start, Booking.id)
-    else:
-        statement = statement.order_by(Booking.slot_start.desc(), Booking.id.desc())
-
-    result = await session.scalars(statement.limit(limit + 1))
+    result = await session.scalars(
+        paginate_by_time(
+            statement,
+            sort_columns=(Booking.slot_start, Booking.id),
+            is_ascending=scope is BookingScope.UPCOMING,
+            limit=limit,
+            cursor=cursor,
+        )
+    )
     bookings, next_cursor = split_page(
         result.unique().all(), limit=limit, get_sort_key=lambda booking: (booking.slot_start, booking.id)
     )

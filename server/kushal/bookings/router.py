@@ -14,13 +14,18 @@ from kushal.bookings.schemas import (
     RescheduleInput,
     SlotResponse,
 )
+from kushal.core.concurrency import limit_concurrency
 from kushal.core.dependencies import IdempotencyKeyHeader, NowDep, SessionDep
 from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
+from kushal.core.runtime import ExternalService
 from kushal.core.schemas import CalendarDate, ItemList, Pincode
 from kushal.members.dependencies import OptionalMemberIdDep
 from kushal.payments.dependencies import PaymentProviderDep
+from kushal.payments.errors import ProcessorUnavailableError
 
 router = APIRouter(tags=["bookings"])
+
+PROCESSOR_LIMIT = limit_concurrency(ExternalService.PAYMENT_PROCESSOR, refusal_type=ProcessorUnavailableError)
 
 
 @router.get("/slots", dependencies=[Depends(get_identity)])
@@ -89,7 +94,7 @@ async def reschedule_booking(
     return await queries.get_booking(session, user_id=user_id, booking_id=booking_id, now=now)
 
 
-@router.post("/bookings/{booking_id}/payment")
+@router.post("/bookings/{booking_id}/payment", dependencies=[PROCESSOR_LIMIT])
 async def start_payment(
     booking_id: UUID,
     request: Request,
@@ -104,7 +109,7 @@ async def start_payment(
     return CheckoutResponse(checkout_url=payment.checkout_url, return_url=return_url)
 
 
-@router.post("/bookings/{booking_id}/payment/verify")
+@router.post("/bookings/{booking_id}/payment/verify", dependencies=[PROCESSOR_LIMIT])
 async def verify_payment(
     booking_id: UUID, session: SessionDep, user_id: UserIdDep, provider: PaymentProviderDep, now: NowDep
 ) -> BookingResponse:

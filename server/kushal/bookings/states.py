@@ -29,10 +29,8 @@ async def publish_booking_change(session: AsyncSession, *, booking: Booking) -> 
     await publish_event(session, user_id=booking.user_id, topic=PushTopic.BOOKINGS, record_id=booking.id)
 
 
-async def transition_booking(
-    session: AsyncSession, *, booking: Booking, target_state: BookingState, now: datetime
-) -> None:
-    """Move the locked `booking` to `target_state`, record the time and notify the account's devices."""
+def apply_transition(booking: Booking, *, target_state: BookingState, now: datetime) -> None:
+    """Move the locked `booking` to `target_state` and record the time."""
     if target_state not in ALLOWED_TRANSITIONS[booking.state]:
         raise InvalidBookingTransitionError
     booking.state = target_state
@@ -49,4 +47,11 @@ async def transition_booking(
             booking.report_ready_at = now
         case BookingState.CANCELLED:
             booking.cancelled_at = now
+
+
+async def transition_booking(
+    session: AsyncSession, *, booking: Booking, target_state: BookingState, now: datetime
+) -> None:
+    """Do as apply_transition, and notify the account's devices."""
+    apply_transition(booking, target_state=target_state, now=now)
     await publish_booking_change(session, booking=booking)

@@ -8,13 +8,17 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
-POOL_SIZE = 15
+POOL_SIZE = 20
+# For a new connection and for a pooled one. It is shorter than the app's 10 s request timeout.
+CONNECTION_TIMEOUT_SECONDS = 8
 
 SERVER_SETTINGS = {
     # One transposition ("thyriod") scores 0.5, below pg_trgm's default threshold of 0.6.
     "pg_trgm.word_similarity_threshold": "0.4",
     # JIT compilation takes longer than any query that this server runs.
     "jit": "off",
+    # Releases the row locks of a worker whose machine is lost without closing its connections.
+    "idle_in_transaction_session_timeout": "2min",
 }
 
 
@@ -52,7 +56,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the URL itself, because SQLAlchemy's parser rejects libpq parameters such as sslmode.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "server_settings": SERVER_SETTINGS},
+        connect_args={"dsn": database_url, "server_settings": SERVER_SETTINGS, "timeout": CONNECTION_TIMEOUT_SECONDS},
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_size=POOL_SIZE,
         max_overflow=0,
         hide_parameters=True,

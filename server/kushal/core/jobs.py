@@ -1,18 +1,22 @@
+import logging
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC
 from typing import TypeVar
+from uuid import UUID
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.core.database import Record
 from kushal.core.runtime import Runtime
 
+logger = logging.getLogger(__name__)
+
 RecordT = TypeVar("RecordT", bound=Record)
 
-MAX_ROWS_PER_SWEEP = 1000
+MAX_ROWS_PER_SWEEP = 5000
 
 
 @dataclass(frozen=True)
@@ -30,6 +34,32 @@ def create_scheduler(runtime: Runtime, jobs: Sequence[Job]) -> AsyncIOScheduler:
     return scheduler
 
 
+async def process_due_ids(
+    runtime: Runtime,
+    *,
+    model: type[Record],
+    is_due: ColumnElement[bool],
+    process_id: Callable[[AsyncSession, UUID], Awaitable[None]],
+) -> None:
+    """Call `process_id` for each row that matches `is_due`, in a transaction of its own.
+
+    A row that raises is logged and left for the next sweep. The order is random, so that such rows cannot fill every
+    sweep, and so that concurrent workers take different rows.
+    """
+    select_ids = select(model.id).where(is_due).order_by(func.random()).limit(MAX_ROWS_PER_SWEEP)
+    async with runtime.autocommit_session_factory() as session:
+        row_ids = (await session.scalars(select_ids)).all()
+    for row_id in row_ids:
+        async with runtime.session_factory() as session:
+            # Outside the try block, so that a database outage ends the sweep.
+            await session.connection()
+            try:
+                await process_id(session, row_id)
+                await session.commit()
+            except Exception:
+                logger.exception("Processing table=%s id=%s failed", model.__tablename__, row_id)
+
+
 async def process_due_rows(
     runtime: Runtime,
     *,
@@ -37,13 +67,13 @@ async def process_due_rows(
     is_due: ColumnElement[bool],
     process_row: Callable[[AsyncSession, RecordT], Awaitable[None]],
 ) -> None:
-    """Call `process_row` on each row that matches `is_due`, locked, in a transaction of its own."""
-    async with runtime.session_factory() as session:
-        row_ids = (await session.scalars(select(model.id).where(is_due).limit(MAX_ROWS_PER_SWEEP))).all()
-    for row_id in row_ids:
-        async with runtime.session_factory.begin() as session:
-            row = await session.scalar(
-                select(model).where(model.id == row_id, is_due).with_for_update(skip_locked=True, key_share=True)
-            )
-            if row is not None:
-                await process_row(session, row)
+    """Do as process_due_ids, passing each row locked and skipping any that another transaction holds."""
+
+    async def lock_and_process_row(session: AsyncSession, row_id: UUID) -> None:
+        row = await session.scalar(
+            select(model).where(model.id == row_id, is_due).with_for_update(skip_locked=True, key_share=True)
+        )
+        if row is not None:
+            await process_row(session, row)
+
+    await process_due_ids(runtime, model=model, is_due=is_due, process_id=lock_and_process_row)

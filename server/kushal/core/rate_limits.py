@@ -1,7 +1,9 @@
 """Fixed-window rate limits, stored as rows so that all workers share them."""
 
 from datetime import datetime, timedelta
+from hashlib import sha256
 from math import ceil
+from uuid import UUID
 
 from sqlalchemy import case, delete
 from sqlalchemy.dialects.postgresql import insert
@@ -42,6 +44,20 @@ async def enforce_rate_limit(
     request_count, expires_at = result.one()
     if request_count > max_requests:
         raise RateLimitExceededError(minutes=ceil((expires_at - now) / timedelta(minutes=1)))
+
+
+async def enforce_account_rate_limit(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    action: str,
+    max_requests: int,
+    window: timedelta = timedelta(hours=1),
+    now: datetime,
+) -> None:
+    # The key is a digest, because the row outlives a deleted account.
+    key = sha256(f"{action}:{user_id}".encode()).hexdigest()
+    await enforce_rate_limit(session, key=key, max_requests=max_requests, window=window, now=now)
 
 
 async def delete_expired_windows(runtime: Runtime) -> None:

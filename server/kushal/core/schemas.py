@@ -11,6 +11,7 @@ ItemT = TypeVar("ItemT")
 
 MIN_YEAR = 1900
 MAX_YEAR = 2199
+MAX_PRICE_PAISE = 50_000_000
 
 
 class ApiModel(BaseModel):
@@ -59,6 +60,6 @@ SearchText = Annotated[str, StringConstraints(max_length=100), NormalizedText]
 Pincode = Annotated[str, StringConstraints(pattern=r"^[1-9][0-9]{5}$"), NormalizedDigits]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-PricePaise = Annotated[int, Field(gt=0, le=50_000_000)]
+PricePaise = Annotated[int, Field(gt=0, le=MAX_PRICE_PAISE)]
 Instant = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 CalendarDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]

@@ -17,3 +17,9 @@ class PrescriptionNotFoundError(RefusalError):
     status_code = 404
     error_code = "prescription_not_found"
     message_template = "We no longer have that prescription. Remove it and add it again."
+
+
+class FileStorageUnavailableError(RefusalError):
+    status_code = 503
+    error_code = "file_storage_unavailable"
+    message_template = "We can't save or open files right now. Please try again in a moment."

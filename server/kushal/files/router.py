@@ -3,13 +3,19 @@ from uuid import UUID
 from fastapi import APIRouter, Response, UploadFile
 
 from kushal.auth.dependencies import UserIdDep
+from kushal.core.concurrency import limit_concurrency
 from kushal.core.dependencies import NowDep, SessionDep, SettingsDep
+from kushal.core.runtime import ExternalService
 from kushal.files import service
 from kushal.files.downloads import build_download_response
+from kushal.files.errors import FileStorageUnavailableError
 from kushal.files.models import FileKind
 from kushal.files.schemas import FileResponse
 
-router = APIRouter(tags=["files"])
+router = APIRouter(
+    tags=["files"],
+    dependencies=[limit_concurrency(ExternalService.FILE_STORAGE, refusal_type=FileStorageUnavailableError)],
+)
 
 
 @router.post("/files", status_code=201, max_body_size=service.MAX_UPLOAD_BODY_BYTES)

@@ -6,9 +6,8 @@ import magic
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kushal.core.digests import compute_keyed_digest
 from kushal.core.errors import NotFoundError
-from kushal.core.rate_limits import enforce_rate_limit
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.core.settings import Settings
 from kushal.files.errors import FileTooLargeError, FileTypeUnsupportedError, PrescriptionNotFoundError
 from kushal.files.models import FileKind, StoredFile
@@ -47,8 +46,14 @@ async def upload_prescription(
     session: AsyncSession, *, settings: Settings, user_id: UUID, content: bytes, now: datetime
 ) -> StoredFile:
     """Store a prescription, which is deleted unless a booking attaches it within UNATTACHED_FILE_LIFETIME."""
-    key = compute_keyed_digest(settings, "file_upload", str(user_id))
-    await enforce_rate_limit(session, key=key, max_requests=MAX_UPLOADS_PER_DAY, window=timedelta(days=1), now=now)
+    await enforce_account_rate_limit(
+        session,
+        user_id=user_id,
+        action="file_upload",
+        max_requests=MAX_UPLOADS_PER_DAY,
+        window=timedelta(days=1),
+        now=now,
+    )
     stored_file = await store_file(
         session, settings=settings, user_id=user_id, kind=FileKind.PRESCRIPTION, content=content, now=now
     )

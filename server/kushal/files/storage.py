@@ -6,6 +6,7 @@ from uuid import UUID
 import fsspec
 
 from kushal.core.settings import Settings
+from kushal.files.errors import FileStorageUnavailableError
 
 
 def _get_url(settings: Settings, file_id: UUID) -> str:
@@ -18,12 +19,18 @@ async def write_content(settings: Settings, *, file_id: UUID, content: bytes) ->
         with fsspec.open(_get_url(settings, file_id), "wb") as stream:
             stream.write(content)
 
-    await asyncio.to_thread(write_file)
+    try:
+        await asyncio.to_thread(write_file)
+    except OSError as error:
+        raise FileStorageUnavailableError from error
 
 
 async def read_content(settings: Settings, *, file_id: UUID) -> bytes:
     filesystem, path = fsspec.url_to_fs(_get_url(settings, file_id))
-    content: bytes = await asyncio.to_thread(filesystem.cat_file, path)
+    try:
+        content: bytes = await asyncio.to_thread(filesystem.cat_file, path)
+    except OSError as error:
+        raise FileStorageUnavailableError from error
     return content
 
 

@@ -1,13 +1,13 @@
 """Changes to a medicine's schedules. Each applies from an instant on, so past doses keep their time and quantity."""
 
 from collections.abc import Iterable, Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from itertools import product
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.core.clock import combine_ist, get_ist_date
-from kushal.core.rate_limits import enforce_rate_limit
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.medicines.errors import DuplicateDoseTimeError, MixedDoseUnitsError
 from kushal.medicines.expansion import ONE_DAY, list_doses_on_day
 from kushal.medicines.models import Medicine, Schedule
@@ -62,12 +62,8 @@ def _close_schedules(medicine: Medicine, *, effective_until: datetime) -> None:
 async def _add_revision(
     session: AsyncSession, *, medicine: Medicine, schedule_inputs: Sequence[ScheduleInput], now: datetime
 ) -> None:
-    await enforce_rate_limit(
-        session,
-        key=f"revisions:{medicine.user_id}",
-        max_requests=MAX_REVISIONS_PER_HOUR,
-        window=timedelta(hours=1),
-        now=now,
+    await enforce_account_rate_limit(
+        session, user_id=medicine.user_id, action="schedule_revision", max_requests=MAX_REVISIONS_PER_HOUR, now=now
     )
     effective_from = await _get_effective_from(session, medicine=medicine, schedule_inputs=schedule_inputs, now=now)
     _close_schedules(medicine, effective_until=effective_from)

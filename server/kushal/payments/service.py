@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Awaitable
+from collections.abc import Awaitable, Sequence
 from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID, uuid4
@@ -77,24 +77,28 @@ async def lock_pending_payment(session: AsyncSession, *, booking_id: UUID) -> Pa
     return payments.one_or_none()
 
 
-async def create_refund(session: AsyncSession, *, payment: Payment, now: datetime) -> None:
-    """Queue a full refund of `payment`, unless it already has one."""
-    await session.execute(
-        insert(Refund)
-        .values(
-            payment_id=payment.id,
-            amount_paise=payment.amount_paise,
-            state=RefundState.INITIATED,
-            initiated_at=now,
-            next_attempt_at=now + MIN_RETRY_DELAY,
-        )
-        .on_conflict_do_nothing(index_elements=[Refund.payment_id])
-    )
+async def lock_user_payments(session: AsyncSession, *, user_id: UUID) -> None:
+    await session.execute(select(Payment.id).where(Payment.user_id == user_id).with_for_update(key_share=True))
 
 
-async def create_refund_if_paid(session: AsyncSession, *, booking_id: UUID, now: datetime) -> None:
+async def create_refunds(session: AsyncSession, *, payments: Sequence[Payment], now: datetime) -> None:
+    """Queue a full refund of each of `payments` that has none yet."""
+    refunds = [
+        {
+            "payment_id": payment.id,
+            "amount_paise": payment.amount_paise,
+            "state": RefundState.INITIATED,
+            "initiated_at": now,
+            "next_attempt_at": now + MIN_RETRY_DELAY,
+        }
+        for payment in payments
+    ]
+    if refunds:
+        await session.execute(insert(Refund).on_conflict_do_nothing(index_elements=[Refund.payment_id]), refunds)
+
+
+async def refund_captured_payments(session: AsyncSession, *, booking_ids: Sequence[UUID], now: datetime) -> None:
     captured_payments = await session.scalars(
-        select(Payment).where(Payment.booking_id == booking_id, Payment.state == PaymentState.CAPTURED)
+        select(Payment).where(Payment.booking_id.in_(booking_ids), Payment.state == PaymentState.CAPTURED)
     )
-    for payment in captured_payments:
-        await create_refund(session, payment=payment, now=now)
+    await create_refunds(session, payments=captured_payments.all(), now=now)

@@ -2,20 +2,20 @@ import asyncio
 import logging
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, HTTPException, WebSocket, WebSocketDisconnect, WebSocketException, status
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
 
-from kushal.auth.dependencies import get_identity
 from kushal.auth.tokens import authenticate_token
 from kushal.core.dependencies import get_runtime
-from kushal.core.error_responses import ErrorResponse
 from kushal.core.errors import RefusalError
 from kushal.push.hub import PushHub
 from kushal.push.schemas import PushRegistration, ServerMessage
 
 logger = logging.getLogger(__name__)
 
-router = APIRouter(tags=["push"])
+router = APIRouter()
+# OpenAPI cannot describe a WebSocket, so its messages are declared as a webhook, which adds no route.
+message_router = APIRouter(tags=["push"], generate_unique_id_function=lambda route: route.name)
 
 REGISTRATION_TIMEOUT_SECONDS = 10
 MAX_SOCKETS_PER_ACCOUNT = 10
@@ -78,16 +78,6 @@ async def stream_push_messages(websocket: WebSocket) -> None:
         logger.debug("Push client left with code=%s", disconnect.code)
 
 
-# OpenAPI cannot describe a WebSocket route, so this one publishes its message types.
-@router.get(
-    "/push",
-    status_code=426,
-    dependencies=[Depends(get_identity)],
-    responses={
-        200: {"model": ServerMessage, "description": "Each frame that the server sends"},
-        426: {"model": ErrorResponse},
-    },
-)
-async def describe_push_socket() -> None:
-    """Connect by WebSocket, and send `{"token": "..."}` as the first frame."""
-    raise HTTPException(426, headers={"Upgrade": "websocket"})
+@message_router.post("push")
+async def receive_push_message(message: ServerMessage) -> None:
+    """A frame that the server sends on the WebSocket at `/push`, after the client has sent `{"token": "..."}`."""

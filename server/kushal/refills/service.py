@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_event
-from kushal.core.rate_limits import enforce_rate_limit
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.medicines.models import Medicine
 from kushal.medicines.service import lock_medicine
 from kushal.providers.service import get_verified_chemist
@@ -44,8 +44,8 @@ async def create_order(
     if open_order is not None:
         return open_order
 
-    await enforce_rate_limit(
-        session, key=f"refills:{user_id}", max_requests=MAX_ORDERS_PER_HOUR, window=timedelta(hours=1), now=now
+    await enforce_account_rate_limit(
+        session, user_id=user_id, action="refill_order", max_requests=MAX_ORDERS_PER_HOUR, now=now
     )
     [default] = await list_refill_defaults(session, medicine_filter=Medicine.id == medicine.id)
     if refill_input.pharmacy_id is not None:

@@ -104,3 +104,12 @@ async def test_appointment_is_upcoming_until_its_slot_ends(client, clock, appoin
     clock.now = parse_ist(now)
 
     assert await list_all_pages(client, "/appointments", scope=expected_scope) == [appointment]
+
+
+async def test_cancelled_appointments_count_toward_the_hourly_limit(account, session, monkeypatch):
+    monkeypatch.setattr("kushal.appointments.creation.MAX_APPOINTMENTS_PER_HOUR", 1)
+    body = build_appointment_request(account.self_member_id, await create_provider(session))
+    first_response = await account.client.post("/appointments", json=body)
+    await account.client.post(f"/appointments/{first_response.json()['id']}/cancel")
+
+    assert get_refusal(await account.client.post("/appointments", json=body)) == (429, "rate_limit_exceeded")

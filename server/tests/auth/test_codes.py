@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import select
 
 from kushal.auth.models import SignInCode
+from kushal.core.rate_limits import RateLimitWindow
 from tests.support.responses import get_refusal
 
 PHONE = "+919876543210"
@@ -114,3 +115,12 @@ async def test_smtp_failure_is_reported_and_allows_an_immediate_retry(request_co
     retry_response = await request_code()
 
     assert (get_refusal(failed_response), retry_response.status_code) == ((503, "sms_delivery_failed"), 200)
+
+
+@pytest.mark.parametrize(("model", "lifetime_minutes"), [(SignInCode, 10), (RateLimitWindow, 60)])
+async def test_job_deletes_expired_rows(session, clock, run_jobs, sent_code, model, lifetime_minutes):
+    clock.advance(minutes=lifetime_minutes)
+
+    await run_jobs()
+
+    assert await session.scalar(select(model)) is None

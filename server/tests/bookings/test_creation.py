@@ -95,3 +95,10 @@ async def test_address_of_another_account_is_not_found(client, other_account, bo
     response = await client.post("/bookings", json=booking_request | {"addressId": address["id"]})
 
     assert response.status_code == 404
+
+
+async def test_cancelled_bookings_count_toward_the_hourly_limit(client, booking_request, pending_booking, monkeypatch):
+    monkeypatch.setattr("kushal.bookings.creation.MAX_BOOKINGS_PER_HOUR", 1)
+    await client.post(f"/bookings/{pending_booking['id']}/cancel")
+
+    assert get_refusal(await client.post("/bookings", json=booking_request)) == (429, "rate_limit_exceeded")

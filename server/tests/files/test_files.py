@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from kushal.auth.models import User
+from kushal.files.models import StoredFile
 from kushal.files.service import MAX_FILE_BYTES, MAX_UPLOADS_PER_DAY, erase_user_files
 from tests.support.files import JPEG_CONTENT, PDF_CONTENT, PNG_CONTENT, is_in_storage, post_file, upload_prescription
 from tests.support.responses import get_refusal
@@ -70,3 +71,14 @@ async def test_erasure_that_is_rolled_back_loses_nothing(account, clock, runtime
         await transaction.rollback()
 
     assert (await account.client.get(uploaded_file["url"])).content == PDF_CONTENT
+
+
+async def test_unwritable_storage_is_reported_and_stores_no_row(client, session, runtime, tmp_path, monkeypatch):
+    regular_file = tmp_path / "storage"
+    regular_file.touch()
+    monkeypatch.setattr(runtime.settings, "file_storage_url", str(regular_file))
+
+    response = await post_file(client, PDF_CONTENT)
+
+    assert get_refusal(response) == (503, "file_storage_unavailable")
+    assert await session.scalar(select(StoredFile)) is None

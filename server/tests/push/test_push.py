@@ -2,11 +2,9 @@
 
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from sqlalchemy import text, update
 from websockets import ConnectionClosed, connect
 
@@ -15,6 +13,7 @@ from kushal.main import create_app
 from kushal.push.hub import run_push_hub
 from kushal.push.router import MAX_SOCKETS_PER_ACCOUNT
 from tests.support.bookings import create_booking, pay_booking, prepare_booking_request
+from tests.support.servers import serve_on_loopback
 
 TIMEOUT_SECONDS = 15
 RESYNC_MESSAGE = {"topic": "all"}
@@ -23,17 +22,13 @@ RESYNC_MESSAGE = {"topic": "all"}
 @pytest.fixture(scope="module")
 async def push_url(runtime, payment_provider, clock):
     worker = create_app(runtime.settings, payment_provider, clock)
-    server = uvicorn.Server(uvicorn.Config(worker, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        async with run_push_hub(worker):
-            # The second resync message shows that the hub is listening.
-            with worker.state.push_hub.subscribe(None) as queue:
-                await queue.get()
-                await queue.get()
-            serving = asyncio.create_task(server.serve([listener]))
-            yield f"ws://127.0.0.1:{listener.getsockname()[1]}/push"
-            server.should_exit = True
-            await serving
+    async with run_push_hub(worker):
+        # The second resync message shows that the hub is listening.
+        with worker.state.push_hub.subscribe(None) as queue:
+            await queue.get()
+            await queue.get()
+        async with serve_on_loopback(worker) as address:
+            yield f"ws://{address}/push"
     await worker.state.runtime.engine.dispose()
 
 

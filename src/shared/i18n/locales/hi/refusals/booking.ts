@@ -13,6 +13,7 @@ export const bookingRefusals = {
   reschedule_window_closed: 'बुकिंग का समय {{hours}} घंटे पहले तक ही बदला जा सकता है।',
   file_type_unsupported: 'यह फ़ाइल JPEG, PNG या PDF नहीं है। कृपया दूसरी चुनें।',
   file_too_large: 'यह फ़ाइल {{megabytes}} MB से बड़ी है। कृपया छोटी फ़ाइल चुनें।',
+  file_storage_unavailable: 'अभी फ़ाइलें सहेजी या खोली नहीं जा सकतीं। कृपया थोड़ी देर में फिर कोशिश करें।',
   prescription_not_found: 'यह पर्चा अब हमारे पास नहीं है। इसे हटाकर फिर से जोड़ें।',
   processor_unavailable: 'बैंक से संपर्क नहीं हो सका। फिर कोशिश करें; पैसा दो बार नहीं कटेगा।',
 }

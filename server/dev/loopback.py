@@ -1,0 +1,8 @@
+import socket
+
+HOST = "127.0.0.1"
+
+
+def find_free_port() -> int:
+    with socket.create_server((HOST, 0)) as listener:
+        return int(listener.getsockname()[1])
