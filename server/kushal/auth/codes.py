@@ -11,12 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.auth.errors import CodeExpiredError, ResendTooSoonError
 from kushal.auth.models import SignInCode
 from kushal.core.digests import compute_keyed_digest
-from kushal.core.rate_limits import enforce_rate_limit
+from kushal.core.rate_limits import check_rate_limit, count_request, enforce_rate_limit
 from kushal.core.settings import Settings
 from kushal.core.sms import send_sms
 
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
+RATE_LIMIT_WINDOW = timedelta(hours=1)
 MAX_FAILED_ATTEMPTS = 5
 MAX_CODES_PER_PHONE_PER_HOUR = 5
 
@@ -25,10 +26,12 @@ async def send_sign_in_code(
     session: AsyncSession, *, settings: Settings, phone: str, client_ip: str, now: datetime
 ) -> None:
     """Replace the code of `phone` and send it. An SMTP failure raises, which rolls back the rate limit counts."""
-    hourly_limits = {phone: MAX_CODES_PER_PHONE_PER_HOUR, client_ip: settings.max_sign_in_codes_per_ip_per_hour}
-    for subject, max_requests in hourly_limits.items():
-        key = compute_keyed_digest(settings, "sign_in_code", subject)
-        await enforce_rate_limit(session, key=key, max_requests=max_requests, window=timedelta(hours=1), now=now)
+    ip_key = compute_keyed_digest(settings, "sign_in_code", client_ip)
+    phone_key = compute_keyed_digest(settings, "sign_in_code", phone)
+    await check_rate_limit(session, key=ip_key, max_requests=settings.max_sign_in_codes_per_ip_per_hour, now=now)
+    await enforce_rate_limit(
+        session, key=phone_key, max_requests=MAX_CODES_PER_PHONE_PER_HOUR, window=RATE_LIMIT_WINDOW, now=now
+    )
 
     previous_code = await session.get(SignInCode, phone, with_for_update=True)
     if previous_code is not None and now < previous_code.created_at + RESEND_DELAY:
@@ -38,6 +41,8 @@ async def send_sign_in_code(
     code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, compute_keyed_digest(settings, phone, code))
     await session.merge(SignInCode(phone=phone, code_hash=code_hash, failed_attempt_count=0, created_at=now))
     await send_sms(settings, phone=phone, text=f"{code} is your Kushal code. It works for 10 minutes. Don't share it.")
+    # Counted last: many users share a carrier's address, and its row lock would queue them behind this SMTP call.
+    await count_request(session, key=ip_key, window=RATE_LIMIT_WINDOW, now=now)
 
 
 async def consume_sign_in_code(

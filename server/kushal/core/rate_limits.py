@@ -5,7 +5,7 @@ from hashlib import sha256
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import case, delete
+from sqlalchemy import Row, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -24,10 +24,19 @@ class RateLimitWindow(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
-async def enforce_rate_limit(
-    session: AsyncSession, *, key: str, max_requests: int, window: timedelta, now: datetime
-) -> None:
-    """Count one request for `key`, and raise RateLimitExceededError above `max_requests` per `window`."""
+def _build_refusal(*, expires_at: datetime, now: datetime) -> RateLimitExceededError:
+    return RateLimitExceededError(minutes=ceil((expires_at - now) / timedelta(minutes=1)))
+
+
+async def check_rate_limit(session: AsyncSession, *, key: str, max_requests: int, now: datetime) -> None:
+    """Raise if `key` has reached `max_requests`. It takes no lock, so concurrent requests can all pass."""
+    stored_window = await session.get(RateLimitWindow, key)
+    if stored_window is not None and stored_window.expires_at > now and stored_window.request_count >= max_requests:
+        raise _build_refusal(expires_at=stored_window.expires_at, now=now)
+
+
+async def count_request(session: AsyncSession, *, key: str, window: timedelta, now: datetime) -> Row[int, datetime]:
+    """Count one request for `key`, locking its row, and return the window's request count and end."""
     has_expired = RateLimitWindow.expires_at <= now
     result = await session.execute(
         insert(RateLimitWindow)
@@ -41,9 +50,16 @@ async def enforce_rate_limit(
         )
         .returning(RateLimitWindow.request_count, RateLimitWindow.expires_at)
     )
-    request_count, expires_at = result.one()
+    return result.one()
+
+
+async def enforce_rate_limit(
+    session: AsyncSession, *, key: str, max_requests: int, window: timedelta, now: datetime
+) -> None:
+    """Count one request for `key`, and raise RateLimitExceededError above `max_requests` per `window`."""
+    request_count, expires_at = await count_request(session, key=key, window=window, now=now)
     if request_count > max_requests:
-        raise RateLimitExceededError(minutes=ceil((expires_at - now) / timedelta(minutes=1)))
+        raise _build_refusal(expires_at=expires_at, now=now)
 
 
 async def enforce_account_rate_limit(

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
@@ -124,3 +126,12 @@ async def test_job_deletes_expired_rows(session, clock, run_jobs, sent_code, mod
     await run_jobs()
 
     assert await session.scalar(select(model)) is None
+
+
+async def test_codes_for_one_client_ip_are_sent_concurrently(request_code, monkeypatch):
+    barrier = asyncio.Barrier(2)
+    monkeypatch.setattr("kushal.auth.codes.send_sms", lambda *_, **__: asyncio.wait_for(barrier.wait(), timeout=15))
+
+    responses = await asyncio.gather(request_code("9876500001"), request_code("9876500002"))
+
+    assert [response.status_code for response in responses] == [200, 200]
