@@ -1,5 +1,6 @@
 """The application factory. In production, run `uvicorn --factory kushal.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -83,6 +84,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     scheduler = create_scheduler(runtime, list_jobs(app.state.payment_provider))
     scheduler.start()
+    # Modules, models and routes last as long as the process, so no collection needs to scan them again.
+    gc.freeze()
     async with run_push_hub(app):
         yield
     scheduler.shutdown()

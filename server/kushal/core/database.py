@@ -12,6 +12,9 @@ POOL_SIZE = 20
 # For a new connection and for a pooled one. It is shorter than the app's 10 s request timeout.
 CONNECTION_TIMEOUT_SECONDS = 8
 
+# Per connection. The server has more distinct statements than the default of 100.
+PREPARED_STATEMENT_CACHE_SIZE = 400
+
 SERVER_SETTINGS = {
     # One transposition ("thyriod") scores 0.5, below pg_trgm's default threshold of 0.6.
     "pg_trgm.word_similarity_threshold": "0.4",
@@ -56,9 +59,16 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the URL itself, because SQLAlchemy's parser rejects libpq parameters such as sslmode.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "server_settings": SERVER_SETTINGS, "timeout": CONNECTION_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": database_url,
+            "server_settings": SERVER_SETTINGS,
+            "timeout": CONNECTION_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        },
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # Reuses the connection whose statements are already prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
