@@ -38,8 +38,8 @@ class Booking(Record):
         Index("ix_bookings_user_listing", "user_id", "slot_start", "id"),
         Index("ix_bookings_capacity", "pincode", "slot_start", postgresql_where=text("state <> 'cancelled'")),
         Index("ix_bookings_payment_due", "payment_due_at", postgresql_where=text("state = 'pending_payment'")),
-        Index("ix_bookings_queue", "state", "slot_start"),
-        Index("ix_bookings_report_due", "report_due_at", postgresql_where=text("state = 'sample_collected'")),
+        Index("ix_bookings_queue", "state", "slot_start", "number"),
+        Index("ix_bookings_report_due", "report_due_at", "number", postgresql_where=text("state = 'sample_collected'")),
     )
 
     number: Mapped[int] = mapped_column(Identity(start=100_001), unique=True)

@@ -23,29 +23,37 @@ class BookingQueue(StrEnum):
     REFUND_PENDING = "refund_pending"
 
 
-QUEUE_CONDITIONS: dict[BookingQueue, ColumnElement[bool]] = {
-    BookingQueue.NEEDS_QUOTE: Booking.state == BookingState.AWAITING_QUOTE,
-    BookingQueue.NEEDS_COLLECTOR: Booking.state == BookingState.CONFIRMED,
-    BookingQueue.TO_COLLECT: Booking.state == BookingState.COLLECTOR_ASSIGNED,
-    BookingQueue.REPORT_DUE: Booking.state == BookingState.SAMPLE_COLLECTED,
-    BookingQueue.REFUND_PENDING: Booking.id.in_(
-        select(Payment.booking_id).join(Refund).where(Refund.state == RefundState.INITIATED)
-    ),
+STATE_BY_QUEUE = {
+    BookingQueue.NEEDS_QUOTE: BookingState.AWAITING_QUOTE,
+    BookingQueue.NEEDS_COLLECTOR: BookingState.CONFIRMED,
+    BookingQueue.TO_COLLECT: BookingState.COLLECTOR_ASSIGNED,
+    BookingQueue.REPORT_DUE: BookingState.SAMPLE_COLLECTED,
 }
+IS_REFUND_PENDING = Refund.state == RefundState.INITIATED
+SELECT_QUEUE_COUNTS = select(
+    *(select(func.count()).where(Booking.state == state).label(queue.value) for queue, state in STATE_BY_QUEUE.items()),
+    select(func.count()).where(IS_REFUND_PENDING).label(BookingQueue.REFUND_PENDING.value),
+)
 
 
 def build_delay_condition(now: datetime) -> ColumnElement[bool]:
-    return QUEUE_CONDITIONS[BookingQueue.REPORT_DUE] & (Booking.report_due_at < now)
+    return (Booking.state == BookingState.SAMPLE_COLLECTED) & (Booking.report_due_at < now)
 
 
-async def count_bookings(session: AsyncSession, condition: ColumnElement[bool]) -> int:
-    return (await session.execute(select(func.count()).where(condition))).scalar_one()
+async def count_queues(session: AsyncSession, *, now: datetime) -> dict[str, int]:
+    """Return the length of each queue, and the number of overdue reports as `delayed`."""
+    delayed_count = select(func.count()).where(build_delay_condition(now)).label("delayed")
+    result = await session.execute(SELECT_QUEUE_COUNTS.add_columns(delayed_count))
+    return dict(result.mappings().one())
 
 
 def select_queue(queue: BookingQueue) -> Select[Booking]:
     """Select the bookings of `queue`, the most urgent first."""
+    if queue is BookingQueue.REFUND_PENDING:
+        select_refunded = select(Booking).join(Booking.payments).join(Payment.refund)
+        return select_refunded.where(IS_REFUND_PENDING).order_by(Refund.initiated_at, Refund.id)
     deadline = Booking.report_due_at if queue is BookingQueue.REPORT_DUE else Booking.slot_start
-    return select(Booking).where(QUEUE_CONDITIONS[queue]).order_by(deadline, Booking.number)
+    return select(Booking).where(Booking.state == STATE_BY_QUEUE[queue]).order_by(deadline, Booking.number)
 
 
 def _build_search_condition(query: str) -> ColumnElement[bool]:

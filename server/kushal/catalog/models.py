@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kushal.core.database import Base, Record
+from kushal.core.database import Base, Record, build_trigram_index
 
 
 class PackageCategory(StrEnum):
@@ -32,12 +32,6 @@ class Lab(Record):
     is_certified: Mapped[bool]
 
 
-def _build_trigram_index(column_name: str) -> Index:
-    return Index(
-        f"ix_packages_{column_name}", column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"}
-    )
-
-
 class Package(Record):
     __tablename__ = "packages"
     __table_args__ = (
@@ -46,8 +40,8 @@ class Package(Record):
         Index("uq_packages_lab_id_code", "lab_id", "code", unique=True),
         Index("ix_packages_listing", "sort_order", "id", postgresql_where=text("is_active")),
         Index("ix_packages_category_listing", "category", "sort_order", "id", postgresql_where=text("is_active")),
-        _build_trigram_index("compact_terms"),
-        _build_trigram_index("search_words"),
+        build_trigram_index("compact_terms"),
+        build_trigram_index("search_words"),
     )
 
     lab_id: Mapped[UUID] = mapped_column(ForeignKey("labs.id"))
@@ -71,7 +65,11 @@ class Package(Record):
 
 class ServiceArea(Base):
     __tablename__ = "service_areas"
-    __table_args__ = (CheckConstraint("slot_capacity > 0", name="slot_capacity"),)
+    __table_args__ = (
+        CheckConstraint("slot_capacity > 0", name="slot_capacity"),
+        Index("ix_service_areas_city_centers", "city", postgresql_include=["lat", "lng"]),
+        build_trigram_index("city"),
+    )
 
     pincode: Mapped[str] = mapped_column(primary_key=True)
     city: Mapped[str]

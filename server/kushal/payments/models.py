@@ -16,7 +16,10 @@ class RefundState(StrEnum):
 
 class Refund(Record):
     __tablename__ = "refunds"
-    __table_args__ = (Index("ix_refunds_due", "next_attempt_at", postgresql_where=text("state = 'initiated'")),)
+    __table_args__ = (
+        Index("ix_refunds_due", "next_attempt_at", postgresql_where=text("state = 'initiated'")),
+        Index("ix_refunds_queue", "initiated_at", "id", postgresql_where=text("state = 'initiated'")),
+    )
 
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
     amount_paise: Mapped[int]

@@ -5,7 +5,7 @@ from sqlalchemy import CheckConstraint, Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kushal.core.database import Record
+from kushal.core.database import Record, build_trigram_index
 
 
 class ProviderType(StrEnum):
@@ -30,7 +30,7 @@ class Provider(Record):
             postgresql_where=text("is_verified"),
         ),
         Index("ix_providers_directory", "is_verified", "name", "id"),
-        Index("ix_providers_name", "name", postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}),
+        build_trigram_index("name"),
     )
 
     registration_number: Mapped[str] = mapped_column(unique=True)

@@ -42,8 +42,7 @@ async def list_bookings(
         "bookings/list.html",
         page=await fetch_page(session, statement, page_number=page_number),
         selected_queue=None if q else queue,
-        counts={name: await queues.count_bookings(session, where) for name, where in queues.QUEUE_CONDITIONS.items()},
-        delayed_count=await queues.count_bookings(session, queues.build_delay_condition(context.now)),
+        counts=await queues.count_queues(session, now=context.now),
     )
 
 

@@ -77,7 +77,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_verified"),
     )
     op.create_index(
-        "ix_providers_name",
+        op.f("ix_providers_name"),
         "providers",
         ["name"],
         unique=False,
@@ -112,6 +112,17 @@ def upgrade() -> None:
         sa.Column("slot_capacity", sa.Integer(), nullable=False),
         sa.CheckConstraint("slot_capacity > 0", name=op.f("ck_service_areas_slot_capacity")),
         sa.PrimaryKeyConstraint("pincode", name=op.f("pk_service_areas")),
+    )
+    op.create_index(
+        op.f("ix_service_areas_city"),
+        "service_areas",
+        ["city"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"city": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_service_areas_city_centers", "service_areas", ["city"], unique=False, postgresql_include=["lat", "lng"]
     )
     op.create_table(
         "sign_in_codes",
@@ -343,7 +354,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_active"),
     )
     op.create_index(
-        "ix_packages_compact_terms",
+        op.f("ix_packages_compact_terms"),
         "packages",
         ["compact_terms"],
         unique=False,
@@ -354,7 +365,7 @@ def upgrade() -> None:
         "ix_packages_listing", "packages", ["sort_order", "id"], unique=False, postgresql_where=sa.text("is_active")
     )
     op.create_index(
-        "ix_packages_search_words",
+        op.f("ix_packages_search_words"),
         "packages",
         ["search_words"],
         unique=False,
@@ -572,11 +583,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'pending_payment'"),
     )
     op.create_index(op.f("ix_bookings_prescription_file_id"), "bookings", ["prescription_file_id"], unique=False)
-    op.create_index("ix_bookings_queue", "bookings", ["state", "slot_start"], unique=False)
+    op.create_index("ix_bookings_queue", "bookings", ["state", "slot_start", "number"], unique=False)
     op.create_index(
         "ix_bookings_report_due",
         "bookings",
-        ["report_due_at"],
+        ["report_due_at", "number"],
         unique=False,
         postgresql_where=sa.text("state = 'sample_collected'"),
     )
@@ -769,6 +780,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_refunds_due", "refunds", ["next_attempt_at"], unique=False, postgresql_where=sa.text("state = 'initiated'")
     )
+    op.create_index(
+        "ix_refunds_queue",
+        "refunds",
+        ["initiated_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'initiated'"),
+    )
     op.create_table(
         "refill_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -930,6 +948,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refill_orders_pharmacy_id"), table_name="refill_orders")
     op.drop_index(op.f("ix_refill_orders_medicine_id"), table_name="refill_orders")
     op.drop_table("refill_orders")
+    op.drop_index("ix_refunds_queue", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
     op.drop_index("ix_refunds_due", table_name="refunds", postgresql_where=sa.text("state = 'initiated'"))
     op.drop_table("refunds")
     op.drop_index(op.f("ix_medicines_user_id"), table_name="medicines")
@@ -982,14 +1001,14 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index("uq_packages_lab_id_code", table_name="packages")
     op.drop_index(
-        "ix_packages_search_words",
+        op.f("ix_packages_search_words"),
         table_name="packages",
         postgresql_using="gin",
         postgresql_ops={"search_words": "gin_trgm_ops"},
     )
     op.drop_index("ix_packages_listing", table_name="packages", postgresql_where=sa.text("is_active"))
     op.drop_index(
-        "ix_packages_compact_terms",
+        op.f("ix_packages_compact_terms"),
         table_name="packages",
         postgresql_using="gin",
         postgresql_ops={"compact_terms": "gin_trgm_ops"},
@@ -1021,6 +1040,13 @@ def downgrade() -> None:
     op.drop_table("staff_accounts")
     op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_index("ix_service_areas_city_centers", table_name="service_areas", postgresql_include=["lat", "lng"])
+    op.drop_index(
+        op.f("ix_service_areas_city"),
+        table_name="service_areas",
+        postgresql_using="gin",
+        postgresql_ops={"city": "gin_trgm_ops"},
+    )
     op.drop_table("service_areas")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
@@ -1028,7 +1054,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_queued_sms_next_attempt_at"), table_name="queued_sms")
     op.drop_table("queued_sms")
     op.drop_index(
-        "ix_providers_name", table_name="providers", postgresql_using="gin", postgresql_ops={"name": "gin_trgm_ops"}
+        op.f("ix_providers_name"),
+        table_name="providers",
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops"},
     )
     op.drop_index(
         "ix_providers_location",

@@ -18,12 +18,12 @@
   <a class="card stat" href="?queue={{ queue }}" {% if queue == selected_queue %}aria-current="true"{% endif %}>
     <span class="icon-tile {{ tone }}">{{ ui.icon(icon_name) }}</span>
     <strong>{{ counts[queue]|number }}</strong>
-    <span class="row">{{ label }} {{ ui.badge(delayed_count ~ " delayed", "red") if queue == "report_due" and delayed_count }}</span>
+    <span class="row">{{ label }} {{ ui.badge(counts.delayed ~ " delayed", "red") if queue == "report_due" and counts.delayed }}</span>
   </a>
   {% endfor %}
 </nav>
 {% if selected_queue == "refund_pending" %}
-{{ ui.notice("Refunds are sent to the card processor and retried automatically.", "blue", "info") }}
+{{ ui.notice("Refunds are sent to the card processor and retried automatically. Those of deleted accounts are counted but not listed.", "blue", "info") }}
 {% endif %}
 {% call(booking) ui.paged_table(page, ["Booking", "Patient", "Slot", "Address", "Status"], "Nothing is waiting in this queue.", "circle-check") %}
 <td class="nowrap">
