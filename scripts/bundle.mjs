@@ -1,4 +1,4 @@
-// Builds the Android and iOS release bundles as Hermes bytecode, and fails if one holds development or test code.
+// Builds the Android and iOS release bundles as Hermes bytecode, and fails if one is too large or holds development code.
 import { execFileSync } from 'node:child_process'
 import { mkdirSync, readFileSync, statSync } from 'node:fs'
 import { relative } from 'node:path'
@@ -7,6 +7,7 @@ const HERMESC_DIRECTORY_BY_PLATFORM = { darwin: 'osx-bin', linux: 'linux64-bin',
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY_BY_PLATFORM[process.platform]}/hermesc`
 // The flags of React Native's Gradle plugin.
 const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map']
+const MAX_BYTECODE_MEGABYTES = 6
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|e2e|test)[\\/]|^src.*\.test\./
 
 // These bundles are never shipped (Gradle and Xcode build their own), so a reserved address is enough.
@@ -28,7 +29,11 @@ function buildBundle(platform) {
   }
 
   execFileSync(HERMESC_PATH, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath], { stdio: 'inherit' })
-  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`)
+  const megabytes = statSync(bytecodePath).size / 1e6
+  console.log(`${bytecodePath}: ${megabytes.toFixed(2)} MB`)
+  if (megabytes > MAX_BYTECODE_MEGABYTES) {
+    throw new Error(`${bytecodePath} must be at most ${MAX_BYTECODE_MEGABYTES} MB, got ${megabytes} MB`)
+  }
 }
 
 mkdirSync('build', { recursive: true })

@@ -8,6 +8,8 @@ import { notificationDevice } from './notificationDevice'
 import { createPushDevice } from './pushDevice'
 import { scanDevice } from './scanDevice'
 
+export { applyAppearance } from './applyAppearance'
+
 export function createNativeDevice(apiUrl: string): Device {
   return {
     ...coreDevice,
