@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import MapView, { Circle, Marker } from 'react-native-maps'
 
@@ -11,13 +11,17 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 }
 export function AreaMap({ center, radiusKm, markers, onMarkerPress }: AreaMapProps) {
   const { colors, isDark } = useTheme()
   const mapRef = useRef<MapView>(null)
+  const [isMapReady, setIsMapReady] = useState(false)
   const region = useMemo(() => {
     const delta = (VISIBLE_RADIUS_COUNT * radiusKm) / KM_PER_LATITUDE_DEGREE
     return { latitude: center.lat, longitude: center.lng, latitudeDelta: delta, longitudeDelta: delta }
   }, [center.lat, center.lng, radiusKm])
   useEffect(() => {
-    mapRef.current?.animateToRegion(region)
-  }, [region])
+    // Android drops a camera move that precedes onMapReady.
+    if (isMapReady) {
+      mapRef.current?.animateToRegion(region)
+    }
+  }, [isMapReady, region])
 
   return (
     <MapView
@@ -27,6 +31,7 @@ export function AreaMap({ center, radiusKm, markers, onMarkerPress }: AreaMapPro
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsMapReady(true)}
     >
       <Circle
         center={{ latitude: center.lat, longitude: center.lng }}

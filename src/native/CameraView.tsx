@@ -8,7 +8,7 @@ import type { CameraViewProps } from '@/shared/device'
 import { storePickedFile } from './documentStorage'
 
 export function CameraView({ ref, isTorchOn, onError }: CameraViewProps) {
-  const device = useCameraDevice('back')
+  const hasTorch = useCameraDevice('back')?.hasTorch
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' })
   const isAppInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused())
   const [isRunning, setIsRunning] = useState(false)
@@ -20,18 +20,16 @@ export function CameraView({ ref, isTorchOn, onError }: CameraViewProps) {
     },
   }))
 
-  if (device === undefined) {
-    return null
-  }
   const torchMode = isTorchOn ? 'on' : 'off'
   return (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={device}
+      // Given a position, the library reports a missing camera to onError.
+      device="back"
       outputs={[photoOutput]}
       isActive={isAppInForeground}
       // Setting the torch fails on a camera that has none or is not running.
-      torchMode={device.hasTorch && isRunning ? torchMode : undefined}
+      torchMode={hasTorch && isRunning ? torchMode : undefined}
       // A phone held flat over a page has no reliable device orientation.
       orientationSource="interface"
       enableNativeTapToFocusGesture

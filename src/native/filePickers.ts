@@ -1,10 +1,10 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker'
-import { Platform } from 'react-native'
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker'
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions'
+import { request, RESULTS } from 'react-native-permissions'
 
 import type { PhotoSource, PickResult } from '@/shared/device'
 
+import { CAMERA_PERMISSION } from './cameraPermission'
 import { storePickedFile } from './documentStorage'
 
 const PDF_FILE_NAME = 'document.pdf'
@@ -20,8 +20,7 @@ const PHOTO_OPTIONS: OptionsCommon = {
 
 export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
   // The image picker does not prompt on Android, and fails if the manifest declares a permission that is not granted.
-  const cameraPermission = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA
-  if (source === 'camera' && (await request(cameraPermission)) !== RESULTS.GRANTED) {
+  if (source === 'camera' && (await request(CAMERA_PERMISSION)) !== RESULTS.GRANTED) {
     return { status: 'denied' }
   }
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary

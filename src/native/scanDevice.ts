@@ -1,12 +1,10 @@
-import { Platform } from 'react-native'
-import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions'
+import { check, request, RESULTS } from 'react-native-permissions'
 
 import type { ScanDevice } from '@/shared/device'
 
+import { CAMERA_PERMISSION } from './cameraPermission'
 import { CameraView } from './CameraView'
 import { recognizeText } from './recognizeText'
-
-const CAMERA_PERMISSION = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA
 
 export const scanDevice: ScanDevice = {
   async requestCameraPermission() {

@@ -13,7 +13,9 @@ export const tokenStorage: TokenStorage = {
   async writeToken(token) {
     // Notification actions run while the phone is locked.
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
-    await setGenericPassword('token', token, { service, accessible })
+    if (!(await setGenericPassword('token', token, { service, accessible }))) {
+      throw new Error(`The keystore did not store the token for service=${service}`)
+    }
   },
 
   async deleteToken() {
