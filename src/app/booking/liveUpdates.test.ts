@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
 import { FakePushGateway } from '../../../dev/FakePushGateway'
 import { createTestServices } from '../../../test/createTestServices'
@@ -17,7 +18,9 @@ async function startServices({ device = {}, isSignedIn = true } = {}) {
   return { auth, pushGateway, listInvalidatedPrefixes }
 }
 
-afterEach(() => focusManager.setFocused(undefined))
+beforeEach(() => {
+  AppState.currentState = 'active'
+})
 
 it('registers the stored token after a restart', async () => {
   const { device } = await createTestServices()
@@ -25,6 +28,16 @@ it('registers the stored token after a restart', async () => {
   const { pushGateway } = await startServices({ device, isSignedIn: false })
 
   expect(pushGateway.registeredToken).toBe('test-token')
+})
+
+it('does not register when a notification action starts the app in the background', async () => {
+  const pushGateway = new FakePushGateway()
+  AppState.currentState = 'background'
+
+  await createTestServices({ device: { pushGateway } })
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(pushGateway.registeredToken).toBeNull()
 })
 
 it('invalidates only the queries of the topic of a message', async () => {

@@ -52,6 +52,8 @@ export function createAppServices({ device, apiUrl }: { device: Device; apiUrl: 
   const services: Services = { device, apiUrl, api, auth, queryClient, stores, hydration: hydrateServices() }
 
   onlineManager.setEventListener(device.networkMonitor.subscribe)
+  // A notification action starts the app in the background, where no change event follows.
+  focusManager.setFocused(AppState.currentState !== 'background')
   AppState.addEventListener('change', appState => focusManager.setFocused(appState === 'active'))
   stores.preferences.subscribe(({ language }) => i18n.changeLanguage(language))
   auth.onAccountRemoved(() => clearAccountData(services))

@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react'
+import { type ReactNode, useId, useState } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
@@ -15,10 +15,11 @@ export function GradientPanel({ variant = 'card', style, children }: GradientPan
   const styles = useStyles()
   const { colors } = useTheme()
   const gradientId = useId()
+  const [height, setHeight] = useState(0)
 
   return (
     <View style={[styles.panel, styles[variant], style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={StyleSheet.absoluteFill} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
@@ -26,7 +27,8 @@ export function GradientPanel({ variant = 'card', style, children }: GradientPan
               <Stop offset="1" stopColor={colors.gradientEnd} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          {/* Native SVG caches a shape's path, so a percentage does not follow a resize unless the shape remounts. */}
+          <Rect key={height} width="100%" height="100%" fill={`url(#${gradientId})`} />
           <Circle cx="86%" cy={30} r={125} fill={colors.gradientHighlight} />
         </Svg>
       </View>
