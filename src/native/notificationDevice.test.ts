@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs'
+
 import notifee, { AlarmType, AndroidNotificationSetting, AuthorizationStatus, EventType } from '@notifee/react-native'
 import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification'
 import validateIOSNotification from '@notifee/react-native/dist/validators/validateIOSNotification'
@@ -97,4 +99,10 @@ it.each([
   [EventType.DISMISSED, undefined, []],
 ])('translates background event type %p', async (type, actionId, expected) => {
   expect(await emitBackgroundEvent(type, actionId)).toEqual(expected)
+})
+
+it('names a small icon that the Android project has', async () => {
+  const { content } = await scheduleNotification()
+
+  expect(existsSync(`android/app/src/main/res/drawable/${content.android.smallIcon}.xml`)).toBe(true)
 })
