@@ -77,3 +77,9 @@ it('aggregates steps per IST day, and omits a day that has none', async () => {
 
   expect(readings).toEqual([{ value: 900, unit: 'steps', at: monday.startTime }])
 })
+
+it('rejects when Health Connect refuses a read', async () => {
+  HealthConnect.readRecords.mockRejectedValueOnce(new Error('SecurityException'))
+
+  await expect(healthConnectStore.readMetric('weight', RANGE)).rejects.toThrow('SecurityException')
+})

@@ -30,3 +30,9 @@ it('deletes the output directory', async () => {
 
   expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/exports')
 })
+
+it('rejects when printing fails', async () => {
+  jest.mocked(generatePDF).mockRejectedValueOnce(new Error('PDF layout failed'))
+
+  await expect(pdfWriter.writePdf(DOCUMENT)).rejects.toThrow('PDF layout failed')
+})
