@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -39,22 +39,27 @@ def issue_token(session: AsyncSession, *, settings: Settings, user_id: UUID, now
     return jwt.encode(claims, _load_signing_key(settings.secret_key), ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str, now: datetime) -> Identity:
+# A phone sends the same token with every request. Expiry and revocation are checked outside this cache.
+@lru_cache(maxsize=4096)
+def _verify_signature(token: str, secret_key: SecretStr) -> tuple[UUID, int]:
+    """Return the `jti` and `exp` claims of `token`."""
     try:
-        # PyJWT would compare `exp` with the system time; it is compared with `now` below.
+        # PyJWT would compare `exp` with the system time instead of the injected clock.
         claims = jwt.decode(
-            token,
-            _load_signing_key(settings.secret_key),
-            [ALGORITHM],
-            options={"verify_exp": False, "require": ["exp", "jti"]},
+            token, _load_signing_key(secret_key), [ALGORITHM], options={"verify_exp": False, "require": ["exp", "jti"]}
         )
     except jwt.InvalidTokenError as error:
         raise TokenInvalidError from error
-    if claims["exp"] <= now.timestamp():
+    return UUID(claims["jti"]), claims["exp"]
+
+
+async def authenticate_token(session: AsyncSession, *, settings: Settings, token: str, now: datetime) -> Identity:
+    token_id, expiry_timestamp = _verify_signature(token, settings.secret_key)
+    if expiry_timestamp <= now.timestamp():
         raise TokenExpiredError
 
-    token_id = UUID(claims["jti"])
-    user_id = await session.scalar(SELECT_TOKEN_USER_ID, {"token_id": token_id})
+    connection = await session.connection()
+    user_id = await connection.scalar(SELECT_TOKEN_USER_ID, {"token_id": token_id})
     if user_id is None:
         raise TokenRevokedError
     return Identity(user_id=user_id, token_id=token_id)

@@ -1,14 +1,16 @@
 from collections.abc import Sequence
+from functools import lru_cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, exists, func, literal, select, tuple_
+from sqlalchemy import ColumnElement, Executable, Integer, cast, exists, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.catalog import search
 from kushal.catalog.models import Lab, Package, PackageCategory
 from kushal.catalog.schemas import PackageInput, PackageResponse
+from kushal.core.database import list_row_dicts
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Int32, Page, decode_cursor, split_page
 
@@ -33,26 +35,26 @@ SELECT_LISTED_PACKAGES = select(
     Package.tests,
     Package.list_price_paise,
     Package.offer_price_paise,
-    DISCOUNT_PERCENT.label("discount_percent"),
+    cast(DISCOUNT_PERCENT, Integer).label("discount_percent"),
     Package.fasting_hours,
     Package.turnaround_hours,
     Package.sort_order,
 ).where(IS_LISTED)
 
 
-async def _choose_match(session: AsyncSession, *, words: Sequence[str]) -> search.PackageMatch:
-    literal_match = search.build_literal_match(words)
-    has_literal_match = await session.scalar(select(exists().where(IS_LISTED, literal_match.condition)))
-    return literal_match if has_literal_match else search.build_fuzzy_match(words)
+async def _has_literal_match(session: AsyncSession, *, words: Sequence[str]) -> bool:
+    return bool(await session.scalar(select(exists().where(IS_LISTED, search.build_literal_match(words).condition))))
 
 
-async def list_packages(
-    session: AsyncSession, *, query: str, category: PackageCategory | None, limit: int, cursor: str | None
-) -> Page[PackageResponse]:
+# Building a statement takes longer than running it, and every user pages through the same catalog.
+@lru_cache(maxsize=256)
+def _select_page(
+    *, words: tuple[str, ...], is_fuzzy: bool, category: PackageCategory | None, limit: int, cursor: str | None
+) -> Executable:
     statement = SELECT_LISTED_PACKAGES
     rank: ColumnElement[int] = literal(0)
-    if words := search.split_words(query):
-        condition, rank = await _choose_match(session, words=words)
+    if words:
+        condition, rank = search.build_fuzzy_match(words) if is_fuzzy else search.build_literal_match(words)
         statement = statement.where(condition).order_by(rank)
     if category is not None:
         statement = statement.where(Package.category == category)
@@ -62,13 +64,22 @@ async def list_packages(
         follows_by_rank = (rank > last_rank) | ((rank == last_rank) & follows_within_rank)
         statement = statement.where(follows_by_rank if words else follows_within_rank)
 
-    result = await session.execute(
-        statement.add_columns(rank.label("rank")).order_by(Package.sort_order, Package.id).limit(limit + 1)
+    return statement.add_columns(rank.label("rank")).order_by(Package.sort_order, Package.id).limit(limit + 1)
+
+
+async def list_packages(
+    session: AsyncSession, *, query: str, category: PackageCategory | None, limit: int, cursor: str | None
+) -> Page[PackageResponse]:
+    words = tuple(search.split_words(query))
+    is_fuzzy = bool(words) and not await _has_literal_match(session, words=words)
+    connection = await session.connection()
+    result = await connection.execute(
+        _select_page(words=words, is_fuzzy=is_fuzzy, category=category, limit=limit, cursor=cursor)
     )
     rows, next_cursor = split_page(
-        result.mappings().all(), limit=limit, get_sort_key=lambda row: (row["rank"], row["sort_order"], row["id"])
+        list_row_dicts(result), limit=limit, get_sort_key=lambda row: (row["rank"], row["sort_order"], row["id"])
     )
-    return Page(items=[PackageResponse(**row) for row in rows], next_cursor=next_cursor)
+    return Page[PackageResponse](items=rows, next_cursor=next_cursor)
 
 
 async def find_listed_packages(session: AsyncSession, *, package_ids: Sequence[UUID]) -> dict[UUID, PackageResponse]:

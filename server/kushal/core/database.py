@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, Index, MetaData, Text
+from sqlalchemy import DateTime, Enum, Index, MetaData, Result, Text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -57,6 +57,12 @@ class Record(Base):
 
 def build_trigram_index(column_name: str) -> Index:
     return Index(None, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"})
+
+
+def list_row_dicts(result: Result[*tuple[object, ...]]) -> list[dict[str, object]]:
+    """Return the rows as plain dicts, which pydantic validates without calling back into Python."""
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

@@ -18,8 +18,8 @@ def get_runtime(connection: HTTPConnection) -> Runtime:
 async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's session: one transaction, or autocommit for a GET, which saves BEGIN and COMMIT."""
     runtime = get_runtime(request)
-    session_factory = runtime.autocommit_session_factory if request.method == "GET" else runtime.session_factory
-    async with session_factory.begin() as session:
+    is_read = request.method == "GET"
+    async with runtime.autocommit_session_factory() if is_read else runtime.session_factory.begin() as session:
         yield session
 
 

@@ -48,6 +48,14 @@ async def test_pages_run_nearest_first_across_equal_distances(client, session):
     assert await search_names(client, limit=2) == ["1 km", "2 km", "2 km", "2 km", "3 km"]
 
 
+async def test_pages_skip_nothing_between_dense_and_sparse_areas(client, session):
+    distances_km = [1, 2, 3, 3.9, 4.1, 12, 13, 24]
+    for km_north in distances_km:
+        await create_provider(session, name=str(km_north), km_north=km_north)
+
+    assert await search_names(client, radius=25, limit=2) == [str(distance_km) for distance_km in distances_km]
+
+
 @pytest.mark.parametrize("params", [{"type": "physio"}, {"specialty": " sports INJURIES "}])
 async def test_filter_excludes_other_providers(client, session, params):
     await create_provider(session, name="Physio", type="physio", specialty="Sports injuries")
