@@ -5,8 +5,7 @@ from kushal.auth.dependencies import IdentityDep, UserIdDep
 from kushal.auth.errors import CodeIncorrectError
 from kushal.auth.schemas import CodeRequest, CodeResponse, TokenResponse, VerifyRequest
 from kushal.auth.users import get_or_create_user
-from kushal.core.concurrency import limit_concurrency
-from kushal.core.dependencies import ClientIpDep, NowDep, SessionDep, SettingsDep
+from kushal.core.dependencies import ClientIpDep, NowDep, SessionDep, SettingsDep, limit_concurrency
 from kushal.core.error_responses import build_error_response
 from kushal.core.runtime import ExternalService
 from kushal.core.sms import SmsDeliveryError

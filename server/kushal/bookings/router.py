@@ -14,8 +14,7 @@ from kushal.bookings.schemas import (
     RescheduleInput,
     SlotResponse,
 )
-from kushal.core.concurrency import limit_concurrency
-from kushal.core.dependencies import IdempotencyKeyHeader, NowDep, SessionDep
+from kushal.core.dependencies import IdempotencyKeyHeader, NowDep, SessionDep, limit_concurrency
 from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
 from kushal.core.runtime import ExternalService
 from kushal.core.schemas import CalendarDate, ItemList, Pincode

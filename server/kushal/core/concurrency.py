@@ -1,31 +1,21 @@
-"""Limits the requests that wait for one external service, since each of them holds a database connection."""
-
 import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
-from fastapi import Request, params
-
-from kushal.core.dependencies import get_runtime
 from kushal.core.errors import RefusalError
-from kushal.core.runtime import ExternalService
-
-# Added to a service's own timeout, it stays under the app's 10 s request timeout.
-QUEUE_TIMEOUT_SECONDS = 1.5
 
 
-def limit_concurrency(service: ExternalService, *, refusal_type: type[RefusalError]) -> params.Depends:
-    """Return an entry for a route's `dependencies`, which FastAPI resolves before the route takes a connection."""
-
-    async def hold_semaphore(request: Request) -> AsyncIterator[None]:
-        semaphore = get_runtime(request).semaphores[service]
-        try:
-            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
-                await semaphore.acquire()
-        except TimeoutError as error:
-            raise refusal_type from error
-        try:
-            yield
-        finally:
-            semaphore.release()
-
-    return params.Depends(hold_semaphore, scope="function")
+@asynccontextmanager
+async def hold_semaphore(
+    semaphore: asyncio.Semaphore, *, timeout_seconds: float, refusal_type: type[RefusalError]
+) -> AsyncIterator[None]:
+    """Hold `semaphore`, or raise `refusal_type` after waiting `timeout_seconds` for it."""
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise refusal_type from error
+    try:
+        yield
+    finally:
+        semaphore.release()

@@ -4,10 +4,12 @@ from enum import Enum, auto
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from kushal.core.clock import Clock
-from kushal.core.database import create_database_engine
+from kushal.core.database import POOL_SIZE, create_database_engine
 from kushal.core.settings import Settings
 
-# Per worker. If every service hangs at once, its requests and jobs still leave part of POOL_SIZE free.
+# Per worker. The remaining connections keep jobs, sockets and the readiness check running under load.
+MAX_REQUEST_SESSIONS = POOL_SIZE - 4
+# Even if every service hangs at once, some of MAX_REQUEST_SESSIONS remain.
 MAX_REQUESTS_PER_SERVICE = 4
 
 
@@ -23,7 +25,8 @@ class Runtime:
     def __init__(self, settings: Settings, clock: Clock) -> None:
         self.settings = settings
         self.clock = clock
-        self.semaphores = {service: asyncio.Semaphore(MAX_REQUESTS_PER_SERVICE) for service in ExternalService}
+        self.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
+        self.service_semaphores = {service: asyncio.Semaphore(MAX_REQUESTS_PER_SERVICE) for service in ExternalService}
         self.engine = create_database_engine(settings.database_url)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.autocommit_session_factory = async_sessionmaker(

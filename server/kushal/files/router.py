@@ -3,8 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response, UploadFile
 
 from kushal.auth.dependencies import UserIdDep
-from kushal.core.concurrency import limit_concurrency
-from kushal.core.dependencies import NowDep, SessionDep, SettingsDep
+from kushal.core.dependencies import NowDep, SessionDep, SettingsDep, limit_concurrency
 from kushal.core.runtime import ExternalService
 from kushal.files import service
 from kushal.files.downloads import build_download_response

@@ -37,7 +37,7 @@ async def test_unresponsive_service_cannot_exhaust_the_connection_pool(
         return await call_service(*args, **kwargs)
 
     monkeypatch.setattr(blocked_function, call_after_recovery)
-    monkeypatch.setattr("kushal.core.concurrency.QUEUE_TIMEOUT_SECONDS", 0.1)
+    monkeypatch.setattr("kushal.core.dependencies.SERVICE_QUEUE_TIMEOUT_SECONDS", 0.1)
 
     requests = [asyncio.create_task(account.client.post(path.format(**booking), **arguments)) for _ in range(POOL_SIZE)]
     first_response = await next(asyncio.as_completed(requests, timeout=15))
@@ -47,3 +47,10 @@ async def test_unresponsive_service_cannot_exhaust_the_connection_pool(
 
     assert get_refusal(first_response) == (503, error_code)
     assert connection_count <= MAX_REQUESTS_PER_SERVICE
+
+
+async def test_request_that_gets_no_session_in_time_is_refused(client, runtime, monkeypatch):
+    monkeypatch.setattr(runtime, "session_semaphore", asyncio.Semaphore(0))
+    monkeypatch.setattr("kushal.core.dependencies.CONNECTION_TIMEOUT_SECONDS", 0)
+
+    assert get_refusal(await client.get("/me")) == (503, "service_unavailable")
