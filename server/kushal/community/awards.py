@@ -49,9 +49,7 @@ async def award_points(
     if not events:
         return False
 
-    event_id = await session.scalar(
-        insert(PointsEvent).values(events).on_conflict_do_nothing().returning(PointsEvent.id)
-    )
+    event_id = await session.scalar(insert(PointsEvent).on_conflict_do_nothing().returning(PointsEvent.id), events)
     if event_id is None:
         return False
     await _update_profile_points(session, user_id=user_id, now=now)

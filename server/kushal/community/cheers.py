@@ -1,8 +1,7 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,13 +13,10 @@ from kushal.community.schemas import ReceivedCheerResponse
 from kushal.core.clock import combine_ist, get_ist_date
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_event
-from kushal.core.pagination import Page, decode_cursor, split_page
-from kushal.core.rate_limits import enforce_rate_limit
-from kushal.core.schemas import Instant
+from kushal.core.pagination import Page, paginate_by_time, split_page
+from kushal.core.rate_limits import enforce_account_rate_limit
 
 MAX_CHEERS_PER_HOUR = 100
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 
 # The inner join hides the cheers of senders who have left the community.
 SELECT_CHEERS = select(Cheer, CommunityProfile).join(CommunityProfile, CommunityProfile.user_id == Cheer.from_user_id)
@@ -36,8 +32,8 @@ async def send_cheer(session: AsyncSession, *, from_user_id: UUID, to_user_id: U
     if recipient is None or (recipient.city_key != sender.city_key and recipient.pincode != sender.pincode):
         raise NotFoundError
 
-    await enforce_rate_limit(
-        session, key=f"cheers:{from_user_id}", max_requests=MAX_CHEERS_PER_HOUR, window=timedelta(hours=1), now=now
+    await enforce_account_rate_limit(
+        session, user_id=from_user_id, action="cheer", max_requests=MAX_CHEERS_PER_HOUR, now=now
     )
     cheer_id = await session.scalar(
         insert(Cheer)
@@ -60,9 +56,9 @@ async def list_received_cheers(
     session: AsyncSession, *, user_id: UUID, limit: int, cursor: str | None, now: datetime
 ) -> Page[ReceivedCheerResponse]:
     statement = SELECT_CHEERS.where(Cheer.to_user_id == user_id)
-    if cursor is not None:
-        statement = statement.where(tuple_(Cheer.at, Cheer.id) < decode_cursor(cursor, SORT_KEY_ADAPTER))
-    result = await session.execute(statement.order_by(Cheer.at.desc(), Cheer.id.desc()).limit(limit + 1))
+    result = await session.execute(
+        paginate_by_time(statement, sort_columns=(Cheer.at, Cheer.id), limit=limit, cursor=cursor)
+    )
     rows, next_cursor = split_page(result.all(), limit=limit, get_sort_key=lambda row: (row.Cheer.at, row.Cheer.id))
 
     cheered_user_ids = await get_cheered_user_ids(session, user_id=user_id, now=now)

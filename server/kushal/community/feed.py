@@ -1,18 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.community.models import Challenge, CommunityProfile, FeedEntry, FeedEntryKind
 from kushal.community.neighbors import build_neighbor, get_cheered_user_ids, get_location
 from kushal.community.schemas import FeedEntryResponse
 from kushal.community.tiers import Tier
-from kushal.core.pagination import Page, decode_cursor, split_page
-from kushal.core.schemas import Instant
-
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+from kushal.core.pagination import Page, paginate_by_time, split_page
 
 
 async def post_feed_entry(
@@ -44,9 +40,9 @@ async def list_feed_entries(
         .outerjoin(Challenge, Challenge.id == FeedEntry.challenge_id)
         .where(FeedEntry.city_key == location.city_key)
     )
-    if cursor is not None:
-        statement = statement.where(tuple_(FeedEntry.at, FeedEntry.id) < decode_cursor(cursor, SORT_KEY_ADAPTER))
-    result = await session.execute(statement.order_by(FeedEntry.at.desc(), FeedEntry.id.desc()).limit(limit + 1))
+    result = await session.execute(
+        paginate_by_time(statement, sort_columns=(FeedEntry.at, FeedEntry.id), limit=limit, cursor=cursor)
+    )
     rows, next_cursor = split_page(
         result.all(), limit=limit, get_sort_key=lambda row: (row.FeedEntry.at, row.FeedEntry.id)
     )

@@ -5,20 +5,20 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.community.models import PointsEvent, PointsReason
 from kushal.community.schemas import PointsEventResponse
 from kushal.core.clock import get_ist_date
-from kushal.core.pagination import Page, decode_cursor, split_page
+from kushal.core.pagination import Page, SortKeyAdapter, paginate_by_time, split_page
 from kushal.core.schemas import CalendarDate
 
 DAILY_STEP_GOAL = 8_000
 
 POINTS_BY_REASON = {PointsReason.DOSE_PLAN: 10, PointsReason.STEP_GOAL: 20, PointsReason.CHALLENGE: 100}
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[CalendarDate, UUID])
+SORT_KEY_ADAPTER: SortKeyAdapter = TypeAdapter(tuple[CalendarDate, UUID])
 
 
 class PointTotals(NamedTuple):
@@ -45,8 +45,14 @@ async def list_points_events(
     session: AsyncSession, *, user_id: UUID, limit: int, cursor: str | None
 ) -> Page[PointsEventResponse]:
     statement = select(PointsEvent).where(PointsEvent.user_id == user_id)
-    if cursor is not None:
-        statement = statement.where(tuple_(PointsEvent.day, PointsEvent.id) < decode_cursor(cursor, SORT_KEY_ADAPTER))
-    result = await session.scalars(statement.order_by(PointsEvent.day.desc(), PointsEvent.id.desc()).limit(limit + 1))
+    result = await session.scalars(
+        paginate_by_time(
+            statement,
+            sort_columns=(PointsEvent.day, PointsEvent.id),
+            sort_key_adapter=SORT_KEY_ADAPTER,
+            limit=limit,
+            cursor=cursor,
+        )
+    )
     events, next_cursor = split_page(result.all(), limit=limit, get_sort_key=lambda event: (event.day, event.id))
     return Page(items=[PointsEventResponse.model_validate(event) for event in events], next_cursor=next_cursor)

@@ -2,7 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
-from datetime import datetime
+from datetime import date
 from typing import Annotated, Generic, TypeVar, TypeVarTuple
 from uuid import UUID
 
@@ -18,9 +18,10 @@ from kushal.core.schemas import Instant, ItemList, ItemT
 ColumnTs = TypeVarTuple("ColumnTs")
 RowT = TypeVar("RowT")
 SortKeyT = TypeVar("SortKeyT")
+SortKeyAdapter = TypeAdapter[tuple[date, UUID | int]]
 
 DEFAULT_PAGE_SIZE = 20
-TIME_SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+TIME_SORT_KEY_ADAPTER: SortKeyAdapter = TypeAdapter(tuple[Instant, UUID])
 
 LimitQuery = Annotated[int, Query(ge=1, le=100)]
 CursorQuery = Annotated[str | None, Query(max_length=400)]
@@ -41,15 +42,16 @@ def decode_cursor(cursor: str, sort_key_adapter: TypeAdapter[SortKeyT]) -> SortK
 def paginate_by_time(
     statement: Select[*ColumnTs],
     *,
-    sort_columns: tuple[InstrumentedAttribute[datetime], InstrumentedAttribute[UUID]],
-    is_ascending: bool,
+    sort_columns: tuple[InstrumentedAttribute[date], InstrumentedAttribute[UUID | int]],
+    sort_key_adapter: SortKeyAdapter = TIME_SORT_KEY_ADAPTER,
+    is_ascending: bool = False,
     limit: int,
     cursor: str | None,
 ) -> Select[*ColumnTs]:
     """Order `statement` by a time and an id, and restrict it to the `limit + 1` rows after `cursor`."""
     if cursor is not None:
         sort_key = tuple_(*sort_columns)
-        last_sort_key = decode_cursor(cursor, TIME_SORT_KEY_ADAPTER)
+        last_sort_key = decode_cursor(cursor, sort_key_adapter)
         statement = statement.where(sort_key > last_sort_key if is_ascending else sort_key < last_sort_key)
     ordering = [column.asc() if is_ascending else column.desc() for column in sort_columns]
     return statement.order_by(*ordering).limit(limit + 1)

@@ -1,18 +1,18 @@
 """Stores and deletes readings."""
 
 from collections import defaultdict
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Double, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.users import lock_user
 from kushal.community.steps import record_step_totals
 from kushal.core.clock import get_ist_date
 from kushal.core.errors import NotFoundError
-from kushal.core.rate_limits import enforce_rate_limit
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.health.errors import SampleBatchTooLargeError, SyncedReadingDeletionError, SyncRequiresSelfError
 from kushal.health.models import HealthMetric, HealthSample, HealthSource
 from kushal.health.readings import Reading, build_readings
@@ -25,30 +25,48 @@ from kushal.members.service import get_member
 MAX_BATCHES_PER_HOUR = 1_000
 
 
-def _build_bulk_insert(member_id: UUID, series: list[Reading]) -> Insert:
-    """Bind one array per varying column, so that every batch size shares one prepared statement."""
-    columns = select(
-        literal(member_id).label("member_id"),
-        literal(series[0].metric.value).label("metric"),
-        literal(series[0].source.value).label("source"),
-        literal(series[0].is_daily_total).label("is_daily_total"),
-        func.unnest(literal([reading.value for reading in series], ARRAY(Double))).label("value"),
-        func.unnest(literal([reading.diastolic for reading in series], ARRAY(Double))).label("diastolic"),
-        func.unnest(literal([reading.at for reading in series], ARRAY(DateTime(timezone=True)))).label("at"),
-    )
-    return insert(HealthSample).from_select(columns.selected_columns.keys(), columns)
+# One array per varying column, so that every batch size shares one prepared statement.
+_SELECT_SERIES = select(
+    *(
+        bindparam(column.key, type_=column.type).label(column.key)
+        for column in (HealthSample.member_id, HealthSample.metric, HealthSample.source, HealthSample.is_daily_total)
+    ),
+    *(
+        func.unnest(bindparam(column.key, type_=ARRAY(column.type))).label(column.key)
+        for column in (HealthSample.value, HealthSample.diastolic, HealthSample.at)
+    ),
+)
+_INSERT_SERIES = (
+    insert(HealthSample)
+    .from_select(_SELECT_SERIES.selected_columns.keys(), _SELECT_SERIES)
+    .execution_options(preserve_rowcount=True)
+)
+INSERT_NEW_READINGS = _INSERT_SERIES.on_conflict_do_nothing()
+UPSERT_DAILY_TOTALS = _INSERT_SERIES.on_conflict_do_update(
+    index_elements=[HealthSample.member_id, HealthSample.at],
+    index_where=HealthSample.is_daily_total.expression,
+    set_={"value": _INSERT_SERIES.excluded.value},
+    where=_INSERT_SERIES.excluded.value > HealthSample.value,
+)
 
 
-def _build_daily_total_upsert(member_id: UUID, totals: list[Reading]) -> Insert:
-    # One statement cannot update a row twice, so only the greatest total of each day is sent.
-    greatest_totals = {total.at: total for total in sorted(totals, key=lambda total: total.value)}
-    statement = _build_bulk_insert(member_id, list(greatest_totals.values()))
-    return statement.on_conflict_do_update(
-        index_elements=[HealthSample.member_id, HealthSample.at],
-        index_where=HealthSample.is_daily_total.expression,
-        set_={"value": statement.excluded.value},
-        where=statement.excluded.value > HealthSample.value,
-    )
+async def _insert_series(session: AsyncSession, *, member_id: UUID, series: list[Reading]) -> int:
+    is_daily_total = series[0].is_daily_total
+    if is_daily_total:
+        # One statement cannot update a row twice, so only the greatest total of each day is sent.
+        series = list({total.at: total for total in sorted(series, key=lambda total: total.value)}.values())
+    parameters = {
+        "member_id": member_id,
+        "metric": series[0].metric,
+        "source": series[0].source,
+        "is_daily_total": is_daily_total,
+        "value": [reading.value for reading in series],
+        "diastolic": [reading.diastolic for reading in series],
+        "at": [reading.at for reading in series],
+    }
+    connection = await session.connection()
+    result = await connection.execute(UPSERT_DAILY_TOTALS if is_daily_total else INSERT_NEW_READINGS, parameters)
+    return result.rowcount
 
 
 async def _insert_readings(session: AsyncSession, *, member_id: UUID, readings: list[Reading]) -> int:
@@ -57,16 +75,7 @@ async def _insert_readings(session: AsyncSession, *, member_id: UUID, readings: 
     for reading in readings:
         series_by_key[reading.metric, reading.source].append(reading)
 
-    connection = await session.connection()
-    stored_count = 0
-    for series in series_by_key.values():
-        if series[0].is_daily_total:
-            statement = _build_daily_total_upsert(member_id, series)
-        else:
-            statement = _build_bulk_insert(member_id, series).on_conflict_do_nothing()
-        result = await connection.execute(statement.execution_options(preserve_rowcount=True))
-        stored_count += result.rowcount
-    return stored_count
+    return sum([await _insert_series(session, member_id=member_id, series=series) for series in series_by_key.values()])
 
 
 async def _report_step_totals(session: AsyncSession, *, member: Member, days: set[date], now: datetime) -> None:
@@ -87,8 +96,8 @@ async def store_samples(
     samples = [sample for sample in batch.samples if sample is not None]
     if not member.is_self and any(sample.source is HealthSource.HEALTH_STORE for sample in samples):
         raise SyncRequiresSelfError
-    await enforce_rate_limit(
-        session, key=f"health-batches:{user_id}", max_requests=MAX_BATCHES_PER_HOUR, window=timedelta(hours=1), now=now
+    await enforce_account_rate_limit(
+        session, user_id=user_id, action="health_batch", max_requests=MAX_BATCHES_PER_HOUR, now=now
     )
 
     readings, invalid_count = build_readings(samples, now=now)

@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable
 from datetime import date, datetime, timedelta
+from functools import cache
 from statistics import fmean
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select, true
+from sqlalchemy import Date, DateTime, Executable, bindparam, cast, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.community.points import DAILY_STEP_GOAL
@@ -60,15 +61,19 @@ async def _summarize_steps(
     )
 
 
-async def _summarize_readings(
-    session: AsyncSession, *, member_id: UUID, metric: HealthMetric, start_date: date, end_date: date
-) -> MetricSummaryResponse | None:
+@cache
+def _select_daily_aggregates() -> Executable:
+    """Return a statement with the parameters `member_id`, `metric`, `first_day_start` and `last_day_start`."""
     # Reading one index range per day avoids converting every sample's time to a date.
-    day_start = func.generate_series(combine_ist(start_date), combine_ist(end_date), INTERVAL_24_HOURS)
+    day_start = func.generate_series(
+        bindparam("first_day_start", type_=DateTime(timezone=True)),
+        bindparam("last_day_start", type_=DateTime(timezone=True)),
+        INTERVAL_24_HOURS,
+    )
     calendar = select(day_start.label("day_start")).subquery()
     is_in_day = (
-        (HealthSample.member_id == member_id)
-        & (HealthSample.metric == metric)
+        (HealthSample.member_id == bindparam("member_id"))
+        & (HealthSample.metric == bindparam("metric"))
         & (HealthSample.at >= calendar.c.day_start)
         & (HealthSample.at < calendar.c.day_start + INTERVAL_24_HOURS)
     )
@@ -87,16 +92,28 @@ async def _summarize_readings(
     latest_reading = (
         select(*(column.label(f"latest_{column.key}") for column in columns))
         .where(is_in_day)
-        .order_by(HealthSample.at.desc(), HealthSample.value.desc())
+        # Both indexes give this order. A second sort key can make PostgreSQL sort the whole day.
+        .order_by(HealthSample.at.desc())
         .limit(1)
         .lateral()
     )
-    result = await session.execute(
+    return (
         select(calendar, aggregates, latest_reading)
         .select_from(calendar.join(latest_reading, true()).join(aggregates, true()))
         .order_by(calendar.c.day_start)
     )
-    days = result.mappings().all()
+
+
+async def _summarize_readings(
+    session: AsyncSession, *, member_id: UUID, metric: HealthMetric, start_date: date, end_date: date
+) -> MetricSummaryResponse | None:
+    parameters = {
+        "member_id": member_id,
+        "metric": metric,
+        "first_day_start": combine_ist(start_date),
+        "last_day_start": combine_ist(end_date),
+    }
+    days = (await session.execute(_select_daily_aggregates(), parameters)).mappings().all()
     if not days:
         return None
 

@@ -1,16 +1,16 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import literal, select, tuple_
+from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kushal.core.pagination import Page, decode_cursor, split_page
+from kushal.core.pagination import Page, SortKeyAdapter, paginate_by_time, split_page
 from kushal.core.schemas import Instant
 from kushal.health.models import HealthMetric, HealthSample, HealthSource
 from kushal.health.schemas import HealthReadingResponse, SampleId
 from kushal.health.units import SCALE_BY_METRIC
 
-SORT_KEY_ADAPTER = TypeAdapter(tuple[Instant, SampleId])
+SORT_KEY_ADAPTER: SortKeyAdapter = TypeAdapter(tuple[Instant, SampleId])
 
 
 def _build_response(sample: HealthSample) -> HealthReadingResponse:
@@ -42,9 +42,14 @@ async def list_readings(
     if source is not None:
         # A prepared statement can use the partial index on manual readings only if `source` is inlined.
         statement = statement.where(HealthSample.source == literal(source.value, literal_execute=True))
-    if cursor is not None:
-        statement = statement.where(tuple_(HealthSample.at, HealthSample.id) < decode_cursor(cursor, SORT_KEY_ADAPTER))
-
-    result = await session.scalars(statement.order_by(HealthSample.at.desc(), HealthSample.id.desc()).limit(limit + 1))
+    result = await session.scalars(
+        paginate_by_time(
+            statement,
+            sort_columns=(HealthSample.at, HealthSample.id),
+            sort_key_adapter=SORT_KEY_ADAPTER,
+            limit=limit,
+            cursor=cursor,
+        )
+    )
     samples, next_cursor = split_page(result.all(), limit=limit, get_sort_key=lambda sample: (sample.at, sample.id))
     return Page(items=[_build_response(sample) for sample in samples], next_cursor=next_cursor)
