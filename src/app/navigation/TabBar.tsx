@@ -58,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  tab: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   indicator: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

@@ -2,7 +2,9 @@ import { useState } from 'react'
 
 import type { Schemas } from '@/shared/api'
 import { getIstDate } from '@/shared/lib'
+import { useNow } from '@/shared/services'
 
+import { getFastingStart } from './booking'
 import { useSlotsQuery } from './queries'
 
 const DEFAULT_MIN_LEAD_HOURS = 3
@@ -10,15 +12,30 @@ const DEFAULT_MIN_LEAD_HOURS = 3
 export type Slot = Schemas['SlotResponse']
 export type SlotSelection = ReturnType<typeof useSlotSelection>
 
-/** Holds the slot picker's state. Until the user chooses, the first available slot is selected. */
-export function useSlotSelection(pincode: string | undefined, minLeadHours = DEFAULT_MIN_LEAD_HOURS) {
+interface SlotSelectionOptions {
+  pincode: string | undefined
+  fastingHours: number
+  minLeadHours?: number
+}
+
+/** Holds the slot picker's state. Until the user chooses, the first free slot that leaves time to fast is selected. */
+export function useSlotSelection({
+  pincode,
+  fastingHours,
+  minLeadHours = DEFAULT_MIN_LEAD_HOURS,
+}: SlotSelectionOptions) {
+  const now = useNow()
   const slotsQuery = useSlotsQuery(pincode, minLeadHours)
   const [choice, setChoice] = useState<{ date: string; slotStart?: string }>()
 
   const slots = slotsQuery.data ?? []
   const dates = [...new Set(slots.map(slot => getIstDate(slot.slotStart)))]
   const firstAvailableSlot = slots.find(slot => slot.availability === 'available')
-  const chosenSlot = choice ? slots.find(slot => slot.slotStart === choice.slotStart) : firstAvailableSlot
+  const defaultSlot = slots.find(
+    ({ availability, slotStart }) =>
+      availability === 'available' && getFastingStart({ slotStart, fastingHours }) >= now,
+  )
+  const chosenSlot = choice ? slots.find(slot => slot.slotStart === choice.slotStart) : defaultSlot
   const date = chosenSlot ? getIstDate(chosenSlot.slotStart) : (choice?.date ?? dates[0])
 
   return {

@@ -38,7 +38,8 @@ export function BookingForm({
   const { packages, prescriptionFileId, ...cart } = useCart()
   const prescriptionSheet = useDisclosure()
   const upload = usePrescriptionUpload()
-  const slotSelection = useSlotSelection(address?.pincode)
+  const fastingHours = Math.max(0, ...packages.map(labPackage => labPackage.fastingHours))
+  const slotSelection = useSlotSelection({ pincode: address?.pincode, fastingHours })
   const createBooking = useCreateBookingMutation()
   const askForPrescription = useEffectEvent(() => prescriptionFileId === null && prescriptionSheet.open())
   useEffect(() => {
@@ -109,12 +110,7 @@ export function BookingForm({
           <Text color="secondaryText">{t('booking.addressNeeded')}</Text>
         )}
       </Section>
-      {slotStart !== undefined && (
-        <FastingNotice
-          slotStart={slotStart}
-          fastingHours={Math.max(0, ...packages.map(({ fastingHours }) => fastingHours))}
-        />
-      )}
+      {slotStart !== undefined && <FastingNotice slotStart={slotStart} fastingHours={fastingHours} />}
       <CartSection
         unavailablePackageId={getRefusal(createBooking.error)?.params.packageId?.toString()}
         needsQuote={needsQuote}

@@ -16,7 +16,7 @@ import { Button, ErrorNotice, Screen, Section, showToast, StackHeader } from '@/
 export function RescheduleForm({ booking, onSaved }: { booking: Booking; onSaved(): void }) {
   const { t } = useTranslation()
   const { api, queryClient } = useServices()
-  const slotSelection = useSlotSelection(booking.pincode, booking.minLeadHours)
+  const slotSelection = useSlotSelection(booking)
   const reschedule = useMutation({
     mutationFn: (slotStart: string) =>
       readBody(

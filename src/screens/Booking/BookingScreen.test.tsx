@@ -84,3 +84,12 @@ it('disables booking when the phone goes offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Continue to pay' })).toBeDisabled()
 })
+
+it('preselects the first slot that leaves time to fast', async () => {
+  const elevenPmIst = new Date('2027-01-11T17:30:00Z')
+  const services = await renderScreen('Booking', { device: { clock: { getNow: () => elevenPmIst } } })
+
+  await act(async () => services.stores.cart.setState({ packages: [buildPackage({ fastingHours: 10 })] }))
+
+  expect(await screen.findByRole('radio', { name: '9–10 am' })).toBeChecked()
+})

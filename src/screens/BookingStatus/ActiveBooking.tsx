@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { Bill, type Booking, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
 import { CancelBookingButton } from '@/features/cancel-booking'
@@ -69,9 +70,9 @@ export function ActiveBooking({ booking }: { booking: Booking }) {
       <BookingTimeline booking={booking} />
       {isPaid && <Bill booking={booking} />}
       {booking.state === 'report_ready' && <BookAgainButton booking={booking} variant="tonal" />}
-      <Row gap="md">
+      <Row wrap gap="md">
         {booking.canReschedule && !booking.needsNewSlot && (
-          <Column flex={1}>
+          <Column style={styles.action}>
             <Button
               variant="tonal"
               label={t('booking.reschedule')}
@@ -81,7 +82,7 @@ export function ActiveBooking({ booking }: { booking: Booking }) {
           </Column>
         )}
         {booking.canCancel && (
-          <Column flex={1}>
+          <Column style={styles.action}>
             <CancelBookingButton booking={booking} />
           </Column>
         )}
@@ -89,3 +90,7 @@ export function ActiveBooking({ booking }: { booking: Booking }) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+})

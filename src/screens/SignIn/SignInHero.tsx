@@ -9,6 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { spacing } from '@/shared/theme'
 import { Column, GradientPanel, IconTile, Row, Text } from '@/shared/ui'
 
+import { LanguageToggle } from './LanguageToggle'
+
 const BENEFITS = [
   { name: 'collection', icon: TestTubeDiagonal, tone: 'teal' },
   { name: 'reminders', icon: Pill, tone: 'violet' },
@@ -23,9 +25,12 @@ export function SignInHero() {
     <GradientPanel variant="header" style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
       <Row>
         <IconTile icon={Sprout} tone="green" />
-        <Text variant="heading" color="onGradient">
-          {t('common.appName')}
-        </Text>
+        <Column flex={1}>
+          <Text variant="heading" color="onGradient">
+            {t('common.appName')}
+          </Text>
+        </Column>
+        <LanguageToggle />
       </Row>
       <Column gap="xxl" justify="center" style={styles.pitch}>
         <Text role="heading" variant="display" color="onGradient">

@@ -55,3 +55,19 @@ it('shows why a code was refused', async () => {
 
   expect(await screen.findByText("That code isn't right.")).toBeOnTheScreen()
 })
+
+it('explains a failure whose JSON body comes from a proxy', async () => {
+  await renderSignIn({ 'POST /auth/code': () => Response.json({ error: 'upstream' }, { status: 502 }) })
+
+  await submitPhone()
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen()
+})
+
+it('switches to Hindi before sign-in', async () => {
+  await renderSignIn()
+
+  await pressButton('हिन्दी')
+
+  expect(await screen.findByRole('button', { name: 'साइन इन करें' })).toBeOnTheScreen()
+})

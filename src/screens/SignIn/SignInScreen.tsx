@@ -4,15 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { PhoneForm } from '@/features/sign-in'
 import { useAuthStatus } from '@/shared/auth'
+import type { RootStackScreenProps } from '@/shared/navigation'
 import { createStylesHook, spacing } from '@/shared/theme'
-import { Column, Disclaimer, LightStatusBar, Text } from '@/shared/ui'
+import { Column, Disclaimer, LightStatusBar, Row, Text, TextButton } from '@/shared/ui'
 
 import { SignInHero } from './SignInHero'
 
 // Keeps the button under the focused field above the keyboard.
 const KEYBOARD_OFFSET = 110
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -36,7 +37,12 @@ export function SignInScreen() {
           </Text>
         </Column>
         <PhoneForm />
-        <Disclaimer />
+        <Row gap="lg">
+          <Column flex={1}>
+            <Disclaimer />
+          </Column>
+          <TextButton label={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        </Row>
       </Column>
     </KeyboardAwareScrollView>
   )

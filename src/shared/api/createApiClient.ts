@@ -27,6 +27,12 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   }
 }
 
+async function readError(response: Response): Promise<ApiError> {
+  const isJson = response.headers.get('Content-Type')?.startsWith('application/json')
+  const body = isJson ? await response.json() : null
+  return new ApiError(response.status, body?.errorCode === undefined ? null : body)
+}
+
 /** Creates the client. Each of its calls rejects with an ApiError unless the response is 2xx. */
 export function createApiClient({ apiUrl, getToken, onTokenRejected }: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
@@ -39,8 +45,7 @@ export function createApiClient({ apiUrl, getToken, onTokenRejected }: ApiClient
       return response
     }
 
-    const isJson = response.headers.get('Content-Type')?.startsWith('application/json')
-    const error = new ApiError(response.status, isJson ? await response.json() : null)
+    const error = await readError(response)
     // A late 401 for an earlier token must not end the current session.
     if (response.status === 401 && token === (await getToken())) {
       onTokenRejected(error)

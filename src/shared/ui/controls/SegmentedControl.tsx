@@ -33,7 +33,19 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectProp
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.control, backgroundColor: colors.divider },
-  segment: { flex: 1, justifyContent: 'center', minHeight: 34, padding: spacing.xs, borderRadius: radius.control - 3 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radius.control,
+    backgroundColor: colors.divider,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 34,
+    padding: spacing.xs,
+    borderRadius: radius.control - 3,
+  },
   selectedSegment: { backgroundColor: colors.card },
 }))

@@ -24,7 +24,7 @@ export function Notice({ icon, tone, title, message, action, onPress }: NoticePr
   const strip = (
     <Row gap="md" style={[styles.strip, { backgroundColor: tints[tone] }]}>
       <Icon icon={icon} color={tone} size={22} />
-      <Column flex={1} accessible role={tone === 'red' ? 'alert' : undefined}>
+      <Column flex={1} accessible={!onPress} role={tone === 'red' && !onPress ? 'alert' : undefined}>
         <Text weight="medium" color={tone}>
           {title}
         </Text>

@@ -24,7 +24,7 @@ export function StackHeader({ title, onBack, children }: HeaderProps & { onBack?
   const insets = useSafeAreaInsets()
 
   return (
-    <Row gap="xs" style={[styles.stackHeader, { marginTop: insets.top }]}>
+    <Row gap="xs" wrap={children !== undefined} style={[styles.stackHeader, { marginTop: insets.top }]}>
       <IconButton icon={ArrowLeft} accessibilityLabel={t('common.back')} onPress={onBack ?? navigation.goBack} />
       {title !== undefined && (
         <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
@@ -45,7 +45,9 @@ export function TabHeader({ title, children }: HeaderProps) {
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      {children}
+      <Row wrap style={styles.controls}>
+        {children}
+      </Row>
     </Row>
   )
 }
@@ -60,4 +62,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { flexGrow: 1 },
+  controls: { maxWidth: '100%' },
 })

@@ -17,7 +17,6 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
-  share: 'Share',
   call: 'Call {{name}}',
   callFailed: "This phone can't make calls. The number is {{phone}}.",
   clearSearch: 'Clear search',

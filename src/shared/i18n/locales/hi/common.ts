@@ -19,7 +19,6 @@ export const common: Translation['common'] = {
   retry: 'फिर कोशिश करें',
   save: 'सेव करें',
   saved: 'सेव हो गया',
-  share: 'शेयर करें',
   call: '{{name}} को कॉल करें',
   callFailed: 'इस फ़ोन से कॉल नहीं हो सकती। नंबर {{phone}} है।',
   clearSearch: 'खोज मिटाएँ',
