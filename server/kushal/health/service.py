@@ -41,7 +41,7 @@ _INSERT_SERIES = (
     .from_select(_SELECT_SERIES.selected_columns.keys(), _SELECT_SERIES)
     .execution_options(preserve_rowcount=True)
 )
-INSERT_NEW_READINGS = _INSERT_SERIES.on_conflict_do_nothing()
+INSERT_NEW_READINGS = _INSERT_SERIES.on_conflict_do_nothing(constraint="uq_health_samples_reading")
 UPSERT_DAILY_TOTALS = _INSERT_SERIES.on_conflict_do_update(
     index_elements=[HealthSample.member_id, HealthSample.at],
     index_where=HealthSample.is_daily_total.expression,
