@@ -1,7 +1,6 @@
 """Runs generated sequences of customer, staff and job actions against a processor that sometimes times out."""
 
 import asyncio
-from collections import Counter
 from datetime import timedelta
 
 from hypothesis import settings
@@ -15,7 +14,11 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
+from sqlalchemy import func, select
 
+from kushal.bookings.jobs import list_booking_jobs
+from kushal.bookings.models import Booking, BookingState
+from kushal.payments.jobs import list_payment_jobs
 from kushal.payments.provider import PaymentState
 from kushal.payments.service import MAX_RETRY_DELAY
 from tests.fakes.payment_provider import TEST_CARD_NUMBER
@@ -25,10 +28,11 @@ from tests.support.catalog import create_service_area
 from tests.support.fulfillment import NEXT_ACTIONS, BookingDriver
 from tests.support.responses import list_all_pages
 
-SLOT_CAPACITY = 2
+SLOT_CAPACITY = 1
 PAID_STATES = {"confirmed", "collector_assigned", "sample_collected", "report_ready"}
-SLOT_STARTS = st.sampled_from([(DEFAULT_SLOT_START + timedelta(days=offset)).isoformat() for offset in range(2)])
-CARD_NUMBERS = st.sampled_from([TEST_CARD_NUMBER, TEST_CARD_NUMBER, DECLINED_CARD_NUMBER])
+SLOT_STARTS = [(DEFAULT_SLOT_START + timedelta(days=offset)).isoformat() for offset in range(3)]
+# None leaves the checkout open.
+CARD_NUMBERS = st.sampled_from([TEST_CARD_NUMBER, None, DECLINED_CARD_NUMBER])
 # A timeout loses either the request, or the response to a call that took effect.
 PROCESSOR_FAULTS = st.lists(st.sampled_from(["lost_request", "lost_response"]), min_size=1, max_size=2)
 
@@ -48,7 +52,6 @@ class BookingMachine(RuleBasedStateMachine):
     """Hypothesis is synchronous, so it runs in a thread and `run` submits each coroutine to the test's event loop."""
 
     drivers = Bundle("drivers")
-    checkout_urls = Bundle("checkout_urls")
 
     def __init__(self, *, run, client, staff_client, booking_request, session, clock, run_jobs, processor, faults):
         super().__init__()
@@ -61,38 +64,47 @@ class BookingMachine(RuleBasedStateMachine):
         self.run_jobs = run_jobs
         self.processor = processor
         self.pending_faults = faults
+        self.checkout_urls = []
 
     def post_request(self, path, body=None):
         """Return the response's body, or None after a conflict or a processor timeout."""
         response = self.run(self.client.post(path, json=body))
         return None if response.status_code in {409, 503} else response.raise_for_status().json()
 
-    @initialize(target=drivers, slot_start=SLOT_STARTS)
-    def create_first_booking(self, slot_start):
-        return self.create_booking(slot_start, custom_tests=[])
+    @initialize(target=drivers, card_numbers=st.tuples(CARD_NUMBERS, CARD_NUMBERS))
+    def fill_two_slots(self, card_numbers):
+        return multiple(*(self.create_booking(SLOT_STARTS[index], [], card_numbers[index]) for index in range(2)))
 
-    @rule(target=drivers, slot_start=SLOT_STARTS, custom_tests=st.sampled_from([[], ["Serum ferritin"]]))
-    def create_booking(self, slot_start, custom_tests):
+    @rule(
+        target=drivers,
+        slot_start=st.sampled_from(SLOT_STARTS),
+        custom_tests=st.sampled_from([[], ["Serum ferritin"]]),
+        card_number=CARD_NUMBERS,
+    )
+    def create_booking(self, slot_start, custom_tests, card_number):
         body = self.booking_request | {"slotStart": slot_start, "customTests": custom_tests}
-        if booking := self.post_request("/bookings", body):
-            return BookingDriver(booking, client=self.client, staff_client=self.staff_client, session=self.session)
-        return multiple()
+        booking = self.post_request("/bookings", body)
+        if booking is None:
+            return multiple()
+        driver = BookingDriver(booking, client=self.client, staff_client=self.staff_client, session=self.session)
+        self.start_checkout(driver, card_number, should_verify=True)
+        return driver
 
-    @rule(target=checkout_urls, driver=drivers, card_number=CARD_NUMBERS | st.none(), should_verify=st.booleans())
+    @rule(driver=drivers, card_number=CARD_NUMBERS, should_verify=st.booleans())
     def start_checkout(self, driver, card_number, should_verify):
-        """The customer may close the app before submitting a card, or before it verifies."""
         checkout = self.post_request(f"/bookings/{driver.booking['id']}/payment")
         if checkout is None:
-            return multiple()
+            return
+        self.checkout_urls.append(checkout["checkoutUrl"])
         if card_number is not None:
-            self.submit_card(checkout["checkoutUrl"], card_number)
+            self.run(submit_card(self.client, checkout["checkoutUrl"], card_number))
         if should_verify:
             self.verify_payment(driver)
-        return checkout["checkoutUrl"]
 
-    @rule(checkout_url=checkout_urls, card_number=CARD_NUMBERS)
-    def submit_card(self, checkout_url, card_number):
-        self.run(submit_card(self.client, checkout_url, card_number))
+    @rule()
+    def pay_open_checkouts(self):
+        while self.checkout_urls:
+            self.run(submit_card(self.client, self.checkout_urls.pop()))
 
     @rule(driver=drivers)
     def verify_payment(self, driver):
@@ -102,7 +114,7 @@ class BookingMachine(RuleBasedStateMachine):
     def cancel_booking(self, driver):
         self.post_request(f"/bookings/{driver.booking['id']}/cancel")
 
-    @rule(driver=drivers, slot_start=SLOT_STARTS)
+    @rule(driver=drivers, slot_start=st.sampled_from(SLOT_STARTS))
     def reschedule_booking(self, driver, slot_start):
         self.post_request(f"/bookings/{driver.booking['id']}/reschedule", {"slotStart": slot_start})
 
@@ -127,11 +139,11 @@ class BookingMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_slot_capacity(self):
-        bookings = self.run(list_all_pages(self.client, "/bookings"))
-        counts = Counter(booking["slotStart"] for booking in bookings if booking["state"] != "cancelled")
-        assert max(counts.values(), default=0) <= SLOT_CAPACITY
+        select_counts = select(func.count()).where(Booking.state != BookingState.CANCELLED).group_by(Booking.slot_start)
+        assert max(self.run(self.session.scalars(select_counts)), default=0) <= SLOT_CAPACITY
 
     def teardown(self):
+        self.pay_open_checkouts()
         # One pass per pending fault, one to verify and one to refund.
         for _ in range(len(self.pending_faults) + 2):
             self.advance_clock(MAX_RETRY_DELAY / timedelta(minutes=1))
@@ -143,7 +155,7 @@ class BookingMachine(RuleBasedStateMachine):
 
 
 async def test_captures_equal_paid_bookings_plus_refunds_and_capacity_holds(
-    reset_state, session, clock, run_jobs, payment_provider, create_account, create_client, monkeypatch
+    reset_state, session, clock, runtime, payment_provider, create_account, create_client, monkeypatch
 ):
     loop = asyncio.get_running_loop()
     pending_faults = []
@@ -152,6 +164,10 @@ async def test_captures_equal_paid_bookings_plus_refunds_and_capacity_holds(
 
     def run_on_loop(coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, loop).result()
+
+    async def run_jobs():
+        for job in [*list_booking_jobs(payment_provider), *list_payment_jobs(payment_provider)]:
+            await job.run(runtime)
 
     async def create_machine():
         await reset_state()
@@ -173,5 +189,5 @@ async def test_captures_equal_paid_bookings_plus_refunds_and_capacity_holds(
             faults=pending_faults,
         )
 
-    machine_settings = settings(max_examples=2 * settings().max_examples, stateful_step_count=25)
+    machine_settings = settings(max_examples=5 * settings().max_examples, stateful_step_count=25)
     await asyncio.to_thread(run_state_machine_as_test, lambda: run_on_loop(create_machine()), settings=machine_settings)
