@@ -23,13 +23,15 @@ MAX_STOCK = 100_000
 Quantity = Annotated[
     Decimal, PlainSerializer(float, return_type=float, when_used="json"), WithJsonSchema({"type": "number"})
 ]
+# `decimal_places` ignores trailing zeros, of which PostgreSQL accepts only a limited number.
+TwoDecimalPlaces = AfterValidator(lambda quantity: round(quantity, 2))
 ClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 SortedUnique = AfterValidator(lambda values: sorted(set(values)))
 
 
 class ScheduleInput(ApiModel):
-    dose: Annotated[Quantity, Field(gt=0, le=MAX_DOSE, decimal_places=2)]
+    dose: Annotated[Quantity, Field(gt=0, le=MAX_DOSE, decimal_places=2), TwoDecimalPlaces]
     unit: DoseUnit
     times: Annotated[list[ClockTime], Field(min_length=1, max_length=MAX_TIMES_PER_DAY), SortedUnique]
     weekdays: Annotated[list[IsoWeekday], Field(min_length=1, max_length=7), SortedUnique]
@@ -50,7 +52,7 @@ class MedicineUpdate(ApiModel):
     strength: Name | None = None
     form: MedicineForm
     unit: DoseUnit = Field(DoseUnit.DOSE, description="The unit of pillsLeft when there is no schedule.")
-    pills_left: Annotated[Quantity, Field(ge=0, le=MAX_STOCK, decimal_places=2)] | None = Field(
+    pills_left: Annotated[Quantity, Field(ge=0, le=MAX_STOCK, decimal_places=2), TwoDecimalPlaces] | None = Field(
         None, description="An edit that omits it keeps the stock. Null stops counting."
     )
     pharmacy_id: UUID | None = None

@@ -21,7 +21,8 @@ ProviderTypeQuery = Annotated[ProviderType | None, Query(alias="type")]
 
 
 async def get_search_area(lat: Latitude, lng: Longitude, radius_km: RadiusQuery = 5) -> SearchArea:
-    return SearchArea(lat=lat, lng=lng, radius_km=radius_km)
+    # Rounded to about a centimeter, because PostgreSQL raises an error when a squared difference underflows.
+    return SearchArea(lat=round(lat, 7), lng=round(lng, 7), radius_km=radius_km)
 
 
 SearchAreaDep = Annotated[SearchArea, Depends(get_search_area)]

@@ -75,3 +75,11 @@ async def test_imported_pincode_is_served(staff_client, client):
     await import_file(staff_client, "Pincode,City\n682001,Kochi", kind="service-areas")
 
     assert (await client.get("/coverage", params={"pincode": "682001"})).json()["city"] == "Kochi"
+
+
+async def test_default_with_a_nul_is_reported_by_the_preview(staff_client):
+    files = {"file": ("packages.csv", b"Name,Price\nTSH,300")}
+
+    response = await submit_form(staff_client, "/backoffice/imports/packages", {"lab": "a\0b"}, files=files)
+
+    assert "Remove the unsupported characters" in get_page_text(response)

@@ -149,3 +149,8 @@ async def test_deleting_a_member_deletes_their_medicines(account, client):
     await client.delete(f"/members/{parent['id']}")
 
     assert await list_items(client, "/medicines") == []
+
+
+@pytest.mark.parametrize("stock", ["0e-70000", "0e999999"])
+async def test_zero_stock_with_an_extreme_exponent_is_stored(account, stock):
+    assert (await create_medicine(account, pillsLeft=stock))["pillsLeft"] == 0

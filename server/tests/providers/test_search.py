@@ -78,3 +78,11 @@ async def test_refusal_names_the_parameter_that_is_out_of_range(client, field, v
     response = await client.get("/providers", params=CENTER | {field: value})
 
     assert (response.status_code, response.json()["params"]["field"]) == (422, field)
+
+
+async def test_tiny_distance_does_not_underflow(client, session):
+    await create_provider(session, lat=0, lng=0)
+
+    [provider] = await list_items(client, "/providers", lat=1e-200, lng=0)
+
+    assert provider["distanceKm"] == 0

@@ -1,5 +1,4 @@
-from sqlalchemy import ForeignKey
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kushal.core.database import Record
@@ -13,4 +12,5 @@ class ImportDraft(Record):
     token_digest: Mapped[str] = mapped_column(ForeignKey("staff_sessions.token_digest", ondelete="CASCADE"), index=True)
     importer_name: Mapped[str]
     content: Mapped[bytes]
-    defaults: Mapped[dict[str, str]] = mapped_column(JSONB)
+    # Not JSONB, which cannot hold a NUL: these values are validated only by the preview.
+    defaults: Mapped[dict[str, str]] = mapped_column(JSON)

@@ -688,7 +688,7 @@ def upgrade() -> None:
         sa.Column("token_digest", sa.Text(), nullable=False),
         sa.Column("importer_name", sa.Text(), nullable=False),
         sa.Column("content", sa.LargeBinary(), nullable=False),
-        sa.Column("defaults", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("defaults", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["token_digest"],
             ["staff_sessions.token_digest"],
