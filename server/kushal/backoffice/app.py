@@ -1,10 +1,10 @@
 """The staff pages. They are a separate application, which keeps them out of the API's OpenAPI document."""
 
-from collections.abc import Awaitable, Callable
-
-from fastapi import Depends, FastAPI, Request, Response
+from fastapi import Depends, FastAPI, Response
 from fastapi.responses import RedirectResponse
 from fastapi.staticfiles import StaticFiles
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kushal.backoffice.context import get_staff_context
 from kushal.backoffice.cookies import ROOT_PATH
@@ -45,11 +45,19 @@ SECURITY_HEADERS = {
 }
 
 
-async def add_security_headers(request: Request, call_next: Callable[[Request], Awaitable[Response]]) -> Response:
-    response = await call_next(request)
-    is_static_file = request.url.path.startswith(f"{ROOT_PATH}/static/")
-    response.headers.update(SECURITY_HEADERS | {"Cache-Control": "no-cache" if is_static_file else "no-store"})
-    return response
+class SecurityHeadersMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        cache_control = "no-cache" if scope["path"].startswith(f"{ROOT_PATH}/static/") else "no-store"
+
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).update(SECURITY_HEADERS | {"Cache-Control": cache_control})
+            await send(message)
+
+        await self.app(scope, receive, send_with_headers)
 
 
 async def redirect_to_start_page() -> Response:
@@ -59,7 +67,7 @@ async def redirect_to_start_page() -> Response:
 def mount_backoffice(app: FastAPI) -> None:
     backoffice = FastAPI(openapi_url=None)
     backoffice.state.runtime = app.state.runtime
-    backoffice.middleware("http")(add_security_headers)
+    backoffice.add_middleware(SecurityHeadersMiddleware)
     register_error_pages(backoffice)
     backoffice.mount("/static", StaticFiles(packages=[("kushal.backoffice", "static")]))
     backoffice.add_api_route("/", redirect_to_start_page)

@@ -4,7 +4,7 @@ import re
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Select, false, func, select
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, false, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.models import User
@@ -30,20 +30,22 @@ STATE_BY_QUEUE = {
     BookingQueue.REPORT_DUE: BookingState.SAMPLE_COLLECTED,
 }
 IS_REFUND_PENDING = Refund.state == RefundState.INITIATED
+
+
+def build_delay_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    return (Booking.state == BookingState.SAMPLE_COLLECTED) & (Booking.report_due_at < now)
+
+
 SELECT_QUEUE_COUNTS = select(
     *(select(func.count()).where(Booking.state == state).label(queue.value) for queue, state in STATE_BY_QUEUE.items()),
     select(func.count()).where(IS_REFUND_PENDING).label(BookingQueue.REFUND_PENDING.value),
+    select(func.count()).where(build_delay_condition(bindparam("now"))).label("delayed"),
 )
-
-
-def build_delay_condition(now: datetime) -> ColumnElement[bool]:
-    return (Booking.state == BookingState.SAMPLE_COLLECTED) & (Booking.report_due_at < now)
 
 
 async def count_queues(session: AsyncSession, *, now: datetime) -> dict[str, int]:
     """Return the length of each queue, and the number of overdue reports as `delayed`."""
-    delayed_count = select(func.count()).where(build_delay_condition(now)).label("delayed")
-    result = await session.execute(SELECT_QUEUE_COUNTS.add_columns(delayed_count))
+    result = await session.execute(SELECT_QUEUE_COUNTS, {"now": now})
     return dict(result.mappings().one())
 
 

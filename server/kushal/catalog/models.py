@@ -68,7 +68,6 @@ class ServiceArea(Base):
     __table_args__ = (
         CheckConstraint("slot_capacity > 0", name="slot_capacity"),
         Index("ix_service_areas_city_centers", "city", postgresql_include=["lat", "lng"]),
-        build_trigram_index("city"),
     )
 
     pincode: Mapped[str] = mapped_column(primary_key=True)

@@ -51,9 +51,9 @@ async def list_saved_locations(session: AsyncSession, *, user_id: UUID) -> list[
 
 
 async def search_cities(session: AsyncSession, *, query: str) -> list[LocationResponse]:
-    rows = await session.execute(
-        SELECT_CITIES.where(ServiceArea.city.icontains(query, autoescape=True)).limit(MAX_CITIES)
-    )
+    # min() makes PostgreSQL match each city once. It would apply a plain condition to each of the city's pincodes.
+    matches_query = func.min(ServiceArea.city).icontains(query, autoescape=True)
+    rows = await session.execute(SELECT_CITIES.having(matches_query).limit(MAX_CITIES))
     return [LocationResponse.model_validate(row) for row in rows]
 
 

@@ -119,3 +119,11 @@ async def test_sign_in_needs_a_csrf_token(browser):
 
 def test_openapi_document_omits_the_back_office(app):
     assert [path for path in app.openapi()["paths"] if "backoffice" in path] == []
+
+
+@pytest.mark.parametrize(("path", "cache_control"), [("sign-in", "no-store"), ("static/theme.css", "no-cache")])
+async def test_responses_forbid_scripts_and_caching(anonymous_client, path, cache_control):
+    headers = (await anonymous_client.get(f"/backoffice/{path}")).headers
+
+    assert "script-src 'none'" in headers["Content-Security-Policy"]
+    assert headers["Cache-Control"] == cache_control

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from sqlalchemy.orm import load_only
 
 from kushal.auth.models import User
 from kushal.backoffice.context import StaffContext, StaffContextDep
@@ -19,6 +20,21 @@ from kushal.staff.audit import SELECT_AUDIT_ENTRIES
 from kushal.staff.models import AuditEntry
 
 router = APIRouter(prefix="/bookings")
+
+LOAD_LISTED_COLUMNS = load_only(
+    Booking.number,
+    Booking.state,
+    Booking.cancel_reason,
+    Booking.amount_paise,
+    Booking.patient_name,
+    Booking.contact_phone,
+    Booking.slot_start,
+    Booking.pincode,
+    Booking.address_line,
+    Booking.collector_name,
+    Booking.report_due_at,
+    raiseload=True,
+)
 
 
 async def _get_booking(context: StaffContext, *, booking_id: UUID) -> Booking:
@@ -40,7 +56,7 @@ async def list_bookings(
     statement = queues.select_search_results(q) if q else queues.select_queue(queue)
     return context.render_page(
         "bookings/list.html",
-        page=await fetch_page(session, statement, page_number=page_number),
+        page=await fetch_page(session, statement.options(LOAD_LISTED_COLUMNS), page_number=page_number),
         selected_queue=None if q else queue,
         counts=await queues.count_queues(session, now=context.now),
     )

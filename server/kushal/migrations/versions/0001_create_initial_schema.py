@@ -114,14 +114,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("pincode", name=op.f("pk_service_areas")),
     )
     op.create_index(
-        op.f("ix_service_areas_city"),
-        "service_areas",
-        ["city"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"city": "gin_trgm_ops"},
-    )
-    op.create_index(
         "ix_service_areas_city_centers", "service_areas", ["city"], unique=False, postgresql_include=["lat", "lng"]
     )
     op.create_table(
@@ -1041,12 +1033,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index("ix_service_areas_city_centers", table_name="service_areas", postgresql_include=["lat", "lng"])
-    op.drop_index(
-        op.f("ix_service_areas_city"),
-        table_name="service_areas",
-        postgresql_using="gin",
-        postgresql_ops={"city": "gin_trgm_ops"},
-    )
     op.drop_table("service_areas")
     op.drop_index(op.f("ix_rate_limit_windows_expires_at"), table_name="rate_limit_windows")
     op.drop_table("rate_limit_windows")
