@@ -23,7 +23,7 @@ test('a user joins and cheers a neighbor, and the button is still filled after a
   await app.pressButton('Join the community')
   await app.fillField('Display name', 'Nisha R.')
   await app.pressButton('Join')
-  await expect(app.getButton('Profile')).toBeVisible()
+  await expect(app.getButton('Community profile')).toBeVisible()
 
   await app.pressButton('Cheer Farah K.')
   await expect(app.getButton('Cheered Farah K.')).toBeVisible()

@@ -19,7 +19,7 @@ test('community of a joined user', async ({ app, page }) => {
   await app.pressButton(/this week$/)
   await captureScreen(page, 'community-cheers')
   await app.pressButton('Back')
-  await app.pressButton('Profile')
+  await app.pressButton('Community profile')
   await app.pressButton('Leave the community')
   await captureScreen(page, 'community-leave')
 })

@@ -24,13 +24,22 @@ it('does not celebrate the tier that the user signed in with', async () => {
   expect(screen.queryByText("You've reached Active")).toBeNull()
 })
 
-it('celebrates a new tier until it is dismissed', async () => {
+async function renderTierChange() {
   const profile = buildCommunityProfile()
   const { queryClient } = await renderWithProfile(profile)
   await screen.findByText('Starter tier')
   Object.assign(profile, { totalPoints: 510, tier: 'Active' })
   await act(() => queryClient.invalidateQueries({ queryKey: ['community', 'profile'] }))
-  await screen.findByText("You've reached Active")
+}
+
+it('celebrates a new tier', async () => {
+  await renderTierChange()
+
+  expect(await screen.findByText("You've reached Active")).toBeOnTheScreen()
+})
+
+it('closes the celebration on Keep going', async () => {
+  await renderTierChange()
 
   await pressButton('Keep going')
 
@@ -46,10 +55,18 @@ it('fills the cheer button in the feed after a cheer on the leaderboard', async 
   expect(await screen.findByRole('button', { name: 'Cheered Farah K.' })).toBeOnTheScreen()
 })
 
-it('asks a user to join before cheering, and suggests only their first name', async () => {
+it('asks a user to join before cheering', async () => {
   await renderWithProfile(buildCommunityProfile({ displayName: null }))
 
   await pressButton('Cheer Farah K.')
+
+  expect(await screen.findByRole('heading', { name: 'Join the community' })).toBeOnTheScreen()
+})
+
+it('suggests only the first name as a display name', async () => {
+  await renderWithProfile(buildCommunityProfile({ displayName: null }))
+
+  await pressButton('Join the community')
 
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Asha')
 })
@@ -62,6 +79,14 @@ it('welcomes the only user of a neighborhood', async () => {
   expect(await screen.findByText("You're the first one here")).toBeOnTheScreen()
 })
 
+it('shows no rank for a user without points this week', async () => {
+  await renderTab('Community', {
+    routes: { 'GET /leaderboards': () => ({ items: [buildLeaderboardRow({ rank: 1, weekPoints: 0 })] }) },
+  })
+
+  expect(await screen.findByText('–')).toBeOnTheScreen()
+})
+
 it('shows progress and the days left after joining a challenge', async () => {
   await renderTab('Community')
 
@@ -72,7 +97,7 @@ it('shows progress and the days left after joining a challenge', async () => {
 
 it('invites a user who left to join again', async () => {
   await renderTab('Community')
-  await pressButton('Profile')
+  await pressButton('Community profile')
   await pressButton('Leave the community')
 
   await pressButton('Yes, leave')

@@ -3,14 +3,17 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen'
 import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { COMMUNITY_QUERY_KEY, type CommunityProfile, useCommunityProfileQuery } from '@/entities/community'
 import { useRootNavigation } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
+import { spacing } from '@/shared/theme'
 import {
   Chip,
   EmptyCard,
   Icon,
+  IconButton,
   QueryFallback,
   Screen,
   ScreenFrame,
@@ -41,11 +44,13 @@ function CommunityHeader({ profile }: { profile: CommunityProfile | undefined })
             leading={<Icon icon={PartyPopper} color="primary" size={16} />}
             onPress={() => navigate('Cheers')}
           />
-          <Chip
-            label={t('community.profileShort')}
-            leading={<Icon icon={UserRoundPen} size={16} />}
-            onPress={() => navigate('CommunityProfile')}
-          />
+          <View style={styles.profileButton}>
+            <IconButton
+              icon={UserRoundPen}
+              accessibilityLabel={t('community.profile')}
+              onPress={() => navigate('CommunityProfile')}
+            />
+          </View>
         </>
       )}
     </TabHeader>
@@ -113,3 +118,7 @@ export function CommunityScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  profileButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+})

@@ -16,7 +16,9 @@ export function LeaderboardRow({ row }: { row: Schemas['LeaderboardRowResponse']
   const styles = useStyles()
   const { colors } = useTheme()
   const { width, fontScale } = useWindowDimensions()
-  const medalColor = row.weekPoints > 0 ? MEDAL_COLORS[row.rank - 1] : undefined
+  // After the weekly reset everyone ties at 0 points, which is not a first place.
+  const isRanked = row.weekPoints > 0
+  const medalColor = isRanked ? MEDAL_COLORS[row.rank - 1] : undefined
   const name = row.isSelf ? t('community.you') : row.displayName
 
   return (
@@ -24,7 +26,7 @@ export function LeaderboardRow({ row }: { row: Schemas['LeaderboardRowResponse']
       <Row accessible flex={1}>
         <Column justify="center" style={[styles.rank, medalColor && { backgroundColor: colors[medalColor] }]}>
           <Text variant="caption" weight="bold" color={medalColor ? 'onMedal' : 'text'} align="center">
-            {row.rank}
+            {isRanked ? row.rank : '–'}
           </Text>
         </Column>
         {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={row.displayName || name} />}

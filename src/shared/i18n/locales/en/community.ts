@@ -1,7 +1,6 @@
 export const community = {
   you: 'You',
   profile: 'Community profile',
-  profileShort: 'Profile',
   sections: { leaderboard: 'Leaderboard', challenges: 'Challenges', feed: 'Feed' },
   tiers: { Starter: 'Starter', Active: 'Active', Achiever: 'Achiever', Champion: 'Champion', Legend: 'Legend' },
   tierName: '{{tier}} tier',

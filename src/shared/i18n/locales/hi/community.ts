@@ -3,7 +3,6 @@ import type { Translation } from '../en'
 export const community: Translation['community'] = {
   you: 'आप',
   profile: 'समुदाय प्रोफ़ाइल',
-  profileShort: 'प्रोफ़ाइल',
   sections: { leaderboard: 'लीडरबोर्ड', challenges: 'चुनौतियाँ', feed: 'हलचल' },
   tiers: { Starter: 'स्टार्टर', Active: 'एक्टिव', Achiever: 'अचीवर', Champion: 'चैंपियन', Legend: 'लेजेंड' },
   tierName: '{{tier}} स्तर',
