@@ -1,3 +1,4 @@
+import { createSelectedMetricStore } from '@/entities/health-sample'
 import { createSeenTierStore } from '@/features/celebrate-tier'
 import { createHealthSyncStore } from '@/features/sync-health'
 import type { Services } from '@/shared/services'
@@ -5,7 +6,11 @@ import type { Services } from '@/shared/services'
 export { HealthEffects } from './HealthEffects'
 
 export function createHealthStores() {
-  return { healthSync: createHealthSyncStore(), seenTier: createSeenTierStore() }
+  return {
+    healthSync: createHealthSyncStore(),
+    seenTier: createSeenTierStore(),
+    selectedMetric: createSelectedMetricStore(),
+  }
 }
 
 export function startHealthEffects({ auth, device }: Services): void {

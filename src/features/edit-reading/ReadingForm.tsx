@@ -37,7 +37,7 @@ function findRefusedField(error: Error | null) {
 interface ReadingFormProps {
   member: Member
   initialMetric: HealthMetric
-  onSaved(): void
+  onSaved(metric: HealthMetric): void
 }
 
 export function ReadingForm({ member, initialMetric, onSaved }: ReadingFormProps) {
@@ -108,7 +108,7 @@ export function ReadingForm({ member, initialMetric, onSaved }: ReadingFormProps
       isDirty={form.formState.isDirty}
       mutation={{ ...addReading, error: findRefusedField(addReading.error) ? null : addReading.error }}
       onSubmit={submit}
-      onSaved={onSaved}
+      onSaved={() => onSaved(metric)}
     >
       <Row wrap role="radiogroup" gap="md">
         {HEALTH_METRICS.map(option => (

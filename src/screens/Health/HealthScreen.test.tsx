@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native'
 
 import { FIXTURE_NOW } from '../../../dev/fixture-server/builders/account'
 import { buildHealthStore } from '../../../test/device/health'
-import { pressButton, renderTab } from '../../../test/renderScreen'
+import { fillField, pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
 
 /** A store that allows only steps and heart rate. */
 function buildGrantedStore(overrides = {}) {
@@ -101,6 +101,18 @@ it('offers no Connect card for another member', async () => {
 
   await screen.findByText('7,670')
   expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull()
+})
+
+it('charts the metric of a reading that was just added', async () => {
+  await renderTab('Health')
+  await pressButton('Add a reading')
+  await pressRadio('Weight')
+  await fillField('Weight (kg)', '61.5')
+
+  await pressButton('Save reading')
+
+  await screen.findByRole('heading', { name: 'Timeline' })
+  expect(screen.getByRole('radio', { name: 'Weight' })).toBeChecked()
 })
 
 it('describes the chart to a screen reader', async () => {

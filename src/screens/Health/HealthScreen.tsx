@@ -2,9 +2,8 @@ import Share2 from 'lucide-react-native/icons/share-2'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { DEFAULT_DAY_COUNT, MetricSelect } from '@/entities/health-sample'
+import { DEFAULT_DAY_COUNT, MetricSelect, useSelectedMetric, useSelectMetric } from '@/entities/health-sample'
 import { MemberMenu, useSelectedMemberQuery } from '@/entities/member'
-import type { HealthMetric } from '@/shared/device'
 import { useRootNavigation } from '@/shared/navigation'
 import { Chip, Icon, ListToolbar, QueryBoundary, ScreenFrame, TabHeader } from '@/shared/ui'
 
@@ -15,7 +14,8 @@ export function HealthScreen() {
   const { t } = useTranslation()
   const { navigate } = useRootNavigation()
   const memberQuery = useSelectedMemberQuery()
-  const [metric, setMetric] = useState<HealthMetric>('steps')
+  const metric = useSelectedMetric()
+  const selectMetric = useSelectMetric()
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT)
 
   return (
@@ -32,7 +32,7 @@ export function HealthScreen() {
       }
     >
       <ListToolbar>
-        <MetricSelect value={metric} onChange={setMetric} />
+        <MetricSelect value={metric} onChange={selectMetric} />
       </ListToolbar>
       <QueryBoundary query={memberQuery}>
         {member => (

@@ -59,7 +59,7 @@ export function Overview({ member, metric, dayCount, onDayCountChange }: Overvie
               <Column align="center" gap="sm" style={styles.emptyChart}>
                 <IconTile {...METRIC_APPEARANCES[metric]} size="large" />
                 <Text variant="label" align="center">
-                  {t('health.emptyChartTitle', { dayCount })}
+                  {t('health.emptyChartTitle', { metric: t(`health.metrics.${metric}`), dayCount })}
                 </Text>
                 <Text color="secondaryText" align="center">
                   {t('health.emptyChartMessage')}

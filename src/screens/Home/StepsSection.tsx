@@ -6,13 +6,14 @@ import {
   type HealthSummary,
   METRIC_APPEARANCES,
   useHealthSummaryQuery,
+  useSelectMetric,
 } from '@/entities/health-sample'
 import type { Member } from '@/entities/member'
 import { useHealthConnection } from '@/features/sync-health'
 import { formatNumber, getIstDate } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
 import { useNow } from '@/shared/services'
-import { Card, Icon, IconTile, ProgressRing, QueryBoundary, RowContent, Text } from '@/shared/ui'
+import { Card, Icon, IconTile, ProgressRing, QueryBoundary, RowContent, Section, Text } from '@/shared/ui'
 
 function TodaySteps({ member, summary }: { member: Member; summary: HealthSummary }) {
   const { t } = useTranslation()
@@ -64,16 +65,25 @@ function TodaySteps({ member, summary }: { member: Member; summary: HealthSummar
 }
 
 export function StepsSection({ member }: { member: Member }) {
+  const { t } = useTranslation()
   const { navigate } = useRootNavigation()
+  const selectMetric = useSelectMetric()
   const summaryQuery = useHealthSummaryQuery({ memberId: member.id, days: DEFAULT_DAY_COUNT, metric: 'steps' })
 
+  function openStepChart() {
+    selectMetric('steps')
+    navigate('Tabs', { screen: 'Health' })
+  }
+
   return (
-    <QueryBoundary isCompact query={summaryQuery}>
-      {summary => (
-        <Card onPress={() => navigate('Tabs', { screen: 'Health' })}>
-          <TodaySteps member={member} summary={summary} />
-        </Card>
-      )}
-    </QueryBoundary>
+    <Section title={t('health.stepCard.title')}>
+      <QueryBoundary isCompact query={summaryQuery}>
+        {summary => (
+          <Card onPress={openStepChart}>
+            <TodaySteps member={member} summary={summary} />
+          </Card>
+        )}
+      </QueryBoundary>
+    </Section>
   )
 }

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next'
 
+import { useSelectMetric } from '@/entities/health-sample'
 import { useSelectedMemberQuery } from '@/entities/member'
 import { ReadingForm } from '@/features/edit-reading'
+import type { HealthMetric } from '@/shared/device'
 import type { RootStackScreenProps } from '@/shared/navigation'
 import { QueryScreen, showToast } from '@/shared/ui'
 
 export function ReadingFormScreen({ route, navigation }: RootStackScreenProps<'ReadingForm'>) {
   const { t } = useTranslation()
   const memberQuery = useSelectedMemberQuery()
+  const selectMetric = useSelectMetric()
 
-  function handleSaved() {
+  function handleSaved(metric: HealthMetric) {
+    selectMetric(metric)
     showToast(t('health.form.saved'))
     navigation.goBack()
   }

@@ -23,7 +23,7 @@ export const health = {
   goalDays: '{{goalDayCount}} of {{dayCount}} days',
   chartDescription:
     '{{metric}} chart. Recorded on {{recordedDayCount}} of the last {{dayCount}} days. Average {{mean}} {{unit}}, minimum {{min}}, maximum {{max}}.',
-  emptyChartTitle: 'Nothing in the last {{dayCount}} days',
+  emptyChartTitle: '{{metric}}: nothing in the last {{dayCount}} days',
   emptyChartMessage: 'Add a reading below to start this chart.',
   timeline: 'Timeline',
   onlyMetric: '{{metric}} only',
@@ -79,6 +79,7 @@ export const health = {
     saved: 'Reading saved',
   },
   stepCard: {
+    title: "Today's steps",
     emptyTitle: 'Count your steps',
     emptyMessage: '{{goal}} a day earn {{points}} points',
     steps: '{{steps}} steps',

@@ -25,7 +25,7 @@ export const health: Translation['health'] = {
   goalDays: '{{dayCount}} में से {{goalDayCount}} दिन',
   chartDescription:
     '{{metric}} का चार्ट। पिछले {{dayCount}} में से {{recordedDayCount}} दिन दर्ज। औसत {{mean}} {{unit}}, न्यूनतम {{min}}, अधिकतम {{max}}।',
-  emptyChartTitle: 'पिछले {{dayCount}} दिनों में कुछ दर्ज नहीं',
+  emptyChartTitle: '{{metric}}: पिछले {{dayCount}} दिनों में कुछ दर्ज नहीं',
   emptyChartMessage: 'यह चार्ट शुरू करने के लिए नीचे रीडिंग जोड़ें।',
   timeline: 'टाइमलाइन',
   onlyMetric: 'सिर्फ़ {{metric}}',
@@ -79,6 +79,7 @@ export const health: Translation['health'] = {
     saved: 'रीडिंग सेव हो गई',
   },
   stepCard: {
+    title: 'आज के कदम',
     emptyTitle: 'अपने कदम गिनें',
     emptyMessage: 'रोज़ {{goal}} कदम पर {{points}} पॉइंट',
     steps: '{{steps}} कदम',
