@@ -32,9 +32,11 @@ export async function startHeadlessApp(
     async refetchQueries() {
       const { api, queryClient } = app.services
       const overrides = { staleTime: 0, retry: false }
-      await queryClient.prefetchQuery({ ...getMedicinesQueryOptions(api), ...overrides })
-      await queryClient.prefetchQuery({ ...getMembersQueryOptions(api), ...overrides })
-      await queryClient.prefetchInfiniteQuery({ ...getUpcomingBookingsQueryOptions(api), ...overrides })
+      await Promise.allSettled([
+        queryClient.query({ ...getMedicinesQueryOptions(api), ...overrides }),
+        queryClient.query({ ...getMembersQueryOptions(api), ...overrides }),
+        queryClient.infiniteQuery({ ...getUpcomingBookingsQueryOptions(api), ...overrides }),
+      ])
       await flushPromises()
     },
 

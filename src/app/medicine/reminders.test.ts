@@ -34,9 +34,17 @@ it('shows one notification per member and minute', async () => {
   ])
 
   expect(app.setClock('11 20:00')).toMatchObject([
-    { title: 'Your 8:00 pm IST dose', body: '2 medicines are due.' },
-    { title: "Madhav's 8:00 pm IST dose", body: '1 medicine is due.' },
+    { title: 'Your 8:00 pm IST dose, 11 Jan', body: '2 medicines are due.' },
+    { title: "Madhav's 8:00 pm IST dose, 11 Jan", body: '1 medicine is due.' },
   ])
+})
+
+it('gives unanswered reminders of different days different titles', async () => {
+  const app = await startHeadlessApp([buildMedicine()])
+
+  const titles = app.setClock('12 20:00').map(({ title }) => title)
+
+  expect(titles).toEqual(['Your 8:00 pm IST dose, 11 Jan', 'Your 8:00 pm IST dose, 12 Jan'])
 })
 
 it('names no medicine or test by default', async () => {

@@ -84,10 +84,10 @@ async function refetchReminderSources({ api, auth, queryClient }: Services): Pro
   if (onlineManager.isOnline() && auth.store.getState().status === 'signedIn') {
     // A retry would wait until the app is in the foreground.
     const overrides = { staleTime: 0, retry: false }
-    await Promise.all([
-      queryClient.prefetchQuery({ ...getMedicinesQueryOptions(api), ...overrides }),
-      queryClient.prefetchQuery({ ...getMembersQueryOptions(api), ...overrides }),
-      queryClient.prefetchInfiniteQuery({ ...getUpcomingBookingsQueryOptions(api), ...overrides }),
+    await Promise.allSettled([
+      queryClient.query({ ...getMedicinesQueryOptions(api), ...overrides }),
+      queryClient.query({ ...getMembersQueryOptions(api), ...overrides }),
+      queryClient.infiniteQuery({ ...getUpcomingBookingsQueryOptions(api), ...overrides }),
     ])
   }
 }

@@ -1,13 +1,15 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import Pause from 'lucide-react-native/icons/pause'
 import { useTranslation } from 'react-i18next'
 
+import { formatClockTime, formatDayInSentence } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Badge, Card, Column, IconLabel, IconTile, Row, RowContent, Text } from '@/shared/ui'
 
 import { getMedicineAppearance, getTimeAppearance } from './appearance'
-import { describeDosage, formatClockTime, listDailyDoses } from './format'
-import { getMedicineStatus, getMedicineTitle, type Medicine } from './medicine'
-import { formatAmount } from './quantity'
+import { describeDosage, listDailyDoses } from './format'
+import { getCourseEndDate, getMedicineStatus, getMedicineTitle, type Medicine } from './medicine'
+import { formatAmount, formatQuantity, METRIC_UNITS } from './quantity'
 
 function StatusLabel({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
@@ -19,7 +21,9 @@ function StatusLabel({ medicine }: { medicine: Medicine }) {
   if (status === 'finished' || medicine.pillsLeft === null) {
     return null
   }
-  const stockText = t('medicine.stockLeft', { stock: formatAmount(medicine.pillsLeft, medicine.unit) })
+  // Without its unit, 30 ml would read as 30 doses.
+  const formatStock = METRIC_UNITS.includes(medicine.unit) ? formatQuantity : formatAmount
+  const stockText = t('medicine.stockLeft', { stock: formatStock(medicine.pillsLeft, medicine.unit) })
   return medicine.needsRefill ? (
     <Badge tone="amber" label={stockText} />
   ) : (
@@ -29,9 +33,28 @@ function StatusLabel({ medicine }: { medicine: Medicine }) {
   )
 }
 
-export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPress(): void }) {
+/** The dose times, or the last day of a finished course. */
+function ScheduleLabels({ medicine }: { medicine: Medicine }) {
+  const { t } = useTranslation()
+  const now = useNow()
+  const endDate = getCourseEndDate(medicine)
   const dailyDoses = listDailyDoses(medicine)
 
+  if (endDate !== null && getMedicineStatus(medicine, now) === 'finished') {
+    return <IconLabel icon={CalendarCheck} label={t('medicine.ended', { day: formatDayInSentence(endDate, now) })} />
+  }
+  return (
+    dailyDoses.length > 0 && (
+      <Row wrap gap="md">
+        {dailyDoses.map(({ time }) => (
+          <IconLabel key={time} icon={getTimeAppearance(time).icon} label={formatClockTime(time)} />
+        ))}
+      </Row>
+    )
+  )
+}
+
+export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPress(): void }) {
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
@@ -42,13 +65,7 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
             subtitle={describeDosage(medicine)}
             trailing={<StatusLabel medicine={medicine} />}
           />
-          {dailyDoses.length > 0 && (
-            <Row wrap gap="md">
-              {dailyDoses.map(({ time }) => (
-                <IconLabel key={time} icon={getTimeAppearance(time).icon} label={formatClockTime(time)} />
-              ))}
-            </Row>
-          )}
+          <ScheduleLabels medicine={medicine} />
         </Column>
       </Row>
     </Card>

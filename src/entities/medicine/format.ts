@@ -1,5 +1,5 @@
 import { i18n } from '@/shared/i18n'
-import { combineIst, formatTime } from '@/shared/lib'
+import { combineIst } from '@/shared/lib'
 
 import type { Dose } from './doses'
 import { ALL_WEEKDAYS, type FoodTiming, getCurrentSchedules, type Medicine } from './medicine'
@@ -8,11 +8,6 @@ import { formatQuantity } from './quantity'
 /** Returns an instant, on an arbitrary date, at which IST clocks show `clockTime` (HH:mm). */
 export function parseClockTime(clockTime: string): Date {
   return combineIst('2000-01-01', clockTime)
-}
-
-/** Formats "20:30" as "8:30 pm". */
-export function formatClockTime(clockTime: string): string {
-  return formatTime(parseClockTime(clockTime))
 }
 
 /** "a, b and c" */

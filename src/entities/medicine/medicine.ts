@@ -15,10 +15,15 @@ export function getCurrentSchedules(medicine: Medicine): Schedule[] {
   return medicine.schedules.filter(schedule => schedule.revision === medicine.revision)
 }
 
+/** Returns the last day of the current schedules, or null if there are none or one has no end. */
+export function getCourseEndDate(medicine: Medicine): string | null {
+  const endDates = getCurrentSchedules(medicine).map(({ endDate }) => endDate)
+  return endDates.includes(null) ? null : (endDates.sort().at(-1) ?? null)
+}
+
 export function getMedicineStatus(medicine: Medicine, now: Date): 'active' | 'paused' | 'finished' {
-  const schedules = getCurrentSchedules(medicine)
-  const today = getIstDate(now)
-  if (schedules.length > 0 && schedules.every(({ endDate }) => endDate !== null && endDate < today)) {
+  const endDate = getCourseEndDate(medicine)
+  if (endDate !== null && endDate < getIstDate(now)) {
     return 'finished'
   }
   return medicine.active ? 'active' : 'paused'

@@ -1,21 +1,63 @@
+import MapPin from 'lucide-react-native/icons/map-pin'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState, IconTile, QueryBoundary, SelectSheet, type SheetProps } from '@/shared/ui'
+import type { Schemas } from '@/shared/api'
+import {
+  Button,
+  Column,
+  EmptyState,
+  IconTile,
+  ListRow,
+  QueryBoundary,
+  type QueryState,
+  SelectSheet,
+  type SheetProps,
+} from '@/shared/ui'
 
 import { PROVIDER_APPEARANCES } from './provider'
-import { MAX_RADIUS_KM, useNearestChemistQuery, useProvidersQuery } from './queries'
+import { MAX_RADIUS_KM, useProvidersQuery } from './queries'
+
+type SavedLocation = Schemas['LocationResponse']
 
 interface PharmacySheetProps extends Pick<SheetProps, 'disclosure'> {
+  locationsQuery: QueryState<SavedLocation[]>
   value: string | undefined
   onChange(pharmacyId: string): void
 }
 
-function OpenPharmacySheet(props: PharmacySheetProps) {
+function LocationList({
+  locations,
+  onSelect,
+}: {
+  locations: SavedLocation[]
+  onSelect(location: SavedLocation): void
+}) {
   const { t } = useTranslation()
-  const nearestQuery = useNearestChemistQuery()
-  const nearest = nearestQuery.data
+
+  return (
+    <Column>
+      {locations.map((location, index) => (
+        <ListRow
+          key={index}
+          title={location.label ?? t('refill.profileLocation')}
+          subtitle={[location.city, location.pincode].filter(Boolean).join(' ')}
+          leading={<IconTile icon={MapPin} tone="blue" />}
+          onPress={() => onSelect(location)}
+        />
+      ))}
+    </Column>
+  )
+}
+
+function OpenPharmacySheet({ locationsQuery, ...sheetProps }: PharmacySheetProps) {
+  const { t } = useTranslation()
+  const [selectedLocation, setSelectedLocation] = useState<SavedLocation>()
+  const locations = locationsQuery.data ?? []
+  const hasLocationChoice = locations.length > 1
+  const center = hasLocationChoice ? selectedLocation : locations[0]
   const chemistsQuery = useProvidersQuery(
-    nearest ? { lat: nearest.lat, lng: nearest.lng, radius: MAX_RADIUS_KM, type: 'chemist' } : undefined,
+    center && { lat: center.lat, lng: center.lng, radius: MAX_RADIUS_KM, type: 'chemist' },
   )
   const options = (chemistsQuery.data ?? []).map(({ id, name, address }) => ({
     value: id,
@@ -24,9 +66,17 @@ function OpenPharmacySheet(props: PharmacySheetProps) {
     leading: <IconTile {...PROVIDER_APPEARANCES.chemist} />,
   }))
 
+  // Both steps render a SelectSheet, so that the sheet stays open between them.
+  if (hasLocationChoice && center === undefined) {
+    return (
+      <SelectSheet {...sheetProps} title={t('refill.chooseLocation')} options={[]}>
+        <LocationList locations={locations} onSelect={setSelectedLocation} />
+      </SelectSheet>
+    )
+  }
   return (
-    <SelectSheet {...props} title={t('refill.choosePharmacy')} options={options}>
-      <QueryBoundary<unknown> query={nearest ? chemistsQuery : nearestQuery}>
+    <SelectSheet {...sheetProps} title={t('refill.choosePharmacy')} options={options}>
+      <QueryBoundary<unknown> query={center ? chemistsQuery : locationsQuery}>
         {() =>
           options.length === 0 && (
             <EmptyState
@@ -37,11 +87,14 @@ function OpenPharmacySheet(props: PharmacySheetProps) {
           )
         }
       </QueryBoundary>
+      {hasLocationChoice && (
+        <Button variant="tonal" label={t('refill.changeLocation')} onPress={() => setSelectedLocation(undefined)} />
+      )}
     </SelectSheet>
   )
 }
 
-/** Picks one of the verified chemists near the profile's pincode. It fetches only while it is open. */
+/** Picks a verified chemist near a saved location, and first asks which location if there are several. */
 export function PharmacySheet(props: PharmacySheetProps) {
   return props.disclosure.isOpen && <OpenPharmacySheet {...props} />
 }

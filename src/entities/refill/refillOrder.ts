@@ -7,3 +7,8 @@ export function getRefillStatus(order: RefillOrder): RefillOrder['state'] | 'dec
   if (order.isDeclined) return 'declined'
   return order.state === 'ready' && order.closedAt !== null ? 'stocked' : order.state
 }
+
+/** An order stays open until it is cancelled or added to stock. */
+export function isOrderOpen(order: RefillOrder): boolean {
+  return order.closedAt === null
+}

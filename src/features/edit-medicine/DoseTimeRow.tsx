@@ -4,15 +4,8 @@ import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { TextInput } from 'react-native'
 
-import {
-  type DoseUnit,
-  formatAmount,
-  formatClockTime,
-  getTimeAppearance,
-  parseClockTime,
-  parseQuantity,
-} from '@/entities/medicine'
-import { toIst, useDisclosure } from '@/shared/lib'
+import { type DoseUnit, formatAmount, getTimeAppearance, parseClockTime, parseQuantity } from '@/entities/medicine'
+import { formatClockTime, toIst, useDisclosure } from '@/shared/lib'
 import { createStylesHook, MIN_TOUCH_TARGET, spacing, typography } from '@/shared/theme'
 import { DateTimePicker, IconButton, IconTile, Row, Text, Touchable } from '@/shared/ui'
 

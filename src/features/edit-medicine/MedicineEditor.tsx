@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 
 import { type Medicine, type MedicineDraft, parseQuantity } from '@/entities/medicine'
 import type { Member } from '@/entities/member'
-import { useNearestChemistQuery } from '@/entities/provider'
 import { getIstDate } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Badge, FormScreen, StackHeader, useAndroidBackButton } from '@/shared/ui'
@@ -19,6 +18,7 @@ import {
 } from './formValues'
 import { useSaveMedicineMutation } from './mutations'
 import { ScheduleStep } from './ScheduleStep'
+import { useDefaultPharmacyId } from './useDefaultPharmacyId'
 import { validateMedicineForm } from './validation'
 
 function AndroidBackHandler({ onBack }: { onBack(): void }) {
@@ -47,9 +47,7 @@ export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved
   const isScheduled = useWatch({ control: form.control, name: 'isScheduled' })
   const firstStep = defaultValues.name !== '' && defaultValues.form !== null ? 'schedule' : 'details'
   const [step, setStep] = useState(firstStep)
-  const nearestChemistId = useNearestChemistQuery().data?.id ?? null
-  // A medicine without a pharmacy follows the member's. With neither, the nearest keeps the first refill to one tap.
-  const defaultPharmacyId = medicine?.pharmacyId ?? (member.pharmacyId === null ? nearestChemistId : null)
+  const defaultPharmacyId = useDefaultPharmacyId(member, medicine)
   const saveMedicine = useSaveMedicineMutation(member.id, medicine?.id)
   const showDetails = () => setStep('details')
   const showOtherStep = step === 'details' ? submitDetails : showDetails

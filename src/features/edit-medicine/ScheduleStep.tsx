@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off'
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { getMedicineAppearance, getMedicineTitle, type Medicine } from '@/entities/medicine'
 import { getFirstName, type Member } from '@/entities/member'
@@ -12,6 +13,7 @@ import {
   IconTile,
   ListRow,
   Notice,
+  PickerField,
   SegmentedControl,
   SelectSheet,
   Text,
@@ -24,7 +26,10 @@ import { ScheduleSummary } from './ScheduleSummary'
 import { useFormField } from './useFormField'
 import { WeekdaysSection } from './WeekdaysSection'
 
-function UnitMenu() {
+/** Below this width, the medicine's name needs the unit chip's space. */
+const MIN_WIDTH_FOR_UNIT_CHIP = 360
+
+function UnitMenu({ variant }: { variant: 'chip' | 'field' }) {
   const { t } = useTranslation()
   const unit = useFormField('unit')
   const sheet = useDisclosure()
@@ -32,12 +37,16 @@ function UnitMenu() {
 
   return (
     <>
-      <Chip
-        hasMenu
-        label={labels[unit.value]}
-        accessibilityLabel={`${t('schedule.unit')}: ${labels[unit.value]}`}
-        onPress={sheet.open}
-      />
+      {variant === 'field' ? (
+        <PickerField label={t('schedule.unit')} valueText={labels[unit.value]} onPress={sheet.open} />
+      ) : (
+        <Chip
+          hasMenu
+          label={labels[unit.value]}
+          accessibilityLabel={`${t('schedule.unit')}: ${labels[unit.value]}`}
+          onPress={sheet.open}
+        />
+      )}
       <SelectSheet
         disclosure={sheet}
         title={t('schedule.unit')}
@@ -60,6 +69,8 @@ export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepPr
   const { control, getValues } = useFormContext<MedicineFormValues>()
   const isScheduled = useFormField('isScheduled')
   const unit = useFormField('unit').value
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_UNIT_CHIP
 
   return (
     <Column gap="md">
@@ -77,7 +88,7 @@ export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepPr
           leading={
             <IconTile {...getMedicineAppearance({ name: getValues('name'), form: getValues('form') ?? 'other' })} />
           }
-          action={<UnitMenu />}
+          action={!isNarrow && <UnitMenu variant="chip" />}
           onPress={onEditDetails}
         />
         <SegmentedControl
@@ -89,6 +100,7 @@ export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepPr
           onChange={isScheduled.setValue}
         />
       </Column>
+      {isNarrow && <UnitMenu variant="field" />}
       {isScheduled.value ? (
         <>
           <DoseTimesSection />

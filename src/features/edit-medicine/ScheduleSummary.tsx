@@ -8,7 +8,6 @@ import {
   appendFoodTiming,
   type Dose,
   findNextDueTime,
-  formatClockTime,
   formatList,
   formatQuantity,
   formatWeekdays,
@@ -17,7 +16,7 @@ import {
   useDoses,
 } from '@/entities/medicine'
 import { i18n } from '@/shared/i18n'
-import { formatDayAndMonth, formatDayInSentence, formatTime, getIstDate } from '@/shared/lib'
+import { formatClockTime, formatDayAndMonth, formatDayInSentence, formatTime, getIstDate } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Notice } from '@/shared/ui'
 
@@ -66,10 +65,10 @@ export function ScheduleSummary({ medicine }: { medicine: Medicine | undefined }
     isDeferred ? today.endMs : now.getTime() + 1,
   )
 
-  function describeFirstReminder(): string {
+  function describeNextReminder(): string {
     if (medicine?.active === false) return t('medicine.pausedMessage')
     if (nextDueAtMs === null) return t('schedule.noUpcomingDose')
-    return t('schedule.firstReminder', { day: formatDayInSentence(nextDueAtMs, now), time: formatTime(nextDueAtMs) })
+    return t('schedule.nextReminder', { day: formatDayInSentence(nextDueAtMs, now), time: formatTime(nextDueAtMs) })
   }
 
   return (
@@ -82,7 +81,7 @@ export function ScheduleSummary({ medicine }: { medicine: Medicine | undefined }
           message={t('schedule.startsTomorrowMessage')}
         />
       )}
-      <Notice icon={Bell} tone="green" title={describeSchedules(schedules, values)} message={describeFirstReminder()} />
+      <Notice icon={Bell} tone="green" title={describeSchedules(schedules, values)} message={describeNextReminder()} />
     </>
   )
 }

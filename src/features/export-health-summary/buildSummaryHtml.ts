@@ -9,7 +9,6 @@ import {
 } from '@/entities/health-sample'
 import {
   appendFoodTiming,
-  formatClockTime,
   formatQuantity,
   formatWeekdays,
   getCurrentSchedules,
@@ -20,7 +19,7 @@ import {
 import type { Member } from '@/entities/member'
 import type { Schemas } from '@/shared/api'
 import { i18n } from '@/shared/i18n'
-import { formatFullDate, formatNumber } from '@/shared/lib'
+import { formatClockTime, formatFullDate, formatNumber } from '@/shared/lib'
 import { lightTheme } from '@/shared/theme'
 
 import { buildChartSvg } from './buildChartSvg'

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { useSavedLocationsQuery } from '@/entities/address'
 import type { Medicine } from '@/entities/medicine'
 import { PharmacySheet } from '@/entities/provider'
 import { useDisclosure } from '@/shared/lib'
@@ -12,6 +13,7 @@ export function RefillButton({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
   const { needsPharmacy } = useRefillOffer(medicine)
   const pharmacySheet = useDisclosure()
+  const locationsQuery = useSavedLocationsQuery()
   const createRefill = useCreateRefillMutation(medicine.id)
   const orderRefill = (pharmacyId: string | null) => createRefill.mutate(pharmacyId, { onError: showErrorToast })
 
@@ -24,7 +26,12 @@ export function RefillButton({ medicine }: { medicine: Medicine }) {
         isPending={createRefill.isPending}
         onPress={needsPharmacy ? pharmacySheet.open : () => orderRefill(null)}
       />
-      <PharmacySheet disclosure={pharmacySheet} value={undefined} onChange={orderRefill} />
+      <PharmacySheet
+        disclosure={pharmacySheet}
+        locationsQuery={locationsQuery}
+        value={undefined}
+        onChange={orderRefill}
+      />
     </>
   )
 }

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
 
 import { formatQuantity, getMedicineTitle, type Medicine } from '@/entities/medicine'
-import { useRefillOrderQuery } from '@/entities/refill'
+import { isOrderOpen, useRefillOrderQuery } from '@/entities/refill'
 import { useRootNavigation } from '@/shared/navigation'
 import { Notice } from '@/shared/ui'
 
@@ -33,7 +33,7 @@ export function RefillNotice({ medicine }: { medicine: Medicine }) {
   const { navigate } = useRootNavigation()
   const order = useRefillOrderQuery(medicine.id).data
 
-  if (order?.closedAt !== null) {
+  if (!order || !isOrderOpen(order)) {
     return medicine.needsRefill && <RefillPrompt medicine={medicine} wasDeclined={order?.isDeclined ?? false} />
   }
   const isReady = order.state === 'ready'

@@ -2,7 +2,7 @@ import { describeDose, getMedicineTitle, SNOOZE_MINUTES } from '@/entities/medic
 import { getFirstName, type Member } from '@/entities/member'
 import type { LocalNotification, NotificationOptions, Notifications } from '@/shared/device'
 import { i18n } from '@/shared/i18n'
-import { formatTime } from '@/shared/lib'
+import { formatDayAndMonth, formatTime } from '@/shared/lib'
 
 import type { Reminder } from './planReminders'
 
@@ -16,11 +16,13 @@ function getText(reminder: Reminder, { members, showsNames }: ContentOptions): {
     case 'dose': {
       const member = members.find(({ id }) => id === reminder.memberId)
       const time = formatTime(reminder.dueAtMs)
+      // Unanswered reminders stay in the tray, where only the date tells yesterday's from today's.
+      const date = formatDayAndMonth(reminder.dueAtMs)
       return {
         title:
           member === undefined || member.isSelf
-            ? i18n.t('reminder.doseTitle', { time })
-            : i18n.t('reminder.memberDoseTitle', { time, name: getFirstName(member.name) }),
+            ? i18n.t('reminder.doseTitle', { time, date })
+            : i18n.t('reminder.memberDoseTitle', { time, date, name: getFirstName(member.name) }),
         body: showsNames
           ? reminder.doses.map(dose => `${getMedicineTitle(dose.medicine)}: ${describeDose(dose)}`).join('; ')
           : i18n.t('reminder.doseBody', { count: reminder.doses.length }),

@@ -46,6 +46,12 @@ it('flags a dose that is due for another member', async () => {
   expect(await screen.findByText('1 due')).toBeOnTheScreen()
 })
 
+it('prompts a refill when stock is low', async () => {
+  await renderTab('Home', { routes: createMedicineRoutes([buildMedicine({ pillsLeft: 5, needsRefill: true })]) })
+
+  expect(await screen.findByText('Telma 40: 5 tablets left')).toBeOnTheScreen()
+})
+
 it('shows a log that the server refused', async () => {
   await renderDueDose({ routes: { 'PUT /dose-logs': () => buildRefusal(422, 'dose_not_scheduled', 'No such dose.') } })
 

@@ -14,6 +14,7 @@ import {
 import type { Member } from '@/entities/member'
 import { AddMedicineSheet } from '@/features/edit-medicine'
 import { DoseList, RefusedDoseNotices } from '@/features/log-dose'
+import { RefillNotice } from '@/features/order-refill'
 import { ReminderWarning } from '@/features/sync-reminders'
 import { formatDayInSentence, formatTime, getIstDate, useDisclosure } from '@/shared/lib'
 import { useNow } from '@/shared/services'
@@ -78,6 +79,9 @@ export function TodayDosesSection({ member }: { member: Member }) {
           return doses.length === 0 ? <NoDosesCard medicines={medicines} /> : <DoseList doses={doses} />
         }}
       </QueryBoundary>
+      {medicinesQuery.data?.map(medicine => (
+        <RefillNotice key={medicine.id} medicine={medicine} />
+      ))}
     </Section>
   )
 }

@@ -5,7 +5,6 @@ import Pause from 'lucide-react-native/icons/pause'
 import { useTranslation } from 'react-i18next'
 
 import {
-  formatClockTime,
   formatQuantity,
   formatWeekdays,
   getCurrentSchedules,
@@ -15,7 +14,7 @@ import {
   type Medicine,
   type Schedule,
 } from '@/entities/medicine'
-import { formatDayInSentence, getIstDate } from '@/shared/lib'
+import { formatClockTime, formatDayInSentence, getIstDate } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { IconTile, ListCard, ListRow, Notice, Section, Text } from '@/shared/ui'
 

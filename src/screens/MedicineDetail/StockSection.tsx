@@ -2,8 +2,8 @@ import Package from 'lucide-react-native/icons/package'
 import Store from 'lucide-react-native/icons/store'
 import { useTranslation } from 'react-i18next'
 
-import { formatQuantity, type Medicine } from '@/entities/medicine'
-import { getRefillStatus, useRefillOrderQuery } from '@/entities/refill'
+import { formatQuantity, getMedicineStatus, type Medicine } from '@/entities/medicine'
+import { getRefillStatus, isOrderOpen, useRefillOrderQuery } from '@/entities/refill'
 import { RefillButton, useRefillOffer } from '@/features/order-refill'
 import { formatDay } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
@@ -16,7 +16,7 @@ export function StockSection({ medicine }: { medicine: Medicine }) {
   const now = useNow()
   const order = useRefillOrderQuery(medicine.id).data
   const offer = useRefillOffer(medicine)
-  const canOrder = order?.closedAt !== null
+  const canOrder = !(order && isOrderOpen(order)) && getMedicineStatus(medicine, now) !== 'finished'
 
   return (
     <Section title={t('refill.stock')}>

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 
 import { buildMedicine, buildSchedule } from '../../../dev/fixture-server/builders/medicine'
-import { buildChemist } from '../../../dev/fixture-server/builders/provider'
+import { buildChemist, buildLocation } from '../../../dev/fixture-server/builders/provider'
+import { buildPage } from '../../../dev/fixture-server/createFixtureApp'
 import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicine'
 import { fillField, pressButton, pressRadio, renderScreen } from '../../../test/renderScreen'
 
@@ -13,7 +15,7 @@ const DRAFT = {
 }
 
 /** Opens the editor, and returns the services and the bodies of the save requests. */
-async function renderEditor(params, medicines = []) {
+async function renderEditor(params, medicines = [], routes = {}) {
   const savedBodies = []
   function saveMedicine({ body }) {
     savedBodies.push(body)
@@ -25,6 +27,7 @@ async function renderEditor(params, medicines = []) {
       ...createMedicineRoutes(medicines),
       'POST /medicines': saveMedicine,
       'PUT /medicines/{medicine_id}': saveMedicine,
+      ...routes,
     },
   })
   return { services, savedBodies }
@@ -77,6 +80,28 @@ it('clears the default dose when the form changes to syrup', async () => {
   expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
 })
 
+it('clears a dose in units when the form changes to tablet', async () => {
+  await renderEditor({ drafts: [{ ...DRAFT, form: 'injection', doses: [{ time: '08:00', quantity: 14 }] }] })
+  await pressButton(/^Glycomet/)
+
+  await pressRadio('Tablet')
+  await pressButton('Continue')
+
+  expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
+})
+
+describe('on a narrow screen', () => {
+  const defaultSize = Dimensions.get('window')
+  beforeAll(() => Dimensions.set({ screen: defaultSize, window: { ...defaultSize, width: 320, fontScale: 1 } }))
+  afterAll(() => Dimensions.set({ screen: defaultSize, window: defaultSize }))
+
+  it('gives the unit a field of its own', async () => {
+    await renderEditor({ drafts: [DRAFT] })
+
+    expect(await screen.findByText('Dose unit')).toBeOnTheScreen()
+  })
+})
+
 it('counts the first day in the duration of a draft', async () => {
   await renderEditor({ drafts: [{ ...DRAFT, durationDays: 5 }] })
 
@@ -106,6 +131,28 @@ it('preselects the nearest chemist', async () => {
   await saveForm()
 
   expect(savedBodies[0].pharmacyId).toBe(buildChemist().id)
+})
+
+it("preselects the pharmacy of the member's latest medicine", async () => {
+  const { savedBodies } = await renderEditor({ drafts: [DRAFT] }, [buildMedicine({ pharmacyId: 'chemist-delhi' })])
+
+  await saveForm()
+
+  expect(savedBodies[0].pharmacyId).toBe('chemist-delhi')
+})
+
+it('lists the chemists near a saved address in another city', async () => {
+  const location = buildLocation({ label: "Papa's flat", city: 'Delhi', lat: 28.6, lng: 77.2 })
+  await renderEditor({}, [], {
+    'GET /saved-locations': () => ({ items: [buildLocation(), location] }),
+    'GET /providers': ({ params }) =>
+      buildPage(Number(params.lat) === location.lat ? [buildChemist({ name: 'Lajpat Medicos' })] : []),
+  })
+  await pressButton(buildChemist().name)
+
+  await pressButton(/^Papa's flat/)
+
+  expect(await screen.findByRole('radio', { name: /Lajpat Medicos/ })).toBeOnTheScreen()
 })
 
 it('asks for the notification permission at the first save', async () => {

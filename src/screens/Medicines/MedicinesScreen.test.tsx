@@ -43,6 +43,18 @@ it('moves a finished course to Past', async () => {
   expect(await screen.findByRole('heading', { name: 'Past' })).toBeOnTheScreen()
 })
 
+it('shows the last day of a finished course', async () => {
+  await renderMedicine({ schedules: [buildSchedule({ startDate: '2027-01-05', endDate: '2027-01-09' })] })
+
+  expect(await screen.findByText('Ended Sat, 9 Jan')).toBeOnTheScreen()
+})
+
+it("names the unit of a syrup's stock", async () => {
+  await renderMedicine({ form: 'syrup', unit: 'ml', pillsLeft: 30 })
+
+  expect(await screen.findByText('30 ml left')).toBeOnTheScreen()
+})
+
 it('offers Retry when the medicines cannot be loaded', async () => {
   await renderMedicine({}, { 'GET /medicines': () => new Response(null, { status: 503 }) })
 

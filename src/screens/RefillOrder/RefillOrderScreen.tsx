@@ -11,7 +11,7 @@ import {
   useMedicinesQuery,
 } from '@/entities/medicine'
 import { PROVIDER_APPEARANCES } from '@/entities/provider'
-import { getRefillStatus, type RefillOrder, useRefillOrderQuery } from '@/entities/refill'
+import { getRefillStatus, isOrderOpen, type RefillOrder, useRefillOrderQuery } from '@/entities/refill'
 import { RefillOrderActions } from '@/features/order-refill'
 import { formatDayAndTime, listKeys } from '@/shared/lib'
 import type { RootStackScreenProps } from '@/shared/navigation'
@@ -51,7 +51,7 @@ function OrderProgress({ order }: { order: RefillOrder }) {
   return (
     <>
       <Timeline steps={steps} />
-      {order.closedAt === null && <IconLabel icon={Info} label={t('refill.pickupHint')} />}
+      {isOrderOpen(order) && <IconLabel icon={Info} label={t('refill.pickupHint')} />}
     </>
   )
 }
@@ -94,7 +94,7 @@ export function RefillOrderScreen({ route }: RootStackScreenProps<'RefillOrder'>
                 <Text color="secondaryText">{order.code}</Text>
               </StackHeader>
             }
-            footer={order.closedAt === null && <RefillOrderActions order={order} />}
+            footer={isOrderOpen(order) && <RefillOrderActions order={order} />}
             onRefresh={screenQuery.refetch}
           >
             <OrderSummary order={order} medicine={medicine} />

@@ -21,6 +21,7 @@ export const medicine = {
   resume: 'Resume',
   paused: 'Paused',
   pausedMessage: 'No reminders ring until you resume it.',
+  ended: 'Ended {{day}}',
   finished: 'Course finished',
   finishedMessage: 'Edit the dates to start it again.',
   deleteMessage: 'Its reminders, dose history and refill orders will be erased. To keep the history, pause it instead.',

@@ -7,7 +7,10 @@ export const refill = {
   lastOrderDeclined: "The last order couldn't be filled.",
   pharmacy: 'Pharmacy for refills',
   choosePharmacy: 'Choose a pharmacy',
-  noPharmacyTitle: 'No chemist near your pincode yet',
+  chooseLocation: 'Near which address?',
+  changeLocation: 'Try another address',
+  profileLocation: 'Your area',
+  noPharmacyTitle: 'No chemist in this area yet',
   noPharmacyMessage: 'Find one in Nearby and set it as your pharmacy.',
   orderTitle: 'Refill order',
   statuses: {

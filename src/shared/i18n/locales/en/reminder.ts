@@ -1,7 +1,7 @@
 export const reminder = {
   channelName: 'Reminders',
-  doseTitle: 'Your {{time}} IST dose',
-  memberDoseTitle: "{{name}}'s {{time}} IST dose",
+  doseTitle: 'Your {{time}} IST dose, {{date}}',
+  memberDoseTitle: "{{name}}'s {{time}} IST dose, {{date}}",
   doseBody_one: '{{count}} medicine is due.',
   doseBody_other: '{{count}} medicines are due.',
   fastingTitle: 'Fasting starts now for {{name}}',

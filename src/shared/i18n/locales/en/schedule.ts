@@ -39,7 +39,7 @@ export const schedule = {
   doseAtTimes: '{{dose}} at {{times}}',
   onDays: 'on {{days}}',
   until: 'until {{date}}',
-  firstReminder: 'Next reminder {{day}} at {{time}}.',
+  nextReminder: 'Next reminder {{day}} at {{time}}.',
   noUpcomingDose: 'No dose is coming up.',
   startsTomorrowTitle: 'The new times start tomorrow',
   startsTomorrowMessage: 'Today keeps its old times and doses, so nothing is taken twice.',

@@ -23,6 +23,7 @@ export const medicine: Translation['medicine'] = {
   resume: 'फिर शुरू करें',
   paused: 'रुकी हुई',
   pausedMessage: 'फिर शुरू करने तक कोई रिमाइंडर नहीं बजेगा।',
+  ended: 'आखिरी दिन {{day}} था',
   finished: 'कोर्स पूरा हुआ',
   finishedMessage: 'फिर शुरू करने के लिए तारीखें बदलें।',
   deleteMessage: 'इसके रिमाइंडर, खुराकों का इतिहास और रीफ़िल ऑर्डर मिट जाएँगे। इतिहास रखना हो तो इसे रोक दें।',

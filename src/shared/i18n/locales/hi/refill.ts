@@ -9,7 +9,10 @@ export const refill: Translation['refill'] = {
   lastOrderDeclined: 'पिछला ऑर्डर पूरा नहीं हो सका।',
   pharmacy: 'रीफ़िल के लिए दवा की दुकान',
   choosePharmacy: 'दवा की दुकान चुनें',
-  noPharmacyTitle: 'आपके पिनकोड के पास अभी कोई केमिस्ट नहीं',
+  chooseLocation: 'किस पते के पास?',
+  changeLocation: 'दूसरा पता चुनें',
+  profileLocation: 'आपका इलाका',
+  noPharmacyTitle: 'इस इलाके में अभी कोई केमिस्ट नहीं',
   noPharmacyMessage: 'आस-पास में कोई केमिस्ट खोजें और उसे अपनी दुकान बनाएँ।',
   orderTitle: 'रीफ़िल ऑर्डर',
   statuses: {

@@ -2,8 +2,8 @@ import type { Translation } from '../en'
 
 export const reminder: Translation['reminder'] = {
   channelName: 'रिमाइंडर',
-  doseTitle: 'आपकी {{time}} IST की खुराक',
-  memberDoseTitle: '{{name}} की {{time}} IST की खुराक',
+  doseTitle: 'आपकी {{time}} IST की खुराक, {{date}}',
+  memberDoseTitle: '{{name}} की {{time}} IST की खुराक, {{date}}',
   doseBody_one: '{{count}} दवा लेनी है।',
   doseBody_other: '{{count}} दवाएँ लेनी हैं।',
   fastingTitle: '{{name}} को अब से खाली पेट रहना है',

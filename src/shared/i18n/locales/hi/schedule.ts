@@ -41,7 +41,7 @@ export const schedule: Translation['schedule'] = {
   doseAtTimes: '{{times}} पर {{dose}}',
   onDays: '{{days}} को',
   until: '{{date}} तक',
-  firstReminder: 'अगला रिमाइंडर {{day}} {{time}} पर।',
+  nextReminder: 'अगला रिमाइंडर {{day}} {{time}} पर।',
   noUpcomingDose: 'आगे कोई खुराक नहीं है।',
   startsTomorrowTitle: 'नए समय कल से लागू होंगे',
   startsTomorrowMessage: 'आज पुराने समय और खुराक ही रहेंगे, ताकि कोई खुराक दो बार न हो।',

@@ -1,0 +1,13 @@
+import { type Medicine, useMedicinesQuery } from '@/entities/medicine'
+import type { Member } from '@/entities/member'
+import { useNearestChemistQuery } from '@/entities/provider'
+
+/** Returns the pharmacy to save unless the user picks one. A medicine saved with null follows the member's pharmacy. */
+export function useDefaultPharmacyId(member: Member, medicine: Medicine | undefined): string | null {
+  const { data: memberMedicines = [] } = useMedicinesQuery(member.id)
+  const nearestChemist = useNearestChemistQuery().data
+  // The nearest chemist is near the account holder, and the member may live in another city.
+  const suggestedId = memberMedicines.flatMap(({ pharmacyId }) => pharmacyId ?? []).at(-1) ?? nearestChemist?.id ?? null
+
+  return medicine?.pharmacyId ?? (member.pharmacyId === null ? suggestedId : null)
+}
