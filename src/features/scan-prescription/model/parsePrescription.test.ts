@@ -27,6 +27,8 @@ describe('name, strength and form', () => {
     ['Inj Lantus 10 units at bedtime', 'Lantus', null, 'injection'],
     ['Refresh Tears eye drops QID', 'Refresh Tears', null, 'drops'],
     ['| 1 | Azithral 250 | 1-0-0 | 3 days |', 'Azithral', '250', null],
+    ['Tab Calcium with Vitamin D3 500 mg', 'Calcium with Vitamin D3', '500 mg', 'tablet'],
+    ['Cap Sleep Well HS', 'Sleep Well', null, 'capsule'],
     ['Tab A to Z NS OD', 'A to Z NS', null, 'tablet'],
   ])('reads "%s"', (line, name, strength, form) => {
     expect(parseOne(line)).toMatchObject({ name, strength, form })
@@ -51,6 +53,8 @@ describe('times', () => {
     ['once daily at bedtime', ['21:00']],
     ['after lunch and dinner', ['14:00', '21:00']],
     ['every 8 hours', ['06:00', '14:00', '22:00']],
+    ['every morning, avoid milk at night', ['08:00']],
+    ['OD. Come back on Monday', ['08:00']],
     ['at 7:30 am', ['07:30']],
     ['twice a day for a week', ['08:00', '21:00']],
   ])('reads "%s"', (directions, expected) => {
@@ -67,6 +71,7 @@ describe('times', () => {
   it.each([
     'SOS',
     'TDS if needed',
+    '8 hourly if fever',
     '1-0-1 TDS',
     'BD for 3 days then OD',
     'OD on alternate days',
@@ -109,6 +114,7 @@ describe('other directions', () => {
   it('reads directions on the following lines', () => {
     expect(parseOne('Rx', 'Velmotrin', '20 mg', '1-0-0', 'On an empty stomach', '10 days')).toMatchObject({
       times: ['08:00'],
+      strength: '20 mg',
       foodTiming: 'before_food',
       durationDays: 10,
     })

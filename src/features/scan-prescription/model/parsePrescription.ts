@@ -4,9 +4,10 @@ import { readDurationDays, readFoodTiming } from './readCourse'
 import { type DoseUnit, readDose } from './readDose'
 import { type Frequency, readFrequency } from './readFrequency'
 import { findForm } from './readHeading'
+import { readStrength } from './readStrength'
 import { splitLines } from './splitLines'
 import type { MedicineForm } from './vocabulary/forms'
-import { BILL_PATTERN, LAB_REPORT_PATTERN } from './vocabulary/labels'
+import { ADVICE_CLAUSE_PATTERN, BILL_PATTERN, LAB_REPORT_PATTERN } from './vocabulary/labels'
 
 const MIN_DOCUMENT_KEYWORDS = 2
 
@@ -27,9 +28,16 @@ export interface ParsedMedicine extends Pick<Frequency, 'recurrence' | 'times'> 
   sourceText: string
 }
 
+/** Reads a line that holds nothing but a strength, as in "Strength: 500 mg". */
+function readStrengthLine(line: string): string | null {
+  const reading = readStrength(line.replace(/^(strength|dose|dosage)\b/i, ''))
+  return reading?.hasUnit && reading.remainder === '' ? reading.strength : null
+}
+
 function parseEntry({ line, heading, detailLines }: Entry): ParsedMedicine {
-  const { name, strength } = heading
-  const directions = [heading.directions, ...detailLines].join(' ; ').toLowerCase()
+  const { name } = heading
+  const strength = heading.strength ?? readStrengthLine(detailLines[0] ?? '')
+  const directions = [heading.directions, ...detailLines].join(' ; ').toLowerCase().replace(ADVICE_CLAUSE_PATTERN, '')
   const { recurrence, times, doses, weekdays = [] } = readFrequency(directions)
   const dose = readDose(directions)
   const form = heading.form ?? findForm(directions)

@@ -1,7 +1,7 @@
 /** "1", "2.5", "1/2", "½" or "1½" */
 export const AMOUNT = String.raw`(?:1/[24]|\d?[½¼]|\d{1,2}(?:\.\d{1,2})?)`
 
-export type DoseUnit = 'tablet' | 'capsule' | 'ml' | 'drop' | 'puff' | 'unit' | 'sachet'
+export type DoseUnit = 'tablet' | 'capsule' | 'ml' | 'teaspoon' | 'drop' | 'puff' | 'unit' | 'sachet'
 
 const AMOUNT_BY_WORD: Record<string, number> = { half: 0.5, one: 1, two: 2, '1/2': 0.5, '1/4': 0.25 }
 
@@ -9,6 +9,7 @@ const UNIT_PATTERNS: [DoseUnit, string][] = [
   ['tablet', 'tab(?:let)?s?'],
   ['capsule', 'cap(?:sule)?s?'],
   ['ml', 'ml'],
+  ['teaspoon', 'tsp|tsf|teaspoons?'],
   ['drop', 'drops?'],
   ['puff', 'puffs?'],
   ['unit', 'u|units?'],
@@ -16,7 +17,16 @@ const UNIT_PATTERNS: [DoseUnit, string][] = [
 ]
 
 // A larger number is the quantity to buy or the size of the bottle.
-const MAX_DOSES: Record<DoseUnit, number> = { tablet: 2, capsule: 2, ml: 20, drop: 10, puff: 4, unit: 80, sachet: 2 }
+const MAX_DOSES: Record<DoseUnit, number> = {
+  tablet: 2,
+  capsule: 2,
+  ml: 20,
+  teaspoon: 4,
+  drop: 10,
+  puff: 4,
+  unit: 80,
+  sachet: 2,
+}
 
 export function parseAmount(text: string): number {
   return AMOUNT_BY_WORD[text] ?? Number(text.replace('½', '.5').replace('¼', '.25'))

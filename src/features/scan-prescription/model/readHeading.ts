@@ -58,23 +58,27 @@ function isNameWord(word: string): boolean {
   return startsLikeName && !isDosePattern && !endsName
 }
 
+/** True for the joining word of "A to Z" or "Calcium with Vitamin D3", which would otherwise begin the directions. */
+function joinsName(previousWords: string[], word: string, nextToken = ''): boolean {
+  return /^[a-z] to | with (vit|calcium|folic|iron|zinc)/i.test([...previousWords, word, nextToken].slice(-3).join(' '))
+}
+
 function readName(text: string): { name: string; remainder: string } | null {
   const tokens = text.split(' ')
   const words: string[] = []
   for (const token of tokens) {
     const word = token.replace(/[.,:;-]+$/, '')
-    // One letter is never a whole name, so "to" continues "A to Z".
-    const joinsLetters = word.toLowerCase() === 'to' && words.join('').length === 1
-    if (!isNameWord(word) && !joinsLetters) break
+    if (!isNameWord(word) && !joinsName(words, word, tokens[words.length + 1])) break
     words.push(word)
     if (word !== token) break
   }
   const name = words.join(' ').replace(/ [+&]$/, '')
-  const isPlausible =
-    /[a-z].*[a-z]/i.test(name) &&
-    words.length <= MAX_NAME_WORDS &&
-    !words.some(word => NON_MEDICINE_WORDS.has(word.toLowerCase()))
+  const isPlausible = /[a-z].*[a-z]/i.test(name) && words.length <= MAX_NAME_WORDS
   return isPlausible ? { name, remainder: tokens.slice(words.length).join(' ') } : null
+}
+
+function hasNonMedicineWord(name: string): boolean {
+  return name.split(' ').some(word => NON_MEDICINE_WORDS.has(word.toLowerCase()))
 }
 
 /** Skips what can stand between a name and its strength, as in "Dolo (paracetamol) Tablets IP 650 mg". */
@@ -89,7 +93,7 @@ export function readHeading(line: string): Heading | null {
   const repairedText = repairStrengthDigits(text)
   const prefix = readFormPrefix(separateJoinedWords(repairedText))
   const nameReading = readName(prefix.remainder)
-  if (nameReading === null) {
+  if (nameReading === null || (prefix.formPosition !== 'prefix' && hasNonMedicineWord(nameReading.name))) {
     return null
   }
   const strengthReading = readStrength(skipToStrength(nameReading.remainder))

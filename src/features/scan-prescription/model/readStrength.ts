@@ -15,7 +15,7 @@ const BARE_STRENGTH_PATTERN = new RegExp(
 /** Numbers after a name that belong to the directions. */
 const DIRECTION_NUMBER_PATTERNS = [
   /^[\d./]+ ?(ml|tsp|teaspoons?|units?|u|puffs?|times?|hourly|hrly|days?|weeks?|wks?|months?)\b/i,
-  /^[1-4] (tab|cap|drop|sachet|scoop|spray|morning|afternoon|evening|night|at|in|before|after|daily|once|twice)/i,
+  /^[1-4] (tab|cap|drop|sachet|scoop|spray|morning|afternoon|evening|night|at|in|before|after|daily|once|twice|x \d\b(?! ?[dwm]))/i,
   /^1\/[24]\b/,
   /^[0-2]( ?[-+] ?| )[0-2]\1[0-2]\b/,
 ]

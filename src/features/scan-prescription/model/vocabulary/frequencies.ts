@@ -42,7 +42,8 @@ export const CLOCK_TIME_PATTERN = /\b(1[0-2]|0?[1-9])(?:[:.]([0-5]\d))? ?([ap])m
 
 export const DAILY_PATTERN = /\b(daily|every ?day|(a|per) day)\b/
 
-export const WHEN_NEEDED_PATTERN = /\b(s[o0]s|prn|(as|when|if)( and when)? (needed|required|necessary))\b/
+export const WHEN_NEEDED_PATTERN =
+  /\b(s[o0]s|prn|(as|when|if)( and when)? (needed|required|necessary)|in case of|if (fever|pain|vomiting)(?! persists))\b/
 
 export const WEEKLY_PATTERN =
   /\b(we{1,2}k[li1]y|wkly|qw|ow|(a|per|every|each) (week|wk)|(every|once in) 7 days)\b|\/ ?(week|wk)\b/

@@ -29,6 +29,9 @@ export const COMPOSITION_PATTERN = /^(\(|\[|(contains?|composition|comp|generic|
 /** Opening hours and contact details, which also name days and times. */
 export const LETTERHEAD_PATTERN = /\d ?[ap]m ?(to|-) ?\d|\b(closed|road|appointments?)\b|@\w+\.|www\.|\d{10}/i
 
+/** Advice inside directions, whose times and days are not doses: "avoid milk at night". */
+export const ADVICE_CLAUSE_PATTERN = /\b(avoid|do not|don't|come back|review|check|monitor|stop if)\b[^;,(]*/g
+
 /** Words that begin the directions, and so end a name. */
 export const DIRECTION_WORDS = new Set(
   listWords(`
