@@ -20,6 +20,11 @@ export function isPayable(booking: Booking): booking is PayableBooking {
   return booking.state === 'pending_payment' && booking.amountPaise !== null && booking.paymentDueAt !== null
 }
 
+/** False for a deleted member, whose tests the form would otherwise open under another member's name. */
+export function canBookAgain({ state, memberId }: Booking): boolean {
+  return (state === 'cancelled' || state === 'report_ready') && memberId !== null
+}
+
 export function isAwaitingCollection(booking: Booking): boolean {
   return booking.state === 'confirmed' || booking.state === 'collector_assigned'
 }

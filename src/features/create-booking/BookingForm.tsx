@@ -79,6 +79,8 @@ export function BookingForm({
     }
   }
 
+  const needsSlot = slotSelection.daySlots.length > 0 && slotSelection.chosenSlot === undefined
+  const submitLabel = needsQuote ? t('booking.requestQuote') : t('booking.continue')
   const footer = (
     <>
       <UploadFailureNotice upload={upload} />
@@ -87,7 +89,7 @@ export function BookingForm({
         {!needsQuote && <TotalPrice packages={packages} />}
         <Column flex={1}>
           <Button
-            label={needsQuote ? t('booking.requestQuote') : t('booking.continue')}
+            label={needsSlot ? t('booking.pickSlot') : submitLabel}
             isDisabled={!isComplete}
             isPending={createBooking.isPending}
             requiresNetwork

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { TextInput } from 'react-native'
 
 import { type DoseUnit, formatAmount, getTimeAppearance, parseClockTime, parseQuantity } from '@/entities/medicine'
-import { formatClockTime, toIst, useDisclosure } from '@/shared/lib'
+import { formatClockTime, getIstClockTime, useDisclosure } from '@/shared/lib'
 import { createStylesHook, MIN_TOUCH_TARGET, spacing, typography } from '@/shared/theme'
 import { DateTimePicker, IconButton, IconTile, Row, Text, Touchable } from '@/shared/ui'
 
@@ -77,7 +77,7 @@ export function DoseTimeRow({ dose, unit, onChange, onRemove }: DoseTimeRowProps
         mode="time"
         title={t('schedule.timeTitle')}
         value={parseClockTime(dose.time)}
-        onConfirm={value => onChange({ ...dose, time: toIst(value).format('HH:mm') })}
+        onConfirm={value => onChange({ ...dose, time: getIstClockTime(value) })}
       />
     </Row>
   )

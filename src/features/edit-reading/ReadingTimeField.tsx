@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { combineIst, formatDay, formatTime, getIstDate, toIst, useDisclosure } from '@/shared/lib'
+import { combineIst, formatDay, formatTime, getIstClockTime, getIstDate, useDisclosure } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Column, DateField, DateTimePicker, FieldError, Grid, PickerField } from '@/shared/ui'
 
@@ -8,10 +8,6 @@ interface ReadingTimeFieldProps {
   value: Date
   error: string | undefined
   onChange(value: Date): void
-}
-
-function getClockTime(time: Date): string {
-  return toIst(time).format('HH:mm')
 }
 
 export function ReadingTimeField({ value, error, onChange }: ReadingTimeFieldProps) {
@@ -29,7 +25,7 @@ export function ReadingTimeField({ value, error, onChange }: ReadingTimeFieldPro
           initialDate={date}
           maximumDate={getIstDate(now)}
           formatValue={shownDate => formatDay(shownDate, now)}
-          onChange={newDate => onChange(combineIst(newDate, getClockTime(value)))}
+          onChange={newDate => onChange(combineIst(newDate, getIstClockTime(value)))}
         />
         <PickerField label={t('health.form.time')} valueText={formatTime(value)} onPress={timePicker.open} />
       </Grid>
@@ -39,7 +35,7 @@ export function ReadingTimeField({ value, error, onChange }: ReadingTimeFieldPro
         mode="time"
         title={t('health.form.time')}
         value={value}
-        onConfirm={time => onChange(combineIst(date, getClockTime(time)))}
+        onConfirm={time => onChange(combineIst(date, getIstClockTime(time)))}
       />
     </Column>
   )

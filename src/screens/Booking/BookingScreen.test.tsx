@@ -93,3 +93,11 @@ it('preselects the first slot that leaves time to fast', async () => {
 
   expect(await screen.findByRole('radio', { name: '9–10 am' })).toBeChecked()
 })
+
+it('asks for a slot after the day is changed', async () => {
+  await renderBooking()
+
+  await pressRadio('Today')
+
+  expect(screen.getByRole('button', { name: 'Pick a slot' })).toBeDisabled()
+})

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Bill, type Booking, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
+import { Bill, type Booking, canBookAgain, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
 import { CancelBookingButton } from '@/features/cancel-booking'
 import { BookAgainButton } from '@/features/create-booking'
 import { PaymentDeadlineNotice } from '@/features/pay-booking'
@@ -69,7 +69,7 @@ export function ActiveBooking({ booking }: { booking: Booking }) {
       {!isPaid && <Bill booking={booking} />}
       <BookingTimeline booking={booking} />
       {isPaid && <Bill booking={booking} />}
-      {booking.state === 'report_ready' && <BookAgainButton booking={booking} variant="tonal" />}
+      {canBookAgain(booking) && <BookAgainButton booking={booking} variant="tonal" />}
       <Row wrap gap="md">
         {booking.canReschedule && !booking.needsNewSlot && (
           <Column style={styles.action}>

@@ -74,3 +74,10 @@ it('dials the collector', async () => {
 
   expect(openUrl).toHaveBeenCalledWith('tel:+919822055555')
 })
+
+it('does not offer Book again for a deleted member', async () => {
+  await renderStatus(buildRefundedBooking({ memberId: null }))
+  await screen.findByText('Booking cancelled')
+
+  expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull()
+})

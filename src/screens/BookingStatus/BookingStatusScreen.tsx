@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type Booking, isPayable, useBookingQuery } from '@/entities/booking'
+import { type Booking, canBookAgain, isPayable, useBookingQuery } from '@/entities/booking'
 import { BookAgainButton } from '@/features/create-booking'
 import { formatRupees } from '@/shared/lib'
 import type { RootStackScreenProps } from '@/shared/navigation'
@@ -35,7 +35,7 @@ export function BookingStatusScreen({ route, navigation }: RootStackScreenProps<
         <Button icon={FileText} label={t('report.view')} onPress={() => navigation.navigate('Report', { bookingId })} />
       )
     }
-    return booking.state === 'cancelled' && <BookAgainButton booking={booking} />
+    return canBookAgain(booking) && <BookAgainButton booking={booking} />
   }
 
   return (

@@ -4,6 +4,7 @@ import { QueryBoundary, Screen } from '@/shared/ui'
 
 import { AppointmentsSection } from './AppointmentsSection'
 import { HomeHeader } from './HomeHeader'
+import { NewReportNotices } from './NewReportNotices'
 import { Shortcuts } from './Shortcuts'
 import { StepsSection } from './StepsSection'
 import { TodayDosesSection } from './TodayDosesSection'
@@ -16,6 +17,7 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
       <Shortcuts />
+      <NewReportNotices />
       <QueryBoundary query={memberQuery}>
         {member => (
           <>

@@ -15,6 +15,11 @@ export function getIstDate(time: TimeInput): string {
   return toIst(time).format('YYYY-MM-DD')
 }
 
+/** Returns the IST clock time of `time` as HH:mm. */
+export function getIstClockTime(time: TimeInput): string {
+  return toIst(time).format('HH:mm')
+}
+
 /** Returns the instant at which IST clocks show `clockTime` (HH:mm) on `date` (YYYY-MM-DD). */
 export function combineIst(date: string, clockTime = '00:00'): Date {
   return new Date(`${date}T${clockTime}:00+05:30`)

@@ -4,6 +4,7 @@ export const report = {
   emptyTitle: 'No reports yet',
   emptyMessage: 'A report arrives here 24 to 48 hours after the sample is collected.',
   title: "{{name}}'s report",
+  readyTitle: "{{name}}'s report is ready",
   view: 'View report',
   share: 'Share report',
   renderFailedTitle: "Couldn't show this report",

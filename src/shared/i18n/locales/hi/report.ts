@@ -6,6 +6,7 @@ export const report: Translation['report'] = {
   emptyTitle: 'अभी कोई रिपोर्ट नहीं',
   emptyMessage: 'सैंपल लेने के 24 से 48 घंटे बाद रिपोर्ट यहाँ आती है।',
   title: '{{name}} की रिपोर्ट',
+  readyTitle: '{{name}} की रिपोर्ट तैयार है',
   view: 'रिपोर्ट देखें',
   share: 'रिपोर्ट शेयर करें',
   renderFailedTitle: 'यह रिपोर्ट यहाँ नहीं खुल सकी',
