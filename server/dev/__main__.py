@@ -10,7 +10,6 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.clock import AdjustableClock
 from dev.databases import get_database_url, prepare_database
-from dev.loopback import HOST
 from dev.router import create_dev_router
 from dev.sample_data.seed import seed_if_empty
 from dev.sample_values import list_sample_values
@@ -23,6 +22,9 @@ STORAGE_DIRECTORY = Path(__file__).parent.parent / "storage"
 
 
 def run_server(
+    host: Annotated[
+        str, typer.Option(envvar="DEV_HOST", help="Anyone who can reach it can read the SMS inbox.")
+    ] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
     should_reset: Annotated[
         bool, typer.Option("--reset", help="Drop the database and restore the sample data.")
@@ -38,7 +40,7 @@ def run_server(
     clock = AdjustableClock()
     asyncio.run(seed_if_empty(settings, clock))
 
-    base_url = f"http://{HOST}:{port}"
+    base_url = f"http://{host}:{port}"
     payment_provider = FakePaymentProvider(base_url)
     app = create_app(settings, payment_provider, clock)
     app.include_router(payment_provider.create_router())
@@ -50,7 +52,7 @@ def run_server(
     typer.echo(f"API at {base_url}; sign-in codes at {base_url}/dev/sms")
     for sample in list_sample_values(base_url):
         typer.echo(f"{sample.value:<20} {sample.description}")
-    uvicorn.run(app_with_cors, host=HOST, port=port, log_level="warning")
+    uvicorn.run(app_with_cors, host=host, port=port, log_level="warning")
 
 
 typer.run(run_server)

@@ -20,6 +20,7 @@ from kushal.community.jobs import COMMUNITY_JOBS
 from kushal.community.router import router as community_router
 from kushal.core.clock import Clock, SystemClock
 from kushal.core.error_responses import ErrorResponse, register_error_handlers
+from kushal.core.headers import DefaultHeadersMiddleware
 from kushal.core.jobs import Job, create_scheduler
 from kushal.core.logs import configure_logging
 from kushal.core.probes import router as probes_router
@@ -113,6 +114,8 @@ def create_api() -> FastAPI:
             "503": {"model": ErrorResponse, "description": "Temporary failure"},
         },
     )
+    # A phone's HTTP cache would otherwise keep health data after sign-out.
+    app.add_middleware(DefaultHeadersMiddleware, headers={"Cache-Control": "no-store"})
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

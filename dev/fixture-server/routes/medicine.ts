@@ -52,7 +52,13 @@ export function createMedicineRoutes(initialMedicines: Medicine[] = []): Fixture
       const schedule = medicine.schedules.find(({ id }) => id === log.scheduleId)
       if (schedule !== undefined) {
         const otherLogs = medicine.recentLogs.filter(({ dueAt }) => dueAt !== log.dueAt)
-        const savedLog = { ...log, medicineId: medicine.id, dose: schedule.dose, unit: schedule.unit }
+        const savedLog = {
+          ...log,
+          medicineId: medicine.id,
+          dose: schedule.dose,
+          unit: schedule.unit,
+          foodTiming: schedule.foodTiming,
+        }
         return storeMedicine({ ...medicine, recentLogs: [...otherLogs, savedLog] })
       }
     }

@@ -82,6 +82,7 @@ def _add_logs(session: AsyncSession, *, medicine: Medicine, now: datetime) -> No
                 due_at=due_at,
                 dose=schedule.dose,
                 unit=schedule.unit,
+                food_timing=schedule.food_timing,
                 status=status,
                 at=None if status is DoseStatus.MISSED else due_at + timedelta(minutes=random.randrange(25)),
                 subtracted_stock=schedule.dose if status is DoseStatus.TAKEN and medicine.pills_left else 0,

@@ -3,8 +3,6 @@
 from fastapi import Depends, FastAPI, Response
 from fastapi.responses import RedirectResponse
 from fastapi.staticfiles import StaticFiles
-from starlette.datastructures import MutableHeaders
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kushal.backoffice.context import get_staff_context
 from kushal.backoffice.cookies import ROOT_PATH
@@ -23,6 +21,7 @@ from kushal.backoffice.pages import (
     service_areas,
     sign_in,
 )
+from kushal.core.headers import DefaultHeadersMiddleware
 
 PROTECTED_ROUTERS = [
     bookings.router,
@@ -45,21 +44,6 @@ SECURITY_HEADERS = {
 }
 
 
-class SecurityHeadersMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        cache_control = "no-cache" if scope["path"].startswith(f"{ROOT_PATH}/static/") else "no-store"
-
-        async def send_with_headers(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                MutableHeaders(scope=message).update(SECURITY_HEADERS | {"Cache-Control": cache_control})
-            await send(message)
-
-        await self.app(scope, receive, send_with_headers)
-
-
 async def redirect_to_start_page() -> Response:
     return RedirectResponse(f"{ROOT_PATH}/bookings", status_code=303)
 
@@ -67,9 +51,10 @@ async def redirect_to_start_page() -> Response:
 def mount_backoffice(app: FastAPI) -> None:
     backoffice = FastAPI(openapi_url=None)
     backoffice.state.runtime = app.state.runtime
-    backoffice.add_middleware(SecurityHeadersMiddleware)
+    backoffice.add_middleware(DefaultHeadersMiddleware, headers=SECURITY_HEADERS)
     register_error_pages(backoffice)
-    backoffice.mount("/static", StaticFiles(packages=[("kushal.backoffice", "static")]))
+    static_files = StaticFiles(packages=[("kushal.backoffice", "static")])
+    backoffice.mount("/static", DefaultHeadersMiddleware(static_files, headers={"Cache-Control": "no-cache"}))
     backoffice.add_api_route("/", redirect_to_start_page)
     backoffice.include_router(sign_in.router)
     for router in PROTECTED_ROUTERS:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 RowT = TypeVar("RowT")
 ColumnTs = TypeVarTuple("ColumnTs")
 
-PAGE_SIZE = 50
+PAGE_SIZE = 20
 
 PageNumberQuery = Annotated[int, Query(alias="page", ge=1, le=10_000)]
 

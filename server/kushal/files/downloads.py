@@ -10,7 +10,6 @@ from kushal.files.storage import read_content
 async def build_download_response(settings: Settings, *, stored_file: StoredFile) -> Response:
     headers = {
         "Content-Disposition": f'inline; filename="{stored_file.kind}{guess_extension(stored_file.mime)}"',
-        "Cache-Control": "no-store",
         "X-Content-Type-Options": "nosniff",
     }
     return Response(await read_content(settings, file_id=stored_file.id), media_type=stored_file.mime, headers=headers)

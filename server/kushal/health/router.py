@@ -19,7 +19,11 @@ from kushal.members.dependencies import QueriedMemberDep
 router = APIRouter(tags=["health"])
 
 
-@router.post("/health-samples")
+# Several times a full batch, so that an oversized one is refused with its limit and not with a bare 413.
+MAX_BATCH_BODY_BYTES = 2 * 1024 * 1024
+
+
+@router.post("/health-samples", max_body_size=MAX_BATCH_BODY_BYTES)
 async def store_health_samples(
     body: HealthBatchInput, session: SessionDep, user_id: UserIdDep, now: NowDep
 ) -> HealthBatchResponse:

@@ -9,7 +9,7 @@ from kushal.core.schemas import ApiModel, Instant
 from kushal.health.models import HealthMetric, HealthSource
 from kushal.health.units import HealthUnit
 
-MAX_BATCH_SIZE = 1_000
+MAX_BATCH_SIZE = 2_000
 
 SampleId = Annotated[int, Field(ge=1, lt=2**53)]
 

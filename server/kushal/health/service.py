@@ -21,7 +21,7 @@ from kushal.health.summaries import get_steps_by_day
 from kushal.members.models import Member
 from kushal.members.service import get_member
 
-# A first sync of 90 days with a heart rate every minute takes about 140 batches.
+# A first sync of 90 days with a heart rate every minute takes about 70 batches.
 MAX_BATCHES_PER_HOUR = 1_000
 
 

@@ -78,6 +78,7 @@ async def log_dose(session: AsyncSession, *, user_id: UUID, log_input: DoseLogIn
     log.schedule_id = schedule.id
     log.dose = schedule.dose
     log.unit = schedule.unit
+    log.food_timing = schedule.food_timing
     _update_stock(medicine, log=log)
     session.add(log)
 

@@ -30,6 +30,7 @@ async def record_missed_doses(runtime: Runtime) -> None:
                 "due_at": due_at,
                 "dose": schedule.dose,
                 "unit": schedule.unit,
+                "food_timing": schedule.food_timing,
                 "status": DoseStatus.MISSED,
             }
             for schedule, due_at in list_doses(schedules, start=medicine.misses_checked_until or end, end=end)

@@ -81,6 +81,7 @@ class DoseLog(Record):
     due_at: Mapped[datetime]
     dose: Mapped[Decimal] = mapped_column(QUANTITY_TYPE)
     unit: Mapped[DoseUnit]
+    food_timing: Mapped[FoodTiming]
     status: Mapped[DoseStatus]
     # The time of the user's latest action, or None if only the job has written the row.
     at: Mapped[datetime | None]

@@ -97,6 +97,7 @@ class DoseLogResponse(ApiModel):
     due_at: datetime
     dose: Quantity
     unit: DoseUnit
+    food_timing: FoodTiming
     status: DoseStatus
     at: datetime | None
 

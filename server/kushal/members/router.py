@@ -11,11 +11,9 @@ from kushal.members.schemas import (
     AddressResponse,
     LocationResponse,
     MemberInput,
-    MemberPharmacyInput,
     MemberResponse,
     NearestChemistResponse,
 )
-from kushal.providers.service import get_verified_chemist
 
 router = APIRouter(tags=["members"])
 
@@ -46,16 +44,6 @@ async def update_member(
 ) -> MemberResponse:
     member = await service.get_member(session, user_id=user_id, member_id=member_id)
     service.update_member(member, member_input=body, now=now)
-    return MemberResponse.model_validate(member)
-
-
-@router.put("/members/{member_id}/pharmacy")
-async def set_member_pharmacy(
-    member_id: UUID, body: MemberPharmacyInput, session: SessionDep, user_id: UserIdDep
-) -> MemberResponse:
-    member = await service.get_member(session, user_id=user_id, member_id=member_id)
-    chemist = await get_verified_chemist(session, provider_id=body.pharmacy_id)
-    member.pharmacy_id = chemist.id
     return MemberResponse.model_validate(member)
 
 

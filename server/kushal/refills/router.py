@@ -6,6 +6,7 @@ from kushal.auth.dependencies import UserIdDep
 from kushal.core.dependencies import NowDep, SessionDep
 from kushal.core.schemas import ItemList
 from kushal.medicines.models import Medicine
+from kushal.members.schemas import MemberPharmacyInput, MemberResponse
 from kushal.refills import queries, service
 from kushal.refills.schemas import RefillDefaultResponse, RefillInput, RefillResponse
 
@@ -42,3 +43,13 @@ async def add_refill_to_stock(refill_id: UUID, session: SessionDep, user_id: Use
     order = await service.lock_own_order(session, user_id=user_id, order_id=refill_id)
     await service.add_order_to_stock(session, order=order, now=now)
     return RefillResponse.model_validate(order)
+
+
+@router.put("/members/{member_id}/pharmacy")
+async def set_member_pharmacy(
+    member_id: UUID, body: MemberPharmacyInput, session: SessionDep, user_id: UserIdDep
+) -> MemberResponse:
+    member = await service.set_member_pharmacy(
+        session, user_id=user_id, member_id=member_id, pharmacy_id=body.pharmacy_id
+    )
+    return MemberResponse.model_validate(member)

@@ -2,15 +2,18 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from kushal.auth.users import lock_user
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_event
 from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.medicines.models import Medicine
 from kushal.medicines.service import lock_medicine
+from kushal.members.models import Member
+from kushal.members.service import get_member
 from kushal.providers.service import get_verified_chemist
 from kushal.refills.errors import InvalidRefillTransitionError, PharmacyRequiredError, RefillUnitChangedError
 from kushal.refills.models import RefillOrder, RefillState
@@ -128,3 +131,13 @@ async def add_order_to_stock(session: AsyncSession, *, order: RefillOrder, now: 
     order.medicine.pills_left = (order.medicine.pills_left or Decimal(0)) + order.qty
     order.closed_at = now
     await _publish_order_change(session, order=order)
+
+
+async def set_member_pharmacy(session: AsyncSession, *, user_id: UUID, member_id: UUID, pharmacy_id: UUID) -> Member:
+    """Send all future refills of `member_id` to `pharmacy_id`, including those of medicines with their own pharmacy."""
+    await lock_user(session, user_id=user_id)
+    member = await get_member(session, user_id=user_id, member_id=member_id)
+    await get_verified_chemist(session, provider_id=pharmacy_id)
+    member.pharmacy_id = pharmacy_id
+    await session.execute(update(Medicine).where(Medicine.member_id == member_id).values(pharmacy_id=None))
+    return member

@@ -1,6 +1,7 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from kushal.bookings.models import Booking, BookingState
 from kushal.core.database import Base
 from kushal.core.sms_outbox import enqueue_sms
 from tests.support.bookings import create_booking, pay_booking, prepare_booking_request, start_checkout, submit_card
@@ -124,3 +125,12 @@ async def test_card_charged_after_deletion_is_refunded(client, clock, run_jobs, 
         await run_jobs()
 
     assert list(payment_provider.refunded_paise_by_key.values()) == [pending_booking["amountPaise"]]
+
+
+async def test_collected_booking_is_not_refunded(client, session, pending_booking):
+    await pay_booking(client, pending_booking)
+    await session.execute(update(Booking).values(state=BookingState.SAMPLE_COLLECTED))
+
+    await client.delete("/me")
+
+    assert await read_tables(session, ["bookings", "refunds"]) == {"bookings": [], "refunds": []}

@@ -113,3 +113,9 @@ async def test_cancelled_appointments_count_toward_the_hourly_limit(account, ses
     await account.client.post(f"/appointments/{first_response.json()['id']}/cancel")
 
     assert get_refusal(await account.client.post("/appointments", json=body)) == (429, "rate_limit_exceeded")
+
+
+async def test_slot_under_an_hour_away_is_not_offered(client, clock, provider):
+    clock.now = parse_ist("2027-01-11 09:01")
+
+    assert (await list_slot_starts(client, provider))[0] == parse_ist("2027-01-11 10:30")

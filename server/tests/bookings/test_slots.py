@@ -2,7 +2,10 @@ import asyncio
 from collections import Counter
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 
+from kushal.bookings.slots import reserve_slot
 from tests.support.bookings import prepare_booking_request
 from tests.support.catalog import create_service_area
 from tests.support.members import create_address
@@ -91,3 +94,15 @@ async def test_one_of_ten_concurrent_bookings_gets_the_last_capacity(session, cr
     responses = await asyncio.gather(*(client.post("/bookings", json=body) for client, body in requests))
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 9}
+
+
+async def test_reservation_blocks_another_until_its_transaction_ends(runtime, session, clock):
+    await create_service_area(session)
+    slot = {"pincode": "411038", "slot_start": parse_ist("2027-01-12 10:00"), "now": clock.now}
+
+    async with runtime.session_factory() as first_session, runtime.session_factory() as second_session:
+        await reserve_slot(first_session, **slot)
+        await second_session.execute(text("SET LOCAL lock_timeout = 1"))
+
+        with pytest.raises(DBAPIError, match="lock timeout"):
+            await reserve_slot(second_session, **slot)

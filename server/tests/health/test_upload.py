@@ -72,9 +72,9 @@ async def test_concurrent_uploads_store_each_reading_once(account):
 
 
 async def test_oversized_batch_is_refused_with_the_limit(account):
-    response = await post_samples(account, build_heart_rate_samples(1_001))
+    response = await post_samples(account, build_heart_rate_samples(2_001))
 
-    assert (response.status_code, response.json()["message"]) == (413, "Send up to 1000 readings at a time.")
+    assert (response.status_code, response.json()["message"]) == (413, "Send up to 2000 readings at a time.")
 
 
 @pytest.mark.parametrize(

@@ -2,7 +2,7 @@ import { type ApiClient, readBody, type Schemas } from '@/shared/api'
 import type { HealthMetric, RawReading } from '@/shared/device'
 
 /** The server's limit. It is even, so the two samples of a blood pressure always share a batch. */
-const MAX_BATCH_SIZE = 1000
+const MAX_BATCH_SIZE = 2000
 
 interface ReadingsUpload {
   memberId: string

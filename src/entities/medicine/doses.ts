@@ -54,7 +54,7 @@ export function buildLoggedDose(medicine: Medicine, log: Schemas['DoseLogRespons
     dueAtMs,
     quantity: log.dose,
     unit: log.unit,
-    foodTiming: medicine.schedules.find(({ id }) => id === log.scheduleId)?.foodTiming ?? 'any',
+    foodTiming: log.foodTiming,
     status: log.status === 'taken' || log.status === 'skipped' ? log.status : getUnloggedStatus(dueAtMs, nowMs),
     actionAtMs: log.at === null ? null : Date.parse(log.at),
     isUnsent: false,

@@ -34,12 +34,12 @@ function getFirstReadStart(readMetric) {
   return readMetric.mock.calls[0][1].start
 }
 
-it('uploads 2,500 readings in batches of at most 1,000', async () => {
+it('uploads 2,500 readings in batches of at most 2,000', async () => {
   const { runSync, listBatches } = await prepareSync({ readingCount: 2500 })
 
   await runSync()
 
-  expect(listBatches().map(batch => batch.length)).toEqual([1000, 1000, 500])
+  expect(listBatches().map(batch => batch.length)).toEqual([2000, 500])
 })
 
 it('never splits a blood pressure between batches', async () => {

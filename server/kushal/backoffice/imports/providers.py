@@ -36,7 +36,8 @@ class ProviderRow(ImportRow):
     name: Name
     specialty: Name | None = None
     address: LongText
-    phone: Phone
+    # Spreadsheets export a number cell as 9876510000.0.
+    phone: Annotated[Phone, BeforeValidator(lambda text: text.removesuffix(".0"))]
     lat: Annotated[Latitude, DecimalComma]
     lng: Annotated[Longitude, DecimalComma]
     fee_paise: RupeeAmount | None = None

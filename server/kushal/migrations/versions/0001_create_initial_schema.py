@@ -912,6 +912,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "food_timing",
+            sa.Enum("any", "before_food", "after_food", name="foodtiming", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum("taken", "skipped", "missed", "undone", name="dosestatus", native_enum=False, length=32),
             nullable=False,

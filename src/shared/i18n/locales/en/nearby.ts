@@ -61,5 +61,5 @@ export const nearby = {
   pharmacyOf: 'Pharmacy for {{names}}',
   pharmacyHintTitle: 'Refills in one tap',
   pharmacyOffer: 'Set this as a pharmacy, and we send refill orders here.',
-  pharmacyHint: 'Refills go here unless a medicine has its own pharmacy.',
+  pharmacyHint: 'Refills go here, unless you pick another for a medicine.',
 }

@@ -63,5 +63,5 @@ export const nearby: Translation['nearby'] = {
   pharmacyOf: 'इनकी फ़ार्मेसी: {{names}}',
   pharmacyHintTitle: 'एक टैप में रीफ़िल',
   pharmacyOffer: 'इसे अपनी फ़ार्मेसी बनाएँ, फिर हम रीफ़िल ऑर्डर यहीं भेजेंगे।',
-  pharmacyHint: 'रीफ़िल यहीं भेजे जाएँगे, जब तक किसी दवा की अपनी फ़ार्मेसी न हो।',
+  pharmacyHint: 'रीफ़िल यहीं भेजे जाएँगे, जब तक आप किसी दवा के लिए दूसरी फ़ार्मेसी न चुनें।',
 }
