@@ -21,4 +21,6 @@ async def upsert_service_areas(session: AsyncSession, *, areas: Sequence[Service
             set_={name: statement.excluded[name] for name in ServiceAreaInput.model_fields},
         ),
         [area.model_dump() for area in areas],
+        # Otherwise each area without coordinates starts a new batch.
+        execution_options={"render_nulls": True},
     )

@@ -43,7 +43,7 @@ it('uploads 2,500 readings in batches of at most 2,000', async () => {
 })
 
 it('never splits a blood pressure between batches', async () => {
-  const { runSync, listBatches } = await prepareSync({ metrics: ['bloodPressure'], readingCount: 501 })
+  const { runSync, listBatches } = await prepareSync({ metrics: ['bloodPressure'], readingCount: 1001 })
 
   await runSync()
 
