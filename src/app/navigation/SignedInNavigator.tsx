@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountQuery } from '@/entities/account'
 import { ProfileSetupScreen } from '@/screens/ProfileSetup'
-import { ScanPrescriptionScreen } from '@/screens/ScanPrescription'
 import { QueryFallback, Screen, TabHeader } from '@/shared/ui'
 
 import { accountScreens } from './accountScreens'
@@ -38,7 +37,6 @@ export function SignedInNavigator() {
       {accountScreens}
       {bookingScreens}
       {medicineScreens}
-      <Stack.Screen name="ScanPrescription" component={ScanPrescriptionScreen} />
       {healthScreens}
       {communityScreens}
       {nearbyScreens}

@@ -4,11 +4,13 @@ import { MedicineDetailScreen } from '@/screens/MedicineDetail'
 import { MedicineEditorScreen } from '@/screens/MedicineEditor'
 import { NotificationsScreen } from '@/screens/Notifications'
 import { RefillOrderScreen } from '@/screens/RefillOrder'
+import { ScanPrescriptionScreen } from '@/screens/ScanPrescription'
 
 import { Stack } from './Stack'
 
 export const medicineScreens = (
   <Stack.Group>
+    <Stack.Screen name="ScanPrescription" component={ScanPrescriptionScreen} />
     <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
     <Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
     <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
