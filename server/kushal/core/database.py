@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Enum, Index, MetaData, Result, Text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -65,7 +66,7 @@ def list_row_dicts(result: Result[*tuple[object, ...]]) -> list[dict[str, object
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, *, isolation_level: IsolationLevel = "READ COMMITTED") -> AsyncEngine:
     # asyncpg parses the URL itself, because SQLAlchemy's parser rejects libpq parameters such as sslmode.
     return create_async_engine(
         "postgresql+asyncpg://",
@@ -75,6 +76,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
             "timeout": CONNECTION_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
         },
+        isolation_level=isolation_level,
+        skip_autocommit_rollback=True,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_size=POOL_SIZE,
         max_overflow=0,

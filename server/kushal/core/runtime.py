@@ -27,8 +27,8 @@ class Runtime:
         self.clock = clock
         self.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
         self.service_semaphores = {service: asyncio.Semaphore(MAX_REQUESTS_PER_SERVICE) for service in ExternalService}
-        self.engine = create_database_engine(settings.database_url)
+        # The engines share one pool. Its default level suits reads, because changing a connection's level takes time.
+        self.autocommit_engine = create_database_engine(settings.database_url, isolation_level="AUTOCOMMIT")
+        self.engine = self.autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.autocommit_session_factory = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
-        )
+        self.autocommit_session_factory = async_sessionmaker(self.autocommit_engine, expire_on_commit=False)

@@ -36,9 +36,9 @@ def count_statements(runtime):
         assert statements
         return len(statements)
 
-    event.listen(runtime.engine.sync_engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(runtime.autocommit_engine.sync_engine, "before_cursor_execute", record_statement, named=True)
     yield count
-    event.remove(runtime.engine.sync_engine, "before_cursor_execute", record_statement)
+    event.remove(runtime.autocommit_engine.sync_engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture
