@@ -47,6 +47,7 @@ from kushal.staff.jobs import STAFF_JOBS
 # Upload routes raise this limit for themselves.
 MAX_BODY_BYTES = 256 * 1024
 
+# Matched in order: /providers/nearest-chemist, in members_router, must precede /providers/{provider_id}.
 ROUTERS = [
     catalog_router,
     auth_router,

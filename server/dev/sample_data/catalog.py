@@ -36,7 +36,10 @@ def _expand_tests(cell: str, tests_by_code: dict[str, str]) -> list[str]:
     return list(dict.fromkeys(tests))
 
 
-def _choose_offer_rupees(list_rupees: int, random: Random) -> int:
+def _choose_offer_rupees(row: dict[str, str], random: Random) -> int:
+    if row.get("offer_rupees"):
+        return int(row["offer_rupees"])
+    list_rupees = int(row["list_rupees"])
     step_rupees = 50 if list_rupees >= 800 else 10
     return round(list_rupees * random.uniform(0.41, 0.85) / step_rupees) * step_rupees - 1
 
@@ -62,8 +65,7 @@ async def seed_catalog(session: AsyncSession) -> None:
             tests=_expand_tests(row["tests"], tests_by_code),
             aliases=_split_list(row["aliases"]),
             list_price_paise=int(row["list_rupees"]) * 100,
-            offer_price_paise=int(row.get("offer_rupees") or _choose_offer_rupees(int(row["list_rupees"]), random))
-            * 100,
+            offer_price_paise=_choose_offer_rupees(row, random) * 100,
             fasting_hours=int(row["fasting_hours"]),
             turnaround_hours=int(row["turnaround_hours"]),
             sort_order=index,

@@ -16,7 +16,7 @@ MAX_MEMBERS = 8
 
 
 async def list_members(session: AsyncSession, *, user_id: UUID) -> Sequence[Member]:
-    """Return the account's members, Self first and then oldest first."""
+    """Return the account's members, Self first and the others in creation order."""
     members = await session.scalars(
         select(Member)
         .where(Member.user_id == user_id)

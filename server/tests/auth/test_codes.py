@@ -33,6 +33,14 @@ async def sent_code(request_code, sms_inbox):
 
 
 @pytest.fixture
+async def smtp_failure_response(request_code, runtime, monkeypatch):
+    with monkeypatch.context() as patch:
+        # The test inbox does not offer STARTTLS.
+        patch.setattr(runtime.settings, "smtp_security", "starttls")
+        return await request_code()
+
+
+@pytest.fixture
 def wrong_code(sent_code):
     return f"{(int(sent_code) + 1) % 1_000_000:06d}"
 
@@ -108,15 +116,12 @@ async def test_response_does_not_reveal_an_existing_account(request_code, accoun
     assert existing_response.json() | {"phone": PHONE} == new_response.json()
 
 
-async def test_smtp_failure_is_reported_and_allows_an_immediate_retry(request_code, runtime, monkeypatch):
-    with monkeypatch.context() as patch:
-        # The test inbox does not offer STARTTLS.
-        patch.setattr(runtime.settings, "smtp_security", "starttls")
-        failed_response = await request_code()
+async def test_smtp_failure_is_reported(smtp_failure_response):
+    assert get_refusal(smtp_failure_response) == (503, "sms_delivery_failed")
 
-    retry_response = await request_code()
 
-    assert (get_refusal(failed_response), retry_response.status_code) == ((503, "sms_delivery_failed"), 200)
+async def test_smtp_failure_allows_an_immediate_retry(request_code, smtp_failure_response):
+    assert (await request_code()).status_code == 200
 
 
 @pytest.mark.parametrize(("model", "lifetime_minutes"), [(SignInCode, 10), (RateLimitWindow, 60)])

@@ -1,5 +1,7 @@
 """Reads the output of the production entry point after requests that carry private values."""
 
+from types import SimpleNamespace
+
 import pytest
 from httpx2 import AsyncClient
 from sqlalchemy import text
@@ -42,16 +44,25 @@ async def send_private_values(client):
     await client.post("/health-samples", json={"memberId": member_id, "samples": [sample]})
 
 
-async def test_log_names_paths_and_errors_but_no_private_value(runtime, sms_inbox, failing_health_table, tmp_path):
+@pytest.fixture
+async def server_log(runtime, sms_inbox, failing_health_table, tmp_path):
     log_path = tmp_path / "server.log"
-
     with run_server_process(runtime.settings, log_path=log_path) as server:
         async with AsyncClient(base_url=f"http://{HOST}:{server.port}", trust_env=False, timeout=30) as client:
             code, token = await sign_in(client, sms_inbox)
             await send_private_values(client)
+    return SimpleNamespace(text=log_path.read_text(), code=code, token=token)
 
-    log_text = log_path.read_text()
-    private_values = [token, code, PHONE, LATITUDE, SEARCH_TEXT, str(WEIGHT_KG)]
-    assert [value for value in private_values if value in log_text] == []
-    assert "GET /providers HTTP" in log_text
-    assert "CheckViolationError" in log_text
+
+async def test_log_holds_no_private_value(server_log):
+    private_values = [server_log.token, server_log.code, PHONE, LATITUDE, SEARCH_TEXT, str(WEIGHT_KG)]
+
+    assert [value for value in private_values if value in server_log.text] == []
+
+
+async def test_log_names_the_path_of_a_request(server_log):
+    assert "GET /providers HTTP" in server_log.text
+
+
+async def test_log_names_the_type_of_an_error(server_log):
+    assert "CheckViolationError" in server_log.text
