@@ -7,15 +7,16 @@ from kushal.core.dependencies import NowDep, SessionDep
 from kushal.core.schemas import ItemList
 from kushal.medicines.models import Medicine
 from kushal.members.schemas import MemberPharmacyInput, MemberResponse
-from kushal.refills import queries, service
+from kushal.refills import defaults, queries, service
 from kushal.refills.schemas import RefillDefaultResponse, RefillInput, RefillResponse
 
 router = APIRouter(tags=["refills"])
 
 
 @router.get("/refill-defaults")
-async def list_refill_defaults(session: SessionDep, user_id: UserIdDep) -> ItemList[RefillDefaultResponse]:
-    return ItemList(items=await queries.list_refill_defaults(session, medicine_filter=Medicine.user_id == user_id))
+async def list_refill_defaults(session: SessionDep, user_id: UserIdDep, now: NowDep) -> ItemList[RefillDefaultResponse]:
+    items = await defaults.list_refill_defaults(session, medicine_filter=Medicine.user_id == user_id, now=now)
+    return ItemList(items=items)
 
 
 @router.get("/refills")

@@ -15,9 +15,9 @@ from kushal.medicines.service import lock_medicine
 from kushal.members.models import Member
 from kushal.members.service import get_member
 from kushal.providers.service import get_verified_chemist
+from kushal.refills.defaults import list_refill_defaults
 from kushal.refills.errors import InvalidRefillTransitionError, PharmacyRequiredError, RefillUnitChangedError
 from kushal.refills.models import RefillOrder, RefillState
-from kushal.refills.queries import list_refill_defaults
 from kushal.refills.schemas import RefillInput
 
 MAX_ORDERS_PER_HOUR = 40
@@ -50,7 +50,7 @@ async def create_order(
     await enforce_account_rate_limit(
         session, user_id=user_id, action="refill_order", max_requests=MAX_ORDERS_PER_HOUR, now=now
     )
-    [default] = await list_refill_defaults(session, medicine_filter=Medicine.id == medicine.id)
+    [default] = await list_refill_defaults(session, medicine_filter=Medicine.id == medicine.id, now=now)
     if refill_input.pharmacy_id is not None:
         pharmacy = await get_verified_chemist(session, provider_id=refill_input.pharmacy_id)
         medicine.pharmacy_id = pharmacy.id

@@ -1,74 +1,15 @@
 import asyncio
 
 import pytest
-from sqlalchemy import update
 
-from kushal.providers.models import Provider
 from kushal.refills import service
-from kushal.refills.models import RefillOrder, RefillState
 from tests.support.medicines import build_schedule, create_medicine, get_medicine, update_medicine
-from tests.support.refills import create_chemist_id, create_refill, post_refill
+from tests.support.refills import create_chemist_id, post_refill
 from tests.support.responses import get_refusal, list_items
-
-
-@pytest.fixture
-async def order(session, account):
-    return await create_refill(session, account)
-
-
-@pytest.fixture
-async def medicine(client, order):
-    return await get_medicine(client, {"id": order["medicineId"]})
-
-
-@pytest.fixture
-async def ready_order(session, order):
-    await session.execute(update(RefillOrder).values(state=RefillState.READY))
-    return order
-
-
-@pytest.fixture
-async def member_pharmacy_id(session, account):
-    pharmacy_id = await create_chemist_id(session)
-    await account.client.put(f"/members/{account.self_member_id}/pharmacy", json={"pharmacyId": pharmacy_id})
-    return pharmacy_id
 
 
 async def test_new_order_is_sent(order):
     assert order["state"] == "sent"
-
-
-@pytest.mark.parametrize(
-    ("schedules", "expected_qty"),
-    [
-        pytest.param([build_schedule(dose=0.5)], 15, id="half daily"),
-        pytest.param([build_schedule(dose=14, times=["08:00"]), build_schedule(dose=10)], 720, id="two doses"),
-        pytest.param([build_schedule(weekdays=[7])], 5, id="weekly"),
-        pytest.param([], 10, id="when needed"),
-    ],
-)
-async def test_first_order_is_30_days_of_supply(session, account, schedules, expected_qty):
-    assert (await create_refill(session, account, schedules=schedules))["qty"] == expected_qty
-
-
-async def test_next_order_repeats_the_last_quantity(account, client, member_pharmacy_id):
-    medicine = await create_medicine(account)
-    first_order = (await post_refill(client, medicine, qty=45)).json()
-    await client.post(f"/refills/{first_order['id']}/cancel")
-
-    assert (await post_refill(client, medicine)).json()["qty"] == 45
-
-
-async def test_pharmacy_of_the_medicine_precedes_that_of_the_member(member_pharmacy_id, order, medicine):
-    assert order["pharmacyId"] == medicine["pharmacyId"]
-
-
-async def test_unverified_pharmacy_falls_back_to_that_of_the_member(session, client, member_pharmacy_id, medicine):
-    await session.execute(update(Provider).where(Provider.id == medicine["pharmacyId"]).values(is_verified=False))
-
-    [default] = await list_items(client, "/refill-defaults")
-
-    assert default["pharmacy"]["id"] == member_pharmacy_id
 
 
 async def test_order_without_any_pharmacy_is_refused(account, client):
