@@ -31,9 +31,24 @@ export function buildMedicine(overrides: Partial<Schemas['MedicineResponse']> = 
     pharmacyId: null,
     active: true,
     revision: 1,
-    needsRefill: false,
+    refillThreshold: 5,
     schedules: [buildSchedule()],
     recentLogs: [],
+    ...overrides,
+  }
+}
+
+export function buildDoseLog(overrides: Partial<Schemas['DoseLogResponse']> = {}): Schemas['DoseLogResponse'] {
+  return {
+    medicineId: 'medicine-1',
+    scheduleId: 'schedule-1',
+    dueAt: FIXTURE_NOW,
+    dose: 1,
+    unit: 'tablet',
+    foodTiming: 'any',
+    status: 'taken',
+    at: FIXTURE_NOW,
+    subtractedStock: 0,
     ...overrides,
   }
 }

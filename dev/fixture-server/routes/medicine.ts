@@ -1,7 +1,7 @@
 import type { Schemas } from '@/shared/api'
 
 import { FIXTURE_NOW } from '../builders/account'
-import { buildMedicine, buildRefillOrder, buildSchedule } from '../builders/medicine'
+import { buildDoseLog, buildMedicine, buildRefillOrder, buildSchedule } from '../builders/medicine'
 import { buildRefusal, findById, type FixtureRoutes } from '../createFixtureApp'
 
 type Medicine = Schemas['MedicineResponse']
@@ -47,22 +47,20 @@ export function createMedicineRoutes(initialMedicines: Medicine[] = []): Fixture
     }))
   }
 
-  function logDose(log: Schemas['DoseLogInput']) {
-    for (const medicine of medicines) {
-      const schedule = medicine.schedules.find(({ id }) => id === log.scheduleId)
+  function storeLog(log: Schemas['DoseLogResponse']) {
+    return updateMedicine(log.medicineId, ({ recentLogs, unit }) => ({
+      recentLogs: [...recentLogs.filter(({ dueAt }) => Date.parse(dueAt) !== Date.parse(log.dueAt)), { ...log, unit }],
+    }))
+  }
+
+  function logScheduledDose(input: Schemas['DoseLogInput']) {
+    for (const { id: medicineId, schedules } of medicines) {
+      const schedule = schedules.find(({ id }) => id === input.scheduleId)
       if (schedule !== undefined) {
-        const otherLogs = medicine.recentLogs.filter(({ dueAt }) => dueAt !== log.dueAt)
-        const savedLog = {
-          ...log,
-          medicineId: medicine.id,
-          dose: schedule.dose,
-          unit: schedule.unit,
-          foodTiming: schedule.foodTiming,
-        }
-        return storeMedicine({ ...medicine, recentLogs: [...otherLogs, savedLog] })
+        return storeLog(buildDoseLog({ ...input, medicineId, dose: schedule.dose, foodTiming: schedule.foodTiming }))
       }
     }
-    return buildRefusal(404, 'not_found', `No fixture has schedule ${log.scheduleId}.`)
+    return buildRefusal(404, 'not_found', `No fixture has schedule ${input.scheduleId}.`)
   }
 
   const { qty, pharmacy } = buildRefillOrder()
@@ -78,7 +76,8 @@ export function createMedicineRoutes(initialMedicines: Medicine[] = []): Fixture
       medicines = medicines.filter(({ id }) => id !== params.medicine_id)
       return null
     },
-    'PUT /dose-logs': ({ body }) => logDose(body),
+    'PUT /dose-logs': ({ body }) => logScheduledDose(body),
+    'PUT /unscheduled-dose-logs': ({ body }) => storeLog(buildDoseLog({ ...body, scheduleId: null })),
     'GET /dose-logs': () => ({ items: [] }),
     'GET /adherence': () => ({ takenCount: 0, skippedCount: 0, missedCount: 0 }),
   }

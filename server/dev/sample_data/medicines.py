@@ -35,6 +35,7 @@ SELF_MEDICINES = [
     SampleMedicine("Thyronorm", "50 mcg", {1: ["06:30"]}, 74, "before_food"),
     SampleMedicine("Shelcal", "500", {1: ["09:30"]}, 18, "after_food"),
     SampleMedicine("Refresh Tears", None, {2: ["21:00"]}, None, form="drops", unit="drop"),
+    SampleMedicine("Dolo", "650", {}, 12),
 ]
 PARENT_MEDICINES = [
     SampleMedicine("Glycomet", "500 mg", {1: ["08:30", "20:30"]}, 42, "after_food"),

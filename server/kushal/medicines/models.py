@@ -77,7 +77,8 @@ class DoseLog(Record):
     __table_args__ = (UniqueConstraint("medicine_id", "due_at"),)
 
     medicine_id: Mapped[UUID] = mapped_column(ForeignKey("medicines.id", ondelete="CASCADE"))
-    schedule_id: Mapped[UUID] = mapped_column(ForeignKey("schedules.id", ondelete="CASCADE"), index=True)
+    # None for a dose taken when needed, whose `due_at` is the time it was taken.
+    schedule_id: Mapped[UUID | None] = mapped_column(ForeignKey("schedules.id", ondelete="CASCADE"), index=True)
     due_at: Mapped[datetime]
     dose: Mapped[Decimal] = mapped_column(QUANTITY_TYPE)
     unit: Mapped[DoseUnit]

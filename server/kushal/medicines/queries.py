@@ -12,12 +12,12 @@ from kushal.core.errors import NotFoundError
 from kushal.medicines.expansion import ONE_DAY
 from kushal.medicines.models import DoseLog, DoseStatus, Medicine, Schedule
 from kushal.medicines.schemas import AdherenceResponse, MedicineResponse
-from kushal.medicines.stock import is_refill_needed
+from kushal.medicines.stock import compute_refill_threshold
 
 CORRECTION_WINDOW = timedelta(days=7)
 
 
-def build_schedule_loader(*, closed_after: datetime) -> ExecutableOption:
+def _build_schedule_loader(*, closed_after: datetime) -> ExecutableOption:
     """Return an option that loads the current revision's schedules, and older ones closed after `closed_after`."""
     owner = aliased(Medicine)
     current_revision = select(owner.revision).where(owner.id == Schedule.medicine_id).scalar_subquery()
@@ -36,13 +36,15 @@ async def _list_responses(
         .where(*conditions)
         .order_by(Medicine.created_at, Medicine.id)
         .options(
-            build_schedule_loader(closed_after=window_start),
+            _build_schedule_loader(closed_after=window_start),
             selectinload(Medicine.recent_logs.and_(DoseLog.due_at >= window_start)),
         )
         .execution_options(populate_existing=True)
     )
     return [
-        MedicineResponse.model_validate(vars(medicine) | {"needs_refill": is_refill_needed(medicine, today=today)})
+        MedicineResponse.model_validate(
+            vars(medicine) | {"refill_threshold": compute_refill_threshold(medicine, today=today)}
+        )
         for medicine in medicines
     ]
 
@@ -77,7 +79,7 @@ async def list_dose_logs(session: AsyncSession, *, member_id: UUID, day: date) -
 
 
 async def get_adherence(session: AsyncSession, *, member_id: UUID, day_count: int, now: datetime) -> AdherenceResponse:
-    """Count the logs of the last `day_count` days, including today."""
+    """Count the logs of scheduled doses in the last `day_count` days, including today."""
     start = combine_ist(get_ist_date(now) - timedelta(days=day_count - 1))
     result = await session.execute(
         select(
@@ -86,6 +88,6 @@ async def get_adherence(session: AsyncSession, *, member_id: UUID, day_count: in
             func.count().filter(DoseLog.status == DoseStatus.MISSED).label("missed_count"),
         )
         .join_from(DoseLog, Medicine)
-        .where(Medicine.member_id == member_id, DoseLog.due_at >= start)
+        .where(Medicine.member_id == member_id, DoseLog.due_at >= start, DoseLog.schedule_id.is_not(None))
     )
     return AdherenceResponse.model_validate(result.one())

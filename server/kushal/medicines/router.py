@@ -15,6 +15,7 @@ from kushal.medicines.schemas import (
     MedicineInput,
     MedicineResponse,
     MedicineUpdate,
+    UnscheduledDoseLogInput,
 )
 from kushal.members.dependencies import OptionalMemberIdDep, QueriedMemberDep
 
@@ -75,6 +76,15 @@ async def log_dose(body: DoseLogInput, session: SessionDep, user_id: UserIdDep, 
     """Record an action on a dose, and return its medicine with the new stock and logs."""
     log = await dose_logs.log_dose(session, user_id=user_id, log_input=body, now=now)
     return await queries.get_medicine(session, user_id=user_id, medicine_id=log.medicine_id, now=now)
+
+
+@router.put("/unscheduled-dose-logs")
+async def log_unscheduled_dose(
+    body: UnscheduledDoseLogInput, session: SessionDep, user_id: UserIdDep, now: NowDep
+) -> MedicineResponse:
+    """Record or undo a dose taken when needed, and return its medicine with the new stock and logs."""
+    await dose_logs.log_unscheduled_dose(session, user_id=user_id, log_input=body, now=now)
+    return await queries.get_medicine(session, user_id=user_id, medicine_id=body.medicine_id, now=now)
 
 
 @router.get("/dose-logs")

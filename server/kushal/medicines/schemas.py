@@ -25,13 +25,14 @@ Quantity = Annotated[
 ]
 # `decimal_places` ignores trailing zeros, of which PostgreSQL accepts only a limited number.
 TwoDecimalPlaces = AfterValidator(lambda quantity: round(quantity, 2))
+DoseQuantity = Annotated[Quantity, Field(gt=0, le=MAX_DOSE, decimal_places=2), TwoDecimalPlaces]
 ClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 SortedUnique = AfterValidator(lambda values: sorted(set(values)))
 
 
 class ScheduleInput(ApiModel):
-    dose: Annotated[Quantity, Field(gt=0, le=MAX_DOSE, decimal_places=2), TwoDecimalPlaces]
+    dose: DoseQuantity
     unit: DoseUnit
     times: Annotated[list[ClockTime], Field(min_length=1, max_length=MAX_TIMES_PER_DAY), SortedUnique]
     weekdays: Annotated[list[IsoWeekday], Field(min_length=1, max_length=7), SortedUnique]
@@ -84,22 +85,34 @@ class ScheduleResponse(ApiModel):
     effective_until: datetime | None
 
 
-class DoseLogInput(ApiModel):
-    schedule_id: UUID
+class DoseAction(ApiModel):
     due_at: Instant
+    at: Instant = Field(description="When the user acted. Of the actions on one dose, the latest wins.")
+
+
+class DoseLogInput(DoseAction):
+    schedule_id: UUID
     status: Literal["taken", "skipped", "undone"]
-    at: Instant
+
+
+class UnscheduledDoseLogInput(DoseAction):
+    """`dueAt` is the time at which the dose was taken, and identifies it for an undo."""
+
+    medicine_id: UUID
+    dose: DoseQuantity
+    status: Literal["taken", "undone"]
 
 
 class DoseLogResponse(ApiModel):
     medicine_id: UUID
-    schedule_id: UUID
+    schedule_id: UUID | None = Field(description="Null for a dose taken when needed.")
     due_at: datetime
     dose: Quantity
     unit: DoseUnit
     food_timing: FoodTiming
     status: DoseStatus
     at: datetime | None
+    subtracted_stock: Quantity = Field(description="What an undo returns to stock.")
 
 
 class MedicineResponse(ApiModel):
@@ -113,7 +126,7 @@ class MedicineResponse(ApiModel):
     pharmacy_id: UUID | None
     active: bool
     revision: int
-    needs_refill: bool
+    refill_threshold: Quantity | None = Field(description="A refill is prompted when pillsLeft is at or below this.")
     schedules: list[ScheduleResponse] = Field(description="The current revision, and those closed in the last 7 days.")
     recent_logs: list[DoseLogResponse] = Field(description="Logs that can still be corrected.")
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -17,15 +17,17 @@ from kushal.providers.service import get_verified_chemist
 MAX_MEDICINES = 200
 
 
+async def _find_medicine_for_update(session: AsyncSession, *conditions: ColumnElement[bool]) -> Medicine | None:
+    medicines = await session.scalars(
+        select(Medicine).where(*conditions).options(selectinload(Medicine.schedules)).with_for_update(key_share=True)
+    )
+    return medicines.one_or_none()
+
+
 async def lock_medicine(session: AsyncSession, *, user_id: UUID, medicine_id: UUID) -> Medicine:
     """Lock the account and then the medicine, which guards its stock, schedules, logs and refill orders."""
     await lock_user(session, user_id=user_id)
-    medicine = await session.scalar(
-        select(Medicine)
-        .where(Medicine.id == medicine_id, Medicine.user_id == user_id)
-        .options(selectinload(Medicine.schedules))
-        .with_for_update(key_share=True)
-    )
+    medicine = await _find_medicine_for_update(session, Medicine.id == medicine_id, Medicine.user_id == user_id)
     if medicine is None:
         raise NotFoundError
     return medicine
@@ -60,11 +62,8 @@ async def create_medicine(
     member = await get_member(session, user_id=user_id, member_id=medicine_input.member_id)
     medicine = None
     if idempotency_key is not None:
-        medicine = await session.scalar(
-            select(Medicine)
-            .where(Medicine.member_id == member.id, Medicine.idempotency_key == idempotency_key)
-            .options(selectinload(Medicine.schedules))
-            .with_for_update(key_share=True)
+        medicine = await _find_medicine_for_update(
+            session, Medicine.member_id == member.id, Medicine.idempotency_key == idempotency_key
         )
     if medicine is None:
         await _enforce_medicine_limit(session, user_id=user_id)

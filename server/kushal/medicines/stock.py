@@ -1,10 +1,20 @@
 from datetime import date, timedelta
 from decimal import Decimal
 
-from kushal.medicines.models import Medicine
+from kushal.medicines.models import DoseLog, DoseStatus, Medicine
 
-LOW_STOCK_QUANTITY = 5
+LOW_STOCK_QUANTITY = Decimal(5)
 LOW_STOCK_DAYS = 5
+
+
+def update_stock(medicine: Medicine, *, log: DoseLog) -> None:
+    """Return to stock what `log` subtracted earlier, then subtract its dose if it is taken."""
+    if medicine.pills_left is None:
+        log.subtracted_stock = Decimal(0)
+        return
+    available_stock = medicine.pills_left + log.subtracted_stock
+    log.subtracted_stock = min(log.dose, available_stock) if log.status is DoseStatus.TAKEN else Decimal(0)
+    medicine.pills_left = available_stock - log.subtracted_stock
 
 
 def compute_supply(medicine: Medicine, *, day_count: int) -> Decimal:
@@ -34,13 +44,12 @@ def compute_course_supply(medicine: Medicine, *, today: date) -> Decimal | None:
     return supply
 
 
-def is_refill_needed(medicine: Medicine, *, today: date) -> bool:
+def compute_refill_threshold(medicine: Medicine, *, today: date) -> Decimal | None:
+    """Return the stock at or below which a refill is prompted, or None if `medicine` is paused or finished."""
     end_date = max((schedule.end_date or date.max for schedule in medicine.current_schedules), default=date.max)
-    if medicine.pills_left is None or not medicine.active or end_date < today:
-        return False
-    if medicine.pills_left <= LOW_STOCK_QUANTITY:
-        return True
+    if not medicine.active or end_date < today:
+        return None
     remaining_day_count = (end_date - today).days + 1
-    return remaining_day_count > LOW_STOCK_DAYS and medicine.pills_left <= compute_supply(
-        medicine, day_count=LOW_STOCK_DAYS
-    )
+    if remaining_day_count <= LOW_STOCK_DAYS:
+        return LOW_STOCK_QUANTITY
+    return max(LOW_STOCK_QUANTITY, compute_supply(medicine, day_count=LOW_STOCK_DAYS))

@@ -1,4 +1,5 @@
 from tests.support.medicines import build_schedule, create_medicine, get_medicine, log_dose, update_medicine
+from tests.support.responses import list_items
 from tests.support.time import parse_ist
 
 
@@ -27,6 +28,18 @@ async def test_edit_leaves_past_days_unchanged(account, client, clock, run_jobs_
 
     logs = (await get_medicine(client, medicine))["recentLogs"]
     assert [(log["status"], log["dose"]) for log in logs] == [("taken", 10)] * 5
+
+
+async def test_old_dose_keeps_its_food_timing_after_an_edit(account, client, clock):
+    medicine = await create_medicine(account, schedules=[build_schedule(foodTiming="after_food")])
+    clock.advance(hours=11)
+    await log_dose(client, medicine, "2027-01-11 20:00")
+    await update_medicine(client, medicine, schedules=[build_schedule(foodTiming="before_food")])
+    clock.advance(days=30)
+
+    [log] = await list_items(client, "/dose-logs", memberId=account.self_member_id, date="2027-01-11")
+
+    assert log["foodTiming"] == "after_food"
 
 
 async def test_new_time_applies_today_before_any_dose_is_due(client, run_jobs_at, get_statuses, medicine):

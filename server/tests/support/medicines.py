@@ -46,3 +46,19 @@ async def put_dose_log(client, medicine, due_at, status="taken", at=None):
 
 async def log_dose(client, medicine, due_at, status="taken", at=None):
     return (await put_dose_log(client, medicine, due_at, status, at)).raise_for_status().json()
+
+
+async def put_unscheduled_dose_log(client, medicine, taken_at="2027-01-11 08:30", at=None, **overrides):
+    """`taken_at` and `at` are IST, and `at` defaults to `taken_at`."""
+    body = {
+        "medicineId": medicine["id"],
+        "dueAt": parse_ist(taken_at).isoformat(),
+        "dose": 1,
+        "status": "taken",
+        "at": parse_ist(at or taken_at).isoformat(),
+    }
+    return await client.put("/unscheduled-dose-logs", json=body | overrides)
+
+
+async def log_unscheduled_dose(client, medicine, **overrides):
+    return (await put_unscheduled_dose_log(client, medicine, **overrides)).raise_for_status().json()

@@ -26,11 +26,12 @@ FIELD_VALUES = {
     "at": DEFAULT_NOW.isoformat(),
     "days": 30,
     "display_name": "Asha K.",
+    "dose": 1,
     "due_at": parse_ist("2027-01-11 20:00").isoformat(),
     "file": PDF_CONTENT,
     "samples": [build_sample("weight", 70, source="manual")],
     "slot_start": DEFAULT_SLOT_START.isoformat(),
-    "status": "skipped",
+    "status": "undone",
 }
 # The locations are named as httpx2 names its request arguments.
 LOCATIONS = {"path": "path", "query": "params", "application/json": "json", "multipart/form-data": "files"}

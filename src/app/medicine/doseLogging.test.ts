@@ -140,6 +140,23 @@ describe('the outbox', () => {
     expect(await app.listServerLogs()).toMatchObject([{ status: 'taken' }])
   })
 
+  it('sends an entry that version 1 stored', async () => {
+    const log = { scheduleId: 'schedule-1', dueAt: '2027-01-11T14:30:00Z', status: 'taken', at: '2027-01-11T03:00:00Z' }
+    const entry = {
+      doseKey: `medicine-1/${Date.parse(log.dueAt)}`,
+      memberId: 'member-self',
+      medicineId: 'medicine-1',
+      medicineTitle: 'Telma 40',
+      log,
+      state: 'unsent',
+    }
+    await AsyncStorage.setItem('kushal.doseOutbox', JSON.stringify({ version: 1, state: { entries: [entry] } }))
+
+    const app = await startHeadlessApp([buildMedicine()])
+
+    expect(await app.listServerLogs()).toMatchObject([log])
+  })
+
   it('retries on a timer when the network recovers unnoticed', async () => {
     const app = await startHeadlessApp([buildMedicine()])
     const reconnectNetwork = disconnectNetwork()

@@ -14,7 +14,7 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000
 /** Raise this when a cached response changes shape incompatibly. The server holds every cached record. */
-const CACHE_VERSION = '1'
+const CACHE_VERSION = '2'
 /** Android cannot read an AsyncStorage entry above 2 MB. */
 const MAX_CACHE_CHARACTERS = 1_000_000
 

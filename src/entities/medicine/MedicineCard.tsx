@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 
 import { formatClockTime, formatDayInSentence } from '@/shared/lib'
 import { useNow } from '@/shared/services'
-import { Badge, Card, Column, IconLabel, IconTile, Row, RowContent, Text } from '@/shared/ui'
+import { Badge, Card, Column, IconLabel, IconTile, Row, Text } from '@/shared/ui'
 
 import { getMedicineAppearance, getTimeAppearance } from './appearance'
 import { describeDosage, listDailyDoses } from './format'
 import { getCourseEndDate, getMedicineStatus, getMedicineTitle, type Medicine } from './medicine'
 import { formatAmount, formatQuantity, METRIC_UNITS } from './quantity'
+import { isStockLow } from './stock'
 
 function StatusLabel({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
@@ -24,7 +25,7 @@ function StatusLabel({ medicine }: { medicine: Medicine }) {
   // Without its unit, 30 ml would read as 30 doses.
   const formatStock = METRIC_UNITS.includes(medicine.unit) ? formatQuantity : formatAmount
   const stockText = t('medicine.stockLeft', { stock: formatStock(medicine.pillsLeft, medicine.unit) })
-  return medicine.needsRefill ? (
+  return isStockLow(medicine) ? (
     <Badge tone="amber" label={stockText} />
   ) : (
     <Text variant="caption" color="secondaryText">
@@ -60,11 +61,15 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
       <Row gap="md" align="flex-start">
         <IconTile {...getMedicineAppearance(medicine)} />
         <Column flex={1} gap="sm">
-          <RowContent
-            title={getMedicineTitle(medicine)}
-            subtitle={describeDosage(medicine)}
-            trailing={<StatusLabel medicine={medicine} />}
-          />
+          <Column>
+            <Row>
+              <Column flex={1}>
+                <Text variant="label">{getMedicineTitle(medicine)}</Text>
+              </Column>
+              <StatusLabel medicine={medicine} />
+            </Row>
+            <Text color="secondaryText">{describeDosage(medicine)}</Text>
+          </Column>
           <ScheduleLabels medicine={medicine} />
         </Column>
       </Row>

@@ -16,8 +16,8 @@ import { getDayPeriod, sumBy } from '@/shared/lib'
 import type { Tone } from '@/shared/theme'
 import type { IconAppearance } from '@/shared/ui'
 
-import { parseClockTime } from './format'
 import type { Medicine, MedicineForm } from './medicine'
+import { parseClockTime } from './time'
 
 export const FORM_APPEARANCES: Record<MedicineForm, IconAppearance> = {
   tablet: { icon: Tablets, tone: 'violet' },

@@ -1,8 +1,10 @@
-import type { Schemas } from '@/shared/api'
+import { getIstDate } from '@/shared/lib'
 
-import { listDueTimes, MINUTE_MS, type TimeRange } from './expansion'
+import { listDueTimes } from './expansion'
+import { type DoseLog, listLocalLogs } from './logs'
 import type { DoseUnit, FoodTiming, Medicine, Schedule } from './medicine'
 import type { OutboxEntry } from './outbox'
+import { getDayRange, MINUTE_MS, type TimeRange } from './time'
 
 export const MISS_DELAY_MS = 120 * MINUTE_MS
 export const CORRECTION_WINDOW_DAYS = 7
@@ -11,7 +13,8 @@ export type DoseStatus = 'upcoming' | 'due' | 'missed' | 'taken' | 'skipped'
 
 export interface Dose {
   medicine: Medicine
-  scheduleId: string
+  /** Null for a dose taken when needed, whose `dueAtMs` is the time it was taken. */
+  scheduleId: string | null
   dueAtMs: number
   quantity: number
   unit: DoseUnit
@@ -22,13 +25,23 @@ export interface Dose {
   isUnsent: boolean
 }
 
-export function getDoseKey(dose: Dose): string {
+export function getDoseKey(dose: Pick<Dose, 'medicine' | 'dueAtMs'>): string {
   return `${dose.medicine.id}/${dose.dueAtMs}`
 }
 
 /** A miss is automatic, so it does not count as logged. */
 export function isDoseLogged({ status }: Dose): boolean {
   return status === 'taken' || status === 'skipped'
+}
+
+export function isDoseScheduled({ scheduleId }: Dose): boolean {
+  return scheduleId !== null
+}
+
+/** Returns today's range, which starts earlier while last night's doses can still be due. */
+export function getCurrentDoseRange(now: Date): TimeRange {
+  const today = getDayRange(getIstDate(now))
+  return { ...today, startMs: Math.min(today.startMs, now.getTime() - MISS_DELAY_MS) }
 }
 
 export function countDoses(doses: Dose[], status: DoseStatus): number {
@@ -46,7 +59,7 @@ function buildScheduledDose(medicine: Medicine, schedule: Schedule, dueAtMs: num
   return { medicine, scheduleId, dueAtMs, quantity, unit, foodTiming, status, actionAtMs: null, isUnsent: false }
 }
 
-export function buildLoggedDose(medicine: Medicine, log: Schemas['DoseLogResponse'], nowMs: number): Dose {
+export function buildLoggedDose(medicine: Medicine, log: DoseLog, nowMs: number): Dose {
   const dueAtMs = Date.parse(log.dueAt)
   return {
     medicine,
@@ -57,7 +70,7 @@ export function buildLoggedDose(medicine: Medicine, log: Schemas['DoseLogRespons
     foodTiming: log.foodTiming,
     status: log.status === 'taken' || log.status === 'skipped' ? log.status : getUnloggedStatus(dueAtMs, nowMs),
     actionAtMs: log.at === null ? null : Date.parse(log.at),
-    isUnsent: false,
+    isUnsent: log.isUnsent ?? false,
   }
 }
 
@@ -69,38 +82,24 @@ interface DoseSources {
 }
 
 function listMedicineDoses(medicine: Medicine, { outboxEntries, range, nowMs }: DoseSources): Dose[] {
-  const dosesByDueTime = new Map<number, Dose>()
+  const scheduledDoses = new Map<number, Dose>()
   for (const schedule of medicine.schedules) {
     for (const dueAtMs of listDueTimes(schedule, range)) {
-      dosesByDueTime.set(dueAtMs, buildScheduledDose(medicine, schedule, dueAtMs, nowMs))
+      scheduledDoses.set(dueAtMs, buildScheduledDose(medicine, schedule, dueAtMs, nowMs))
     }
   }
 
-  const scheduledDoses = new Map(dosesByDueTime)
-
-  function applyAction(dose: Dose, isUndo: boolean) {
+  const dosesByDueTime = new Map(scheduledDoses)
+  for (const log of [...medicine.recentLogs, ...listLocalLogs(medicine, outboxEntries)]) {
+    const dose = buildLoggedDose(medicine, log, nowMs)
     const scheduledDose = scheduledDoses.get(dose.dueAtMs)
-    if (!isUndo) {
+    if (log.status !== 'undone') {
       dosesByDueTime.set(dose.dueAtMs, dose)
     } else if (scheduledDose !== undefined) {
       // An edit may have changed the quantity since the undone action.
       dosesByDueTime.set(dose.dueAtMs, { ...scheduledDose, actionAtMs: dose.actionAtMs, isUnsent: dose.isUnsent })
     } else {
       dosesByDueTime.delete(dose.dueAtMs)
-    }
-  }
-
-  for (const log of medicine.recentLogs) {
-    applyAction(buildLoggedDose(medicine, log, nowMs), log.status === 'undone')
-  }
-  for (const { log, state } of outboxEntries.filter(entry => entry.medicineId === medicine.id)) {
-    const schedule = medicine.schedules.find(({ id }) => id === log.scheduleId)
-    const dueAtMs = Date.parse(log.dueAt)
-    const actionAtMs = Date.parse(log.at)
-    if (schedule && state !== 'refused' && actionAtMs > (dosesByDueTime.get(dueAtMs)?.actionAtMs ?? 0)) {
-      const dose = buildScheduledDose(medicine, schedule, dueAtMs, nowMs)
-      const status = log.status === 'undone' ? dose.status : log.status
-      applyAction({ ...dose, status, actionAtMs, isUnsent: state === 'unsent' }, log.status === 'undone')
     }
   }
   return [...dosesByDueTime.values()].filter(({ dueAtMs }) => dueAtMs >= range.startMs && dueAtMs < range.endMs)

@@ -1,23 +1,11 @@
-import { combineIst, IST_OFFSET_MINUTES } from '@/shared/lib'
+import { IST_OFFSET_MINUTES } from '@/shared/lib'
 
 import type { Schedule } from './medicine'
+import { DAY_MS, getDayRange, MINUTE_MS, type TimeRange } from './time'
 
-export const MINUTE_MS = 60_000
-export const DAY_MS = 24 * 60 * MINUTE_MS
 const IST_OFFSET_MS = IST_OFFSET_MINUTES * MINUTE_MS
 
-/** Includes `startMs` and excludes `endMs`. */
-export interface TimeRange {
-  startMs: number
-  endMs: number
-}
-
 type Recurrence = Pick<Schedule, 'times' | 'weekdays' | 'startDate' | 'endDate' | 'effectiveFrom' | 'effectiveUntil'>
-
-/** Returns the range of the IST calendar days from `firstDate` to `lastDate`, inclusive. */
-export function getDayRange(firstDate: string, lastDate = firstDate): TimeRange {
-  return { startMs: combineIst(firstDate).getTime(), endMs: combineIst(lastDate).getTime() + DAY_MS }
-}
 
 function getEffectiveRange({ startDate, endDate, effectiveFrom, effectiveUntil }: Recurrence): TimeRange {
   return {

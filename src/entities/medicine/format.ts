@@ -1,14 +1,8 @@
 import { i18n } from '@/shared/i18n'
-import { combineIst } from '@/shared/lib'
 
 import type { Dose } from './doses'
 import { ALL_WEEKDAYS, type FoodTiming, getCurrentSchedules, type Medicine } from './medicine'
 import { formatQuantity } from './quantity'
-
-/** Returns an instant, on an arbitrary date, at which IST clocks show `clockTime` (HH:mm). */
-export function parseClockTime(clockTime: string): Date {
-  return combineIst('2000-01-01', clockTime)
-}
 
 /** "a, b and c" */
 export function formatList(items: string[]): string {

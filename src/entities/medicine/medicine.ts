@@ -7,6 +7,7 @@ export type Schedule = Schemas['ScheduleResponse']
 export type MedicineForm = Schemas['MedicineForm']
 export type DoseUnit = Schemas['DoseUnit']
 export type FoodTiming = Schemas['FoodTiming']
+export type MedicineStatus = 'active' | 'paused' | 'finished'
 export type MedicineDraft = NonNullable<RootStackParamList['MedicineEditor']['drafts']>[number]
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
@@ -21,12 +22,16 @@ export function getCourseEndDate(medicine: Medicine): string | null {
   return endDates.includes(null) ? null : (endDates.sort().at(-1) ?? null)
 }
 
-export function getMedicineStatus(medicine: Medicine, now: Date): 'active' | 'paused' | 'finished' {
+export function getMedicineStatus(medicine: Medicine, now: Date): MedicineStatus {
   const endDate = getCourseEndDate(medicine)
   if (endDate !== null && endDate < getIstDate(now)) {
     return 'finished'
   }
   return medicine.active ? 'active' : 'paused'
+}
+
+export function isTakenWhenNeeded(medicine: Medicine): boolean {
+  return getCurrentSchedules(medicine).length === 0
 }
 
 /** "Glycomet 500 mg" */

@@ -5,6 +5,8 @@ import { type ApiClient, readBody } from '@/shared/api'
 import { useServices } from '@/shared/services'
 
 import type { Medicine } from './medicine'
+import { useOutboxEntries } from './outbox'
+import { computeLocalStock } from './stock'
 
 export const MEDICINES_QUERY_KEY = ['medicines']
 
@@ -17,11 +19,15 @@ export function getMedicinesQueryOptions(api: ApiClient) {
   })
 }
 
-/** Returns the medicines of `memberId`, or of every member if it is undefined. */
+/** Returns the medicines of `memberId`, or of every member. Their `pillsLeft` includes this phone's unsent logs. */
 export function useMedicinesQuery(memberId?: string) {
+  const outboxEntries = useOutboxEntries()
   const select = useCallback(
-    (medicines: Medicine[]) => medicines.filter(medicine => memberId === undefined || medicine.memberId === memberId),
-    [memberId],
+    (medicines: Medicine[]) =>
+      medicines
+        .filter(medicine => memberId === undefined || medicine.memberId === memberId)
+        .map((medicine): Medicine => ({ ...medicine, pillsLeft: computeLocalStock(medicine, outboxEntries) })),
+    [memberId, outboxEntries],
   )
   return useQuery({ ...getMedicinesQueryOptions(useServices().api), select })
 }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand'
 
 import { createPersistedStore, type PersistedStore, type Services, useServices } from '@/shared/services'
 
-import { DAY_MS, MINUTE_MS } from './expansion'
+import { DAY_MS, MINUTE_MS } from './time'
 
 export const SNOOZE_MINUTES = 10
 

@@ -3,9 +3,9 @@ import { useMemo } from 'react'
 import { useNow } from '@/shared/services'
 
 import { type Dose, listDoses } from './doses'
-import type { TimeRange } from './expansion'
 import type { Medicine } from './medicine'
 import { useOutboxEntries } from './outbox'
+import type { TimeRange } from './time'
 
 export function useDoses(medicines: Medicine[] | undefined, { startMs, endMs }: TimeRange): Dose[] {
   const outboxEntries = useOutboxEntries()

@@ -11,7 +11,8 @@ import {
   getMedicineAppearance,
   getMedicineTitle,
   isDoseLogged,
-  type OutboxEntry,
+  isDoseScheduled,
+  type LogStatus,
   SNOOZE_MINUTES,
 } from '@/entities/medicine'
 import { type Disclosure, formatDayAndTime, formatDayInSentence, formatTime } from '@/shared/lib'
@@ -27,7 +28,7 @@ export function DoseSheet({ dose, disclosure }: { dose: Dose; disclosure: Disclo
   const { logDoses, snoozeDoses } = useDoseActions()
   const { medicine, status, dueAtMs, actionAtMs } = dose
 
-  function logAndClose(newStatus: OutboxEntry['log']['status']) {
+  function logAndClose(newStatus: LogStatus) {
     logDoses([dose], newStatus)
     disclosure.close()
   }
@@ -63,7 +64,7 @@ export function DoseSheet({ dose, disclosure }: { dose: Dose; disclosure: Disclo
       {isDoseLogged(dose) && (
         <Button variant="tonal" icon={Undo} label={t('dose.undo')} onPress={() => logAndClose('undone')} />
       )}
-      {status !== 'skipped' && (
+      {status !== 'skipped' && isDoseScheduled(dose) && (
         <Button variant="outline" icon={SkipForward} label={t('dose.skip')} onPress={() => logAndClose('skipped')} />
       )}
     </Sheet>

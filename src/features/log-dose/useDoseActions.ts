@@ -1,4 +1,4 @@
-import { type Dose, type DoseGroup, logDoses, type OutboxEntry, snoozeDoses } from '@/entities/medicine'
+import { type Dose, type DoseGroup, logDoses, type LogStatus, snoozeDoses } from '@/entities/medicine'
 import { useServices } from '@/shared/services'
 import { showErrorToast } from '@/shared/ui'
 
@@ -6,8 +6,7 @@ import { showErrorToast } from '@/shared/ui'
 export function useDoseActions() {
   const services = useServices()
   return {
-    logDoses: (doses: Dose[], status: OutboxEntry['log']['status']) =>
-      logDoses(services, doses, status).catch(showErrorToast),
+    logDoses: (doses: Dose[], status: LogStatus) => logDoses(services, doses, status).catch(showErrorToast),
     snoozeDoses: (group: DoseGroup) => snoozeDoses(services, group).catch(showErrorToast),
   }
 }

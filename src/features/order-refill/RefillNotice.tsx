@@ -3,7 +3,7 @@ import Store from 'lucide-react-native/icons/store'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
 
-import { formatQuantity, getMedicineTitle, type Medicine } from '@/entities/medicine'
+import { formatQuantity, getMedicineTitle, isStockLow, type Medicine } from '@/entities/medicine'
 import { isOrderOpen, useRefillOrderQuery } from '@/entities/refill'
 import { useRootNavigation } from '@/shared/navigation'
 import { Notice } from '@/shared/ui'
@@ -34,7 +34,7 @@ export function RefillNotice({ medicine }: { medicine: Medicine }) {
   const order = useRefillOrderQuery(medicine.id).data
 
   if (!order || !isOrderOpen(order)) {
-    return medicine.needsRefill && <RefillPrompt medicine={medicine} wasDeclined={order?.isDeclined ?? false} />
+    return isStockLow(medicine) && <RefillPrompt medicine={medicine} wasDeclined={order?.isDeclined ?? false} />
   }
   const isReady = order.state === 'ready'
   return (

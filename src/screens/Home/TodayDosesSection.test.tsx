@@ -6,8 +6,10 @@ import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicin
 import { createTestNotifications } from '../../../test/device/notification'
 import { pressButton, renderTab } from '../../../test/renderScreen'
 
-function renderDueDose({ memberId = 'member-self', routes = {}, permissions = {} } = {}) {
-  const medicine = buildMedicine({ memberId, schedules: [buildSchedule({ times: ['08:30'] })] })
+const UNAVAILABLE_LOG_ROUTES = { 'PUT /dose-logs': () => new Response(null, { status: 503 }) }
+
+function renderDueDose({ routes = {}, permissions = {}, ...medicineFields } = {}) {
+  const medicine = buildMedicine({ schedules: [buildSchedule({ times: ['08:30'] })], ...medicineFields })
   return renderTab('Home', {
     routes: { ...createMedicineRoutes([medicine]), ...routes },
     device: { notifications: createTestNotifications(permissions).notifications },
@@ -47,7 +49,15 @@ it('flags a dose that is due for another member', async () => {
 })
 
 it('prompts a refill when stock is low', async () => {
-  await renderTab('Home', { routes: createMedicineRoutes([buildMedicine({ pillsLeft: 5, needsRefill: true })]) })
+  await renderTab('Home', { routes: createMedicineRoutes([buildMedicine({ pillsLeft: 5 })]) })
+
+  expect(await screen.findByText('Telma 40: 5 tablets left')).toBeOnTheScreen()
+})
+
+it('prompts a refill as soon as an unsent dose leaves 5', async () => {
+  await renderDueDose({ pillsLeft: 6, routes: UNAVAILABLE_LOG_ROUTES })
+
+  await pressButton('Take Telma 40')
 
   expect(await screen.findByText('Telma 40: 5 tablets left')).toBeOnTheScreen()
 })
@@ -61,7 +71,7 @@ it('shows a log that the server refused', async () => {
 })
 
 it('warns about unsent doses at sign-out', async () => {
-  await renderDueDose({ routes: { 'PUT /dose-logs': () => new Response(null, { status: 503 }) } })
+  await renderDueDose({ routes: UNAVAILABLE_LOG_ROUTES })
   await pressButton('Take Telma 40')
 
   await pressButton('Settings')

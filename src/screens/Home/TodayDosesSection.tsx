@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import {
   countDoses,
   findNextDueTime,
-  getDayRange,
+  getCurrentDoseRange,
+  isDoseScheduled,
   type Medicine,
-  MISS_DELAY_MS,
   useDoses,
   useMedicinesQuery,
 } from '@/entities/medicine'
@@ -16,7 +16,7 @@ import { AddMedicineSheet } from '@/features/edit-medicine'
 import { DoseList, RefusedDoseNotices } from '@/features/log-dose'
 import { RefillNotice } from '@/features/order-refill'
 import { ReminderWarning } from '@/features/sync-reminders'
-import { formatDayInSentence, formatTime, getIstDate, useDisclosure } from '@/shared/lib'
+import { formatDayInSentence, formatTime, useDisclosure } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { EmptyCard, QueryBoundary, Section, Text } from '@/shared/ui'
 
@@ -54,19 +54,16 @@ function NoDosesCard({ medicines }: { medicines: Medicine[] }) {
 export function TodayDosesSection({ member }: { member: Member }) {
   const { t } = useTranslation()
   const medicinesQuery = useMedicinesQuery(member.id)
-  const now = useNow()
-  const today = getDayRange(getIstDate(now))
-  // Shortly after midnight, last night's doses can still be due.
-  const startMs = Math.min(today.startMs, now.getTime() - MISS_DELAY_MS)
-  const doses = useDoses(medicinesQuery.data, { startMs, endMs: today.endMs })
+  const doses = useDoses(medicinesQuery.data, getCurrentDoseRange(useNow()))
+  const scheduledDoses = doses.filter(isDoseScheduled)
 
   return (
     <Section
       title={t('dose.today')}
       action={
-        doses.length > 0 && (
+        scheduledDoses.length > 0 && (
           <Text weight="medium" color="secondaryText">
-            {t('dose.takenOfTotal', { taken: countDoses(doses, 'taken'), total: doses.length })}
+            {t('dose.takenOfTotal', { taken: countDoses(scheduledDoses, 'taken'), total: scheduledDoses.length })}
           </Text>
         )
       }

@@ -2,7 +2,7 @@ import Package from 'lucide-react-native/icons/package'
 import Store from 'lucide-react-native/icons/store'
 import { useTranslation } from 'react-i18next'
 
-import { formatQuantity, getMedicineStatus, type Medicine } from '@/entities/medicine'
+import { formatQuantity, getMedicineStatus, isStockLow, type Medicine } from '@/entities/medicine'
 import { getRefillStatus, isOrderOpen, useRefillOrderQuery } from '@/entities/refill'
 import { RefillButton, useRefillOffer } from '@/features/order-refill'
 import { formatDay } from '@/shared/lib'
@@ -28,7 +28,7 @@ export function StockSection({ medicine }: { medicine: Medicine }) {
               : t('medicine.stockLeft', { stock: formatQuantity(medicine.pillsLeft, medicine.unit) })
           }
           subtitle={canOrder ? offer.description : undefined}
-          leading={<IconTile icon={Package} tone={medicine.needsRefill ? 'amber' : 'green'} size="small" />}
+          leading={<IconTile icon={Package} tone={isStockLow(medicine) ? 'amber' : 'green'} size="small" />}
           action={canOrder && <RefillButton medicine={medicine} />}
         />
         {order && (

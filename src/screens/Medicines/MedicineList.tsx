@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { getMedicineStatus, type Medicine, MedicineCard } from '@/entities/medicine'
+import { getMedicineStatus, type Medicine, MedicineCard, type MedicineStatus } from '@/entities/medicine'
 import { RefusedDoseNotices } from '@/features/log-dose'
 import { RefillNotice } from '@/features/order-refill'
 import { useRootNavigation } from '@/shared/navigation'
@@ -19,7 +19,7 @@ export function MedicineList({ medicines, emptyState }: { medicines: Medicine[];
   const { queryClient } = useServices()
   const refreshControl = useRefreshControl(() => queryClient.invalidateQueries())
   const now = useNow()
-  const listByStatus = (status: ReturnType<typeof getMedicineStatus>) =>
+  const listByStatus = (status: MedicineStatus) =>
     medicines.filter(medicine => getMedicineStatus(medicine, now) === status)
   const pastMedicines = listByStatus('finished')
 

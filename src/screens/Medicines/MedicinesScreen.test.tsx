@@ -5,7 +5,7 @@ import { buildChemist } from '../../../dev/fixture-server/builders/provider'
 import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicine'
 import { pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
 
-const LOW_STOCK = { pillsLeft: 5, needsRefill: true }
+const LOW_STOCK = { pillsLeft: 5 }
 
 function renderMedicine(overrides, routes = {}) {
   return renderTab('Medicines', { routes: { ...createMedicineRoutes([buildMedicine(overrides)]), ...routes } })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { countDoses, getDayRange, type Medicine, useDoses } from '@/entities/medicine'
+import { countDoses, getDayRange, isDoseScheduled, type Medicine, useDoses } from '@/entities/medicine'
 import { addDays, formatDay, formatWeekday, getIstDate, toIst } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
 import { useNow } from '@/shared/services'
@@ -14,7 +14,7 @@ function DayRing({ medicines, date }: { medicines: Medicine[]; date: string }) {
   const { t } = useTranslation()
   const { navigate } = useRootNavigation()
   const now = useNow()
-  const doses = useDoses(medicines, getDayRange(date))
+  const doses = useDoses(medicines, getDayRange(date)).filter(isDoseScheduled)
   const takenCount = countDoses(doses, 'taken')
 
   return (
@@ -35,13 +35,13 @@ function DayRing({ medicines, date }: { medicines: Medicine[]; date: string }) {
   )
 }
 
-/** The last seven days' adherence. Its total leaves out doses that are not due yet. */
+/** The last seven days' adherence. Its total counts the scheduled doses that are already due or logged. */
 export function WeekCard({ medicines }: { medicines: Medicine[] }) {
   const { t } = useTranslation()
   const { navigate } = useRootNavigation()
   const now = useNow()
   const weekRange = getDayRange(addDays(now, Math.min(...DAY_OFFSETS)), getIstDate(now))
-  const doses = useDoses(medicines, weekRange).filter(dose => dose.status !== 'upcoming')
+  const doses = useDoses(medicines, weekRange).filter(dose => isDoseScheduled(dose) && dose.status !== 'upcoming')
 
   return (
     <Card>
