@@ -3,12 +3,13 @@ import { openBackOffice } from './support/backoffice'
 import {
   createMedicine,
   getNotification,
+  getNotificationState,
   listMedicines,
   openManualEntry,
   selectMember,
   waitForScheduledReminders,
 } from './support/medicines'
-import { advanceClock, createAccount, setClockToTomorrow } from './support/server'
+import { advanceClock, createAccount, getServerNow, setClockToTomorrow } from './support/server'
 import { expect, test } from './support/test'
 
 async function openScheduleEditor(app: AppPage, name: string) {
@@ -109,10 +110,10 @@ test('an 08:00 dose fires once at 06:30 on a phone in Dubai, labeled IST', async
   await advanceClock({ hours: 2 })
 
   await expect(getNotification(app)).toContainText('Your 8:00 am IST dose')
-  const localFireTimes = await page.evaluate(() => {
-    const { displayed } = JSON.parse(localStorage.getItem('preview.notifications')!).state
-    return displayed.map(({ fireAtMs }) => new Date(fireAtMs).toLocaleTimeString('en-GB'))
-  })
+  const localFireTimes = await page.evaluate(
+    ({ displayed }) => displayed.map(({ fireAtMs }) => new Date(fireAtMs).toLocaleTimeString('en-GB')),
+    await getNotificationState(app),
+  )
   expect(localFireTimes).toEqual(['06:30:00'])
 })
 
@@ -132,6 +133,21 @@ test('opening a reminder allows logging each of its doses', async ({ app }) => {
   await expect.poll(() => listMedicines(account)).toMatchObject([{ pillsLeft: 20 }, { pillsLeft: 19 }])
 })
 
+test('a dose logged on another phone removes its notification from this one', async ({ app }) => {
+  await setClockToTomorrow('07:55')
+  const account = await createAccount()
+  const [schedule] = (await createMedicine(account)).schedules
+  await app.open(account)
+  await waitForScheduledReminders(app)
+  await advanceClock({ minutes: 5 })
+  await expect(getNotification(app)).toBeVisible()
+  const dueAt = (await getServerNow()).startOf('hour').toISOString()
+
+  await account.api.PUT('/dose-logs', { body: { scheduleId: schedule.id, dueAt, status: 'taken', at: dueAt } })
+
+  await expect.poll(async () => (await getNotificationState(app)).displayed).toEqual([])
+})
+
 test("yesterday's missed dose can be corrected in History", async ({ app }) => {
   await setClockToTomorrow('07:00')
   const account = await createAccount()
@@ -147,7 +163,7 @@ test("yesterday's missed dose can be corrected in History", async ({ app }) => {
   await expect.poll(() => listMedicines(account)).toMatchObject([{ recentLogs: [{ status: 'taken' }] }])
 })
 
-test('deleting a medicine cancels its reminders', async ({ app, page }) => {
+test('deleting a medicine cancels its reminders', async ({ app }) => {
   const account = await createAccount()
   await createMedicine(account)
   await app.open(account)
@@ -158,7 +174,7 @@ test('deleting a medicine cancels its reminders', async ({ app, page }) => {
   await app.pressButton('Delete Telma 40')
   await app.pressButton('Delete')
 
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('preview.notifications'))).not.toContain('dose/')
+  await expect.poll(async () => (await getNotificationState(app)).pending).toEqual([])
 })
 
 test('a refill that staff mark as ready can be added to stock', async ({ app, page }) => {

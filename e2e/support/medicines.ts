@@ -1,5 +1,6 @@
 import type { Schemas } from '@/shared/api'
 
+import type { NotificationCenterState } from '../../dev/stand-ins/createNotificationCenter'
 import type { AppPage } from './AppPage'
 import { type Account, getServerNow } from './server'
 
@@ -30,6 +31,10 @@ export async function listMedicines({ api }: Account) {
 
 export function getNotification(app: AppPage) {
   return app.page.getByRole('group', { name: 'Notification' })
+}
+
+export function getNotificationState(app: AppPage): Promise<NotificationCenterState> {
+  return app.page.evaluate(() => JSON.parse(localStorage.getItem('preview.notifications')!).state)
 }
 
 export async function waitForScheduledReminders(app: AppPage) {

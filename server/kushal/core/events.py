@@ -20,6 +20,7 @@ NOTIFY_EVENTS = select(
 class PushTopic(StrEnum):
     BOOKINGS = "bookings"
     APPOINTMENTS = "appointments"
+    MEDICINES = "medicines"
     REFILLS = "refills"
     COMMUNITY = "community"
 

@@ -9,8 +9,9 @@ from kushal.core.clock import get_ist_date
 from kushal.core.errors import NotFoundError
 from kushal.medicines.dose_plan import award_plan_if_complete
 from kushal.medicines.errors import DoseNotScheduledError, DoseOutsideLogWindowError
+from kushal.medicines.events import publish_medicine_change
 from kushal.medicines.expansion import ONE_DAY, list_prescribed_times
-from kushal.medicines.models import DoseLog, DoseStatus, FoodTiming, Schedule
+from kushal.medicines.models import DoseLog, DoseStatus, FoodTiming, Medicine, Schedule
 from kushal.medicines.queries import CORRECTION_WINDOW
 from kushal.medicines.schemas import DoseAction, DoseLogInput, UnscheduledDoseLogInput
 from kushal.medicines.service import lock_medicine
@@ -34,6 +35,12 @@ async def _get_or_build_log(session: AsyncSession, *, medicine_id: UUID, due_at:
 def _is_superseded(action: DoseAction, *, log: DoseLog) -> bool:
     """An action with the same `at` as `log` is a replay."""
     return log.at is not None and log.at >= action.at
+
+
+async def _save_log(session: AsyncSession, *, medicine: Medicine, log: DoseLog) -> None:
+    update_stock(medicine, log=log)
+    session.add(log)
+    await publish_medicine_change(session, medicine=medicine)
 
 
 async def log_dose(session: AsyncSession, *, user_id: UUID, log_input: DoseLogInput, now: datetime) -> DoseLog:
@@ -61,8 +68,7 @@ async def log_dose(session: AsyncSession, *, user_id: UUID, log_input: DoseLogIn
     log.dose = schedule.dose
     log.unit = schedule.unit
     log.food_timing = schedule.food_timing
-    update_stock(medicine, log=log)
-    session.add(log)
+    await _save_log(session, medicine=medicine, log=log)
     if status is DoseStatus.TAKEN:
         await award_plan_if_complete(session, user_id=user_id, member_id=medicine.member_id, day=due_day, now=now)
     return log
@@ -83,5 +89,4 @@ async def log_unscheduled_dose(
     log.dose = log_input.dose
     log.unit = medicine.unit
     log.food_timing = FoodTiming.ANY
-    update_stock(medicine, log=log)
-    session.add(log)
+    await _save_log(session, medicine=medicine, log=log)

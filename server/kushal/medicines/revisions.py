@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.core.clock import combine_ist, get_ist_date
 from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.medicines.errors import DuplicateDoseTimeError, MixedDoseUnitsError
+from kushal.medicines.events import publish_medicine_change
 from kushal.medicines.expansion import ONE_DAY, list_doses_on_day
 from kushal.medicines.models import Medicine, Schedule
 from kushal.medicines.queries import list_dose_logs
@@ -88,12 +89,14 @@ async def replace_schedules(
         await _add_revision(session, medicine=medicine, schedule_inputs=schedule_inputs, now=now)
 
 
-def pause_medicine(medicine: Medicine, *, now: datetime) -> None:
+async def pause_medicine(session: AsyncSession, *, medicine: Medicine, now: datetime) -> None:
     medicine.active = False
     _close_schedules(medicine, effective_until=now)
+    await publish_medicine_change(session, medicine=medicine)
 
 
 async def resume_medicine(session: AsyncSession, *, medicine: Medicine, now: datetime) -> None:
     if not medicine.active:
         medicine.active = True
         await _add_revision(session, medicine=medicine, schedule_inputs=_list_current_inputs(medicine), now=now)
+        await publish_medicine_change(session, medicine=medicine)

@@ -55,7 +55,7 @@ async def update_medicine(
 @router.post("/medicines/{medicine_id}/pause")
 async def pause_medicine(medicine_id: UUID, session: SessionDep, user_id: UserIdDep, now: NowDep) -> MedicineResponse:
     medicine = await service.lock_medicine(session, user_id=user_id, medicine_id=medicine_id)
-    revisions.pause_medicine(medicine, now=now)
+    await revisions.pause_medicine(session, medicine=medicine, now=now)
     return await queries.get_medicine(session, user_id=user_id, medicine_id=medicine_id, now=now)
 
 
@@ -68,7 +68,8 @@ async def resume_medicine(medicine_id: UUID, session: SessionDep, user_id: UserI
 
 @router.delete("/medicines/{medicine_id}", status_code=204)
 async def delete_medicine(medicine_id: UUID, session: SessionDep, user_id: UserIdDep) -> None:
-    await session.delete(await service.lock_medicine(session, user_id=user_id, medicine_id=medicine_id))
+    medicine = await service.lock_medicine(session, user_id=user_id, medicine_id=medicine_id)
+    await service.delete_medicine(session, medicine=medicine)
 
 
 @router.put("/dose-logs")

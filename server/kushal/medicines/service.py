@@ -8,6 +8,7 @@ from sqlalchemy.orm import selectinload
 from kushal.auth.users import lock_user
 from kushal.core.errors import NotFoundError
 from kushal.medicines.errors import MedicineLimitError
+from kushal.medicines.events import publish_medicine_change
 from kushal.medicines.models import Medicine
 from kushal.medicines.revisions import replace_schedules
 from kushal.medicines.schemas import MedicineInput, MedicineUpdate
@@ -46,6 +47,12 @@ async def save_medicine(session: AsyncSession, *, medicine: Medicine, update: Me
     session.add(medicine)
     await replace_schedules(session, medicine=medicine, schedule_inputs=update.schedules, now=now)
     await session.flush()
+    await publish_medicine_change(session, medicine=medicine)
+
+
+async def delete_medicine(session: AsyncSession, *, medicine: Medicine) -> None:
+    await session.delete(medicine)
+    await publish_medicine_change(session, medicine=medicine)
 
 
 async def _enforce_medicine_limit(session: AsyncSession, *, user_id: UUID) -> None:

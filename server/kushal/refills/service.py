@@ -10,6 +10,7 @@ from kushal.auth.users import lock_user
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_event
 from kushal.core.rate_limits import enforce_account_rate_limit
+from kushal.medicines.events import publish_medicine_change
 from kushal.medicines.models import Medicine
 from kushal.medicines.service import lock_medicine
 from kushal.members.models import Member
@@ -131,6 +132,7 @@ async def add_order_to_stock(session: AsyncSession, *, order: RefillOrder, now: 
     order.medicine.pills_left = (order.medicine.pills_left or Decimal(0)) + order.qty
     order.closed_at = now
     await _publish_order_change(session, order=order)
+    await publish_medicine_change(session, medicine=order.medicine)
 
 
 async def set_member_pharmacy(session: AsyncSession, *, user_id: UUID, member_id: UUID, pharmacy_id: UUID) -> Member:

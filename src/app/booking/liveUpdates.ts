@@ -8,6 +8,7 @@ import type { Services } from '@/shared/services'
 const TOPICS: Record<Schemas['PushTopic'], true> = {
   bookings: true,
   appointments: true,
+  medicines: true,
   refills: true,
   community: true,
 }
