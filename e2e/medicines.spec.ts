@@ -8,6 +8,7 @@ import {
   openManualEntry,
   selectMember,
   waitForScheduledReminders,
+  WHEN_NEEDED_MEDICINE,
 } from './support/medicines'
 import { advanceClock, createAccount, getServerNow, setClockToTomorrow } from './support/server'
 import { expect, test } from './support/test'
@@ -161,6 +162,39 @@ test("yesterday's missed dose can be corrected in History", async ({ app }) => {
   await app.pressButton('Mark as taken')
 
   await expect.poll(() => listMedicines(account)).toMatchObject([{ recentLogs: [{ status: 'taken' }] }])
+})
+
+test('a when-needed dose logged offline lowers the stock on screen, and later on the server', async ({ app }) => {
+  const account = await createAccount()
+  await createMedicine(account, WHEN_NEEDED_MEDICINE)
+  await app.open(account)
+  await app.openTab('Medicines')
+  await app.pressButton(/^Dolo 650/)
+  await app.setPhoneSettings({ isAirplaneMode: true })
+
+  await app.pressButton('Log a dose')
+  await app.fillField('Tablets taken', '1½')
+  await app.pressButton('Mark as taken')
+
+  await expect(app.getText('18½ tablets left')).toBeVisible()
+  await app.setPhoneSettings({ isAirplaneMode: false })
+  await expect.poll(() => listMedicines(account)).toMatchObject([{ pillsLeft: 18.5 }])
+})
+
+test('undoing a when-needed dose in History restores the stock', async ({ app }) => {
+  const account = await createAccount()
+  await createMedicine(account, WHEN_NEEDED_MEDICINE)
+  await app.open(account)
+  await app.pressButton('Log a dose of Dolo 650')
+  await app.pressButton('Mark as taken')
+  await expect.poll(() => listMedicines(account)).toMatchObject([{ pillsLeft: 19 }])
+  await app.openTab('Medicines')
+  await app.pressButton('History')
+
+  await app.pressButton(/^Dolo 650/)
+  await app.pressButton('Undo')
+
+  await expect.poll(() => listMedicines(account)).toMatchObject([{ pillsLeft: 20 }])
 })
 
 test('deleting a medicine cancels its reminders', async ({ app }) => {

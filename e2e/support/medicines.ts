@@ -4,6 +4,12 @@ import type { NotificationCenterState } from '../../dev/stand-ins/createNotifica
 import type { AppPage } from './AppPage'
 import { type Account, getServerNow } from './server'
 
+export const WHEN_NEEDED_MEDICINE: Partial<Schemas['MedicineInput']> = {
+  name: 'Dolo 650',
+  unit: 'tablet',
+  schedules: [],
+}
+
 /** Creates Telma 40 for Self: one tablet daily at `time`, with the nearest chemist as its pharmacy. */
 export async function createMedicine(
   { api, memberId }: Account,

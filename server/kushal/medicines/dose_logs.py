@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.core.clock import get_ist_date
 from kushal.core.errors import NotFoundError
+from kushal.core.rate_limits import enforce_account_rate_limit
 from kushal.medicines.dose_plan import award_plan_if_complete
 from kushal.medicines.errors import DoseNotScheduledError, DoseOutsideLogWindowError
 from kushal.medicines.events import publish_medicine_change
@@ -18,6 +19,7 @@ from kushal.medicines.service import lock_medicine
 from kushal.medicines.stock import update_stock
 
 MISS_DELAY = timedelta(hours=2)
+MAX_UNSCHEDULED_LOGS_PER_HOUR = 300
 
 
 def _validate_log_window(action: DoseAction, *, now: datetime) -> None:
@@ -79,6 +81,9 @@ async def log_unscheduled_dose(
 ) -> None:
     """Record or undo a dose taken when needed. It is never missed, and is no part of the day's plan."""
     medicine = await lock_medicine(session, user_id=user_id, medicine_id=log_input.medicine_id)
+    await enforce_account_rate_limit(
+        session, user_id=user_id, action="unscheduled_dose_log", max_requests=MAX_UNSCHEDULED_LOGS_PER_HOUR, now=now
+    )
     _validate_log_window(log_input, now=now)
     log = await _get_or_build_log(session, medicine_id=medicine.id, due_at=log_input.due_at)
     if _is_superseded(log_input, log=log):

@@ -1,5 +1,6 @@
 import pytest
 
+from kushal.medicines import dose_logs
 from tests.support.medicines import create_medicine, log_unscheduled_dose, put_unscheduled_dose_log
 from tests.support.responses import get_refusal, list_items
 from tests.support.time import parse_ist
@@ -69,3 +70,12 @@ async def test_dose_older_than_7_days_is_refused(client, medicine):
 @pytest.mark.parametrize("overrides", [{"dose": 0}, {"dose": 5001}, {"status": "skipped"}], ids=str)
 async def test_invalid_log_is_refused(client, medicine, overrides):
     assert get_refusal(await put_unscheduled_dose_log(client, medicine, **overrides)) == (422, "invalid_input")
+
+
+async def test_logs_are_rate_limited(client, medicine, monkeypatch):
+    monkeypatch.setattr(dose_logs, "MAX_UNSCHEDULED_LOGS_PER_HOUR", 1)
+    await log_unscheduled_dose(client, medicine)
+
+    response = await put_unscheduled_dose_log(client, medicine, "2027-01-11 08:45")
+
+    assert get_refusal(response) == (429, "rate_limit_exceeded")

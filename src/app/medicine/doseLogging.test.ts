@@ -198,6 +198,21 @@ describe('the outbox', () => {
     expect(stores.doseOutbox.getState().entries).toMatchObject([{ medicineId: SECOND_MEDICINE.id }])
   })
 
+  it('does not revive a sent when-needed dose that another phone undid', async () => {
+    const medicine = buildMedicine({ schedules: [] })
+    const app = await startHeadlessApp([medicine])
+    const dueAt = '2027-01-11T08:00:00+05:30'
+    await logDoses(app.services, [{ medicine, scheduleId: null, dueAtMs: Date.parse(dueAt), quantity: 1 }], 'taken')
+    await flushPromises()
+
+    await app.services.api.PUT('/unscheduled-dose-logs', {
+      body: { medicineId: medicine.id, dueAt, dose: 1, status: 'undone', at: '2027-01-11T09:05:00+05:30' },
+    })
+    await app.refetchQueries()
+
+    expect(app.listDoses()).toEqual([])
+  })
+
   it('applies a correction made after the clock was set back', async () => {
     const app = await startHeadlessApp([buildMedicine()])
     await respondAt(app, '11 20:30', 'take')

@@ -1,5 +1,6 @@
 import { DoseHistoryScreen } from '@/screens/DoseHistory'
 import { DoseReminderScreen } from '@/screens/DoseReminder'
+import { LogDoseScreen } from '@/screens/LogDose'
 import { MedicineDetailScreen } from '@/screens/MedicineDetail'
 import { MedicineEditorScreen } from '@/screens/MedicineEditor'
 import { NotificationsScreen } from '@/screens/Notifications'
@@ -13,6 +14,7 @@ export const medicineScreens = (
     <Stack.Screen name="ScanPrescription" component={ScanPrescriptionScreen} />
     <Stack.Screen name="MedicineEditor" component={MedicineEditorScreen} />
     <Stack.Screen name="MedicineDetail" component={MedicineDetailScreen} />
+    <Stack.Screen name="LogDose" component={LogDoseScreen} />
     <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
     <Stack.Screen name="DoseReminder" component={DoseReminderScreen} />
     <Stack.Screen name="RefillOrder" component={RefillOrderScreen} />

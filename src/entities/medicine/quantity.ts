@@ -3,6 +3,7 @@ import { formatNumber, normalizeDigits } from '@/shared/lib'
 
 import type { DoseUnit } from './medicine'
 
+const MAX_DOSE = 5000
 const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' }
 export const METRIC_UNITS: DoseUnit[] = ['ml', 'mg', 'unit']
 
@@ -34,4 +35,11 @@ export function formatQuantity(quantity: number, unit: DoseUnit): string {
   // Plural rules treat 0.5 as plural, but people say "½ tablet".
   const count = quantity > 0 && quantity < 1 ? 1 : quantity
   return i18n.t(`medicine.quantities.${unit}`, { count, amount: formatAmount(quantity, unit) })
+}
+
+/** Returns the message for a typed dose that the server would refuse. */
+export function validateDose(text: string): string | undefined {
+  const dose = parseQuantity(text)
+  if (!dose) return i18n.t('schedule.doseInvalid')
+  return dose > MAX_DOSE ? i18n.t('schedule.tooLarge', { max: formatNumber(MAX_DOSE) }) : undefined
 }

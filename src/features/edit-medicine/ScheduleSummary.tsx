@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell'
-import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -21,6 +20,7 @@ import { useNow } from '@/shared/services'
 import { Notice } from '@/shared/ui'
 
 import { buildSchedules, type MedicineFormValues, type ScheduleInput } from './formValues'
+import { StartsTomorrowNotice } from './StartsTomorrowNotice'
 
 /** "14 units at 8:00 am and 10 units at 8:00 pm, before food, daily, until 6 Feb" */
 function describeSchedules(schedules: ScheduleInput[], { weekdays, foodTiming, endDate }: MedicineFormValues): string {
@@ -40,7 +40,7 @@ function serializeTimes(schedules: { times: string[] }[]): string {
 }
 
 /** Predicts the server's rule: once one of today's doses is due or logged, different times start tomorrow. */
-function startsTomorrow(newSchedules: ScheduleInput[], medicine: Medicine, todayDoses: Dose[]): boolean {
+function isChangeDeferred(newSchedules: ScheduleInput[], medicine: Medicine, todayDoses: Dose[]): boolean {
   const startedIds = todayDoses.filter(dose => dose.status !== 'upcoming').map(dose => dose.scheduleId)
   const startedRevision = medicine.schedules.filter(({ id }) => startedIds.includes(id)).at(-1)?.revision
   const startedSchedules = medicine.schedules.filter(({ revision }) => revision === startedRevision)
@@ -59,7 +59,7 @@ export function ScheduleSummary({ medicine }: { medicine: Medicine | undefined }
   if (schedules.length === 0 || values.weekdays.length === 0) {
     return null
   }
-  const isDeferred = medicine !== undefined && startsTomorrow(schedules, medicine, todayDoses)
+  const isDeferred = medicine !== undefined && isChangeDeferred(schedules, medicine, todayDoses)
   const nextDueAtMs = findNextDueTime(
     schedules.map(schedule => ({ ...schedule, effectiveFrom: now.toISOString(), effectiveUntil: null })),
     isDeferred ? today.endMs : now.getTime() + 1,
@@ -73,14 +73,7 @@ export function ScheduleSummary({ medicine }: { medicine: Medicine | undefined }
 
   return (
     <>
-      {isDeferred && (
-        <Notice
-          icon={CalendarClock}
-          tone="amber"
-          title={t('schedule.startsTomorrowTitle')}
-          message={t('schedule.startsTomorrowMessage')}
-        />
-      )}
+      {isDeferred && <StartsTomorrowNotice />}
       <Notice icon={Bell} tone="green" title={describeSchedules(schedules, values)} message={describeNextReminder()} />
     </>
   )

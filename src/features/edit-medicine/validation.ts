@@ -1,19 +1,17 @@
 import type { ResolverResult } from 'react-hook-form'
 
-import { parseQuantity } from '@/entities/medicine'
+import { parseQuantity, validateDose } from '@/entities/medicine'
 import { i18n } from '@/shared/i18n'
 import { formatNumber } from '@/shared/lib'
 
 import type { MedicineFormValues } from './formValues'
 
-const MAX_DOSE = 5000
 const MAX_STOCK = 100_000
 
 function getDosesError(doses: MedicineFormValues['doses']): string | false {
-  const quantities = doses.map(({ quantity }) => parseQuantity(quantity) ?? 0)
+  const quantityError = doses.map(({ quantity }) => validateDose(quantity)).find(Boolean)
   if (doses.length === 0) return i18n.t('schedule.timeRequired')
-  if (quantities.includes(0)) return i18n.t('schedule.doseInvalid')
-  if (Math.max(...quantities) > MAX_DOSE) return i18n.t('schedule.tooLarge', { max: formatNumber(MAX_DOSE) })
+  if (quantityError !== undefined) return quantityError
   return new Set(doses.map(({ time }) => time)).size < doses.length && i18n.t('schedule.duplicateTime')
 }
 

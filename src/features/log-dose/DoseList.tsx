@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next'
 import {
   describeDose,
   type Dose,
-  getMedicineAppearance,
   getDoseKey,
+  getMedicineAppearance,
   getMedicineTitle,
   isDoseLogged,
   MINUTE_MS,
   useSnooze,
 } from '@/entities/medicine'
 import { useIsOnline } from '@/shared/api'
-import { formatTime, useDisclosure } from '@/shared/lib'
+import { formatDayAndTime, formatTime, useDisclosure } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Button, IconTile, ListCard, ListRow, Row, Text, TextButton } from '@/shared/ui'
 
@@ -21,14 +21,21 @@ import { useDoseActions } from './useDoseActions'
 
 const UNDO_OFFER_MS = MINUTE_MS
 
-function DoseTime({ dose }: { dose: Dose }) {
+interface DoseRowProps {
+  dose: Dose
+  isReadOnly?: boolean
+  /** For a list that spans several days. */
+  showsDay?: boolean
+}
+
+function DoseTime({ dose, showsDay }: DoseRowProps) {
   const { t } = useTranslation()
-  const nowMs = useNow().getTime()
+  const now = useNow()
   const snooze = useSnooze({ memberId: dose.medicine.memberId, dueAtMs: dose.dueAtMs })
-  const isSnoozed = snooze !== undefined && snooze.untilMs > nowMs && !isDoseLogged(dose)
+  const isSnoozed = snooze !== undefined && snooze.untilMs > now.getTime() && !isDoseLogged(dose)
 
   if (dose.status !== 'due' && !isSnoozed) {
-    return formatTime(dose.dueAtMs)
+    return showsDay ? formatDayAndTime(dose.dueAtMs, now) : formatTime(dose.dueAtMs)
   }
   return (
     <Text weight="medium" color="amber">
@@ -66,15 +73,15 @@ function DoseRowAction({ dose }: { dose: Dose }) {
   )
 }
 
-function DoseRow({ dose, isReadOnly }: { dose: Dose; isReadOnly?: boolean }) {
+function DoseRow({ dose, isReadOnly, showsDay }: DoseRowProps) {
   const { t } = useTranslation()
   const sheet = useDisclosure()
   const isOnline = useIsOnline()
   const isActionRecent = (dose.actionAtMs ?? 0) + UNDO_OFFER_MS > useNow().getTime()
   const hasAction = dose.status === 'due' || (isDoseLogged(dose) && isActionRecent)
   // An online log is normally sent within a moment, so the label would only flicker.
-  const isWaiting = dose.isUnsent && !(isOnline && isActionRecent)
-  const details = isWaiting ? `${describeDose(dose)} · ${t('dose.unsent')}` : describeDose(dose)
+  const showsUnsentLabel = dose.isUnsent && !(isOnline && isActionRecent)
+  const details = showsUnsentLabel ? `${describeDose(dose)}\n${t('dose.unsent')}` : describeDose(dose)
 
   return (
     <>
@@ -82,7 +89,7 @@ function DoseRow({ dose, isReadOnly }: { dose: Dose; isReadOnly?: boolean }) {
         title={getMedicineTitle(dose.medicine)}
         subtitle={
           <Text color="secondaryText">
-            <DoseTime dose={dose} /> · {details}
+            <DoseTime dose={dose} showsDay={showsDay} /> · {details}
           </Text>
         }
         leading={<IconTile {...getMedicineAppearance(dose.medicine)} />}
@@ -95,11 +102,11 @@ function DoseRow({ dose, isReadOnly }: { dose: Dose; isReadOnly?: boolean }) {
   )
 }
 
-export function DoseList({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: boolean }) {
+export function DoseList({ doses, ...rowProps }: Omit<DoseRowProps, 'dose'> & { doses: Dose[] }) {
   return (
     <ListCard>
       {doses.map(dose => (
-        <DoseRow key={getDoseKey(dose)} dose={dose} isReadOnly={isReadOnly} />
+        <DoseRow key={getDoseKey(dose)} dose={dose} {...rowProps} />
       ))}
     </ListCard>
   )

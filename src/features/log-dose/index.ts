@@ -1,4 +1,6 @@
 export * from './DoseList'
 export { DOSE_STATUS_APPEARANCES } from './DoseStatusBadge'
 export * from './RefusedDoseNotices'
+export * from './UnscheduledDoseForm'
 export * from './useDoseActions'
+export * from './WhenNeededList'

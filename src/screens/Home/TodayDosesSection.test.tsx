@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { buildMedicine, buildSchedule } from '../../../dev/fixture-server/builders/medicine'
+import { buildDoseLog, buildMedicine, buildSchedule } from '../../../dev/fixture-server/builders/medicine'
 import { buildRefusal } from '../../../dev/fixture-server/createFixtureApp'
 import { createMedicineRoutes } from '../../../dev/fixture-server/routes/medicine'
 import { createTestNotifications } from '../../../test/device/notification'
@@ -46,6 +46,15 @@ it('flags a dose that is due for another member', async () => {
   await renderDueDose({ memberId: 'member-parent' })
 
   expect(await screen.findByText('1 due')).toBeOnTheScreen()
+})
+
+it("leaves a when-needed dose out of the day's count", async () => {
+  const recentLogs = [buildDoseLog({ medicineId: 'medicine-2', scheduleId: null })]
+  const medicines = [buildMedicine(), buildMedicine({ id: 'medicine-2', schedules: [], recentLogs })]
+
+  await renderTab('Home', { routes: createMedicineRoutes(medicines) })
+
+  expect(await screen.findByText('0 of 1 taken')).toBeOnTheScreen()
 })
 
 it('prompts a refill when stock is low', async () => {

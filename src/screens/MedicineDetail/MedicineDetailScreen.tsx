@@ -1,73 +1,23 @@
-import Pause from 'lucide-react-native/icons/pause'
-import Pencil from 'lucide-react-native/icons/pencil'
-import Play from 'lucide-react-native/icons/play'
 import { useTranslation } from 'react-i18next'
 
 import {
   describeDosage,
   getMedicineAppearance,
-  getMedicineStatus,
   getMedicineTitle,
+  isTakenWhenNeeded,
   type Medicine,
-  RemovedMedicineScreen,
-  useMedicinesQuery,
+  MedicineQueryScreen,
 } from '@/entities/medicine'
 import { getFirstName, useMembersQuery } from '@/entities/member'
-import { useDeleteMedicineMutation, useTogglePauseMutation } from '@/features/edit-medicine'
+import { useDeleteMedicineMutation } from '@/features/edit-medicine'
 import { type RootStackScreenProps, useRootNavigation } from '@/shared/navigation'
-import { useNow } from '@/shared/services'
-import {
-  Button,
-  Column,
-  DeleteButton,
-  Disclaimer,
-  ErrorNotice,
-  IconTile,
-  QueryScreen,
-  Row,
-  Screen,
-  showToast,
-  StackHeader,
-  Text,
-} from '@/shared/ui'
+import { Column, DeleteButton, Disclaimer, IconTile, Row, Screen, showToast, StackHeader, Text } from '@/shared/ui'
 
+import { MedicineActions } from './MedicineActions'
+import { RecentDosesSection } from './RecentDosesSection'
 import { ScheduleSection } from './ScheduleSection'
+import { StatusNotice } from './StatusNotice'
 import { StockSection } from './StockSection'
-
-function Actions({ medicine }: { medicine: Medicine }) {
-  const { t } = useTranslation()
-  const { navigate } = useRootNavigation()
-  const isFinished = getMedicineStatus(medicine, useNow()) === 'finished'
-  const togglePause = useTogglePauseMutation(medicine)
-
-  return (
-    <>
-      <ErrorNotice error={togglePause.error} onRetry={togglePause.mutate} />
-      <Row gap="md">
-        {!isFinished && (
-          <Column flex={1}>
-            <Button
-              variant="tonal"
-              icon={medicine.active ? Pause : Play}
-              label={medicine.active ? t('medicine.pause') : t('medicine.resume')}
-              requiresNetwork
-              isPending={togglePause.isPending}
-              onPress={togglePause.mutate}
-            />
-          </Column>
-        )}
-        <Column flex={1}>
-          <Button
-            icon={Pencil}
-            label={t('common.edit')}
-            requiresNetwork
-            onPress={() => navigate('MedicineEditor', { memberId: medicine.memberId, medicineId: medicine.id })}
-          />
-        </Column>
-      </Row>
-    </>
-  )
-}
 
 function MedicineDetail({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
@@ -86,7 +36,7 @@ function MedicineDetail({ medicine }: { medicine: Medicine }) {
           <DeleteButton name={title} message={t('medicine.deleteMessage')} mutation={deleteMedicine} />
         </StackHeader>
       }
-      footer={<Actions medicine={medicine} />}
+      footer={<MedicineActions medicine={medicine} />}
     >
       <Row gap="lg">
         <IconTile {...getMedicineAppearance(medicine)} size="large" />
@@ -97,8 +47,10 @@ function MedicineDetail({ medicine }: { medicine: Medicine }) {
           <Text color="secondaryText">{describeDosage(medicine)}</Text>
         </Column>
       </Row>
+      <StatusNotice medicine={medicine} />
       <ScheduleSection medicine={medicine} />
       <StockSection medicine={medicine} />
+      {isTakenWhenNeeded(medicine) && <RecentDosesSection medicine={medicine} />}
       <Disclaimer />
     </Screen>
   )
@@ -106,11 +58,8 @@ function MedicineDetail({ medicine }: { medicine: Medicine }) {
 
 export function MedicineDetailScreen({ route }: RootStackScreenProps<'MedicineDetail'>) {
   return (
-    <QueryScreen query={useMedicinesQuery()}>
-      {medicines => {
-        const medicine = medicines.find(({ id }) => id === route.params.medicineId)
-        return medicine ? <MedicineDetail medicine={medicine} /> : <RemovedMedicineScreen />
-      }}
-    </QueryScreen>
+    <MedicineQueryScreen medicineId={route.params.medicineId}>
+      {medicine => <MedicineDetail medicine={medicine} />}
+    </MedicineQueryScreen>
   )
 }

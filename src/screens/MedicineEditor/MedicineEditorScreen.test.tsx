@@ -53,7 +53,7 @@ it.each(['0', '-1', 'abc'])('refuses a dose typed as %p', async text => {
   await fillField('Dose at 8:00 am', text)
   await pressButton('Save and remind me')
 
-  expect(await screen.findByText(/^Enter each dose as a number above 0/)).toBeOnTheScreen()
+  expect(await screen.findByText(/^Enter a dose above 0/)).toBeOnTheScreen()
   expect(savedBodies).toEqual([])
 })
 

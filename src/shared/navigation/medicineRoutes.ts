@@ -20,6 +20,7 @@ export type MedicineRoutes = {
   /** Edits `medicineId`, or else adds each of `drafts` in turn, or else adds one medicine from a blank form. */
   MedicineEditor: { memberId: string; medicineId?: string; drafts?: MedicineDraft[] }
   MedicineDetail: { medicineId: string }
+  LogDose: { medicineId: string }
   DoseHistory: { date?: string } | undefined
   DoseReminder: { memberId: string; dueAtMs: number }
   RefillOrder: { medicineId: string }

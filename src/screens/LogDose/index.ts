@@ -1,0 +1,1 @@
+export { LogDoseScreen } from './LogDoseScreen'
