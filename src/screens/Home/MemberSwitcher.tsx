@@ -13,7 +13,7 @@ import { useRootNavigation } from '@/shared/navigation'
 import { createStylesHook, radius, spacing } from '@/shared/theme'
 import { HorizontalStrip, Icon, Text, Touchable } from '@/shared/ui'
 
-import { DueDosesBadge } from './DueDosesBadge'
+import { DoseBadges } from './DoseBadges'
 
 export function MemberSwitcher() {
   const { t } = useTranslation()
@@ -40,7 +40,7 @@ export function MemberSwitcher() {
             <Text weight="medium" color={isSelected ? 'onGradientInverse' : 'onGradient'}>
               {getMemberLabel(member)}
             </Text>
-            {!isSelected && <DueDosesBadge memberId={member.id} />}
+            {!isSelected && <DoseBadges memberId={member.id} />}
           </Touchable>
         )
       })}

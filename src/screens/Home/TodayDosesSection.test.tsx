@@ -48,6 +48,14 @@ it('flags a dose that is due for another member', async () => {
   expect(await screen.findByText('1 due')).toBeOnTheScreen()
 })
 
+it("flags another member's misses of today only", async () => {
+  const schedules = [buildSchedule({ times: ['06:30'], startDate: '2027-01-08' })]
+
+  await renderTab('Home', { routes: createMedicineRoutes([buildMedicine({ memberId: 'member-parent', schedules })]) })
+
+  expect(await screen.findByText('1 missed')).toBeOnTheScreen()
+})
+
 it("leaves a when-needed dose out of the day's count", async () => {
   const recentLogs = [buildDoseLog({ medicineId: 'medicine-2', scheduleId: null })]
   const medicines = [buildMedicine(), buildMedicine({ id: 'medicine-2', schedules: [], recentLogs })]

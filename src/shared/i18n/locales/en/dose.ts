@@ -8,6 +8,8 @@ export const dose = {
   next: 'Next dose {{day}} at {{time}}.',
   dueNow: 'Due now',
   dueCount: '{{count}} due',
+  missedCount_one: '{{count}} missed',
+  missedCount_other: '{{count}} missed',
   take: 'Take',
   takeNamed: 'Take {{name}}',
   markTaken: 'Mark as taken',

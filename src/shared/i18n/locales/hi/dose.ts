@@ -10,6 +10,8 @@ export const dose: Translation['dose'] = {
   next: 'अगली खुराक {{day}} {{time}} पर।',
   dueNow: 'अभी लेनी है',
   dueCount: '{{count}} बाकी',
+  missedCount_one: '{{count}} छूटी',
+  missedCount_other: '{{count}} छूटीं',
   take: 'लें',
   takeNamed: '{{name}} लें',
   markTaken: 'ले ली',
