@@ -18,13 +18,12 @@ export function useRefillOrderQuery(medicineId: string) {
   })
 }
 
-/** Returns the quantity and pharmacy of a one-tap order. A change of `memberPharmacyId` fetches them again. */
-export function useRefillDefaultQuery(medicineId: string, memberPharmacyId: string | null) {
+/** Returns the quantity and the verified pharmacy of each medicine's one-tap order. */
+export function useRefillDefaultsQuery() {
   const { api } = useServices()
   return useQuery({
-    queryKey: [...REFILLS_QUERY_KEY, 'defaults', memberPharmacyId],
+    queryKey: [...REFILLS_QUERY_KEY, 'defaults'],
     queryFn: async () => (await readBody(api.GET('/refill-defaults'))).items,
-    select: defaults => defaults.find(refillDefault => refillDefault.medicineId === medicineId),
     staleTime: 0,
   })
 }

@@ -4,27 +4,35 @@ import { useSavedLocationsQuery } from '@/entities/address'
 import type { Medicine } from '@/entities/medicine'
 import { PharmacySheet } from '@/entities/provider'
 import { useDisclosure } from '@/shared/lib'
-import { Button, showErrorToast } from '@/shared/ui'
+import { Button, type ButtonProps, showErrorToast } from '@/shared/ui'
 
 import { useCreateRefillMutation } from './mutations'
 import { useRefillOffer } from './useRefillOffer'
 
-export function RefillButton({ medicine }: { medicine: Medicine }) {
+interface RefillButtonProps extends Partial<Pick<ButtonProps, 'size' | 'label'>> {
+  medicine: Medicine
+}
+
+export function RefillButton({ medicine, size = 'small', label }: RefillButtonProps) {
   const { t } = useTranslation()
-  const { needsPharmacy } = useRefillOffer(medicine)
+  const offer = useRefillOffer(medicine)
   const pharmacySheet = useDisclosure()
   const locationsQuery = useSavedLocationsQuery()
-  const createRefill = useCreateRefillMutation(medicine.id)
-  const orderRefill = (pharmacyId: string | null) => createRefill.mutate(pharmacyId, { onError: showErrorToast })
+  const createRefill = useCreateRefillMutation()
+
+  function orderRefill(pharmacyId?: string) {
+    // The default quantity follows the stock, so the one on screen is sent.
+    createRefill.mutate({ medicineId: medicine.id, qty: offer?.qty, pharmacyId }, { onError: showErrorToast })
+  }
 
   return (
     <>
       <Button
-        size="small"
-        label={t('refill.refill')}
+        size={size}
+        label={label ?? t('refill.refill')}
         requiresNetwork
         isPending={createRefill.isPending}
-        onPress={needsPharmacy ? pharmacySheet.open : () => orderRefill(null)}
+        onPress={offer?.needsPharmacy ? pharmacySheet.open : orderRefill}
       />
       <PharmacySheet
         disclosure={pharmacySheet}

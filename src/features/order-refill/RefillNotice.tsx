@@ -13,7 +13,7 @@ import { useRefillOffer } from './useRefillOffer'
 
 function RefillPrompt({ medicine, wasDeclined }: { medicine: Medicine; wasDeclined: boolean }) {
   const { t } = useTranslation()
-  const { description } = useRefillOffer(medicine)
+  const description = useRefillOffer(medicine)?.description
   const stock = formatQuantity(medicine.pillsLeft ?? 0, medicine.unit)
 
   return (

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 
 import { MEDICINES_QUERY_KEY } from '@/entities/medicine'
 import { type RefillOrder, REFILLS_QUERY_KEY, storeRefillOrder } from '@/entities/refill'
-import { readBody } from '@/shared/api'
+import { readBody, type Schemas } from '@/shared/api'
 import { useServices } from '@/shared/services'
 
 function useRefillMutation<Variables>(mutationFn: (variables: Variables) => Promise<RefillOrder>) {
@@ -20,11 +20,9 @@ function useRefillMutation<Variables>(mutationFn: (variables: Variables) => Prom
   })
 }
 
-export function useCreateRefillMutation(medicineId: string) {
+export function useCreateRefillMutation() {
   const { api } = useServices()
-  return useRefillMutation((pharmacyId: string | null) =>
-    readBody(api.POST('/refills', { body: { medicineId, pharmacyId } })),
-  )
+  return useRefillMutation((body: Schemas['RefillInput']) => readBody(api.POST('/refills', { body })))
 }
 
 export function useCloseRefillMutation(orderId: string, action: 'cancel' | 'add-to-stock') {

@@ -1,20 +1,27 @@
 import { useTranslation } from 'react-i18next'
 
 import { formatQuantity, type Medicine } from '@/entities/medicine'
-import { useMembersQuery } from '@/entities/member'
-import { useRefillDefaultQuery } from '@/entities/refill'
+import { useRefillDefaultsQuery } from '@/entities/refill'
 
-/** Describes what one tap on Refill orders. `description` is undefined until the server has said. */
-export function useRefillOffer(medicine: Medicine): { description?: string; needsPharmacy: boolean } {
+interface RefillOffer {
+  qty: number
+  needsPharmacy: boolean
+  description: string
+}
+
+/** Returns what one tap on Refill orders, or undefined until it has loaded. */
+export function useRefillOffer(medicine: Medicine): RefillOffer | undefined {
   const { t } = useTranslation()
-  const member = useMembersQuery().data?.find(({ id }) => id === medicine.memberId)
-  const refillDefault = useRefillDefaultQuery(medicine.id, member?.pharmacyId ?? null).data
+  const refillDefault = useRefillDefaultsQuery().data?.find(({ medicineId }) => medicineId === medicine.id)
 
   if (refillDefault === undefined) {
-    return { needsPharmacy: false }
+    return undefined
   }
-  const quantity = formatQuantity(refillDefault.qty, medicine.unit)
-  return refillDefault.pharmacy === null
-    ? { description: t('refill.offerWithoutPharmacy', { quantity }), needsPharmacy: true }
-    : { description: t('refill.offer', { quantity, pharmacy: refillDefault.pharmacy.name }), needsPharmacy: false }
+  const { qty, pharmacy } = refillDefault
+  const quantity = formatQuantity(qty, medicine.unit)
+  const description =
+    pharmacy === null
+      ? t('refill.offerWithoutPharmacy', { quantity })
+      : t('refill.offer', { quantity, pharmacy: pharmacy.name })
+  return { qty, needsPharmacy: pharmacy === null, description }
 }

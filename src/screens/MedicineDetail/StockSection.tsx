@@ -27,7 +27,7 @@ export function StockSection({ medicine }: { medicine: Medicine }) {
               ? t('refill.stockNotCounted')
               : t('medicine.stockLeft', { stock: formatQuantity(medicine.pillsLeft, medicine.unit) })
           }
-          subtitle={canOrder ? offer.description : undefined}
+          subtitle={canOrder ? offer?.description : undefined}
           leading={<IconTile icon={Package} tone={isStockLow(medicine) ? 'amber' : 'green'} size="small" />}
           action={canOrder && <RefillButton medicine={medicine} />}
         />

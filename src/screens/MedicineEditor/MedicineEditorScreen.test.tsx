@@ -133,12 +133,28 @@ it('preselects the nearest chemist', async () => {
   expect(savedBodies[0].pharmacyId).toBe(buildChemist().id)
 })
 
-it("preselects the pharmacy of the member's latest medicine", async () => {
-  const { savedBodies } = await renderEditor({ drafts: [DRAFT] }, [buildMedicine({ pharmacyId: 'chemist-delhi' })])
+describe("when the member's latest medicine has a pharmacy", () => {
+  function renderWithDefaultPharmacy(pharmacy) {
+    return renderEditor({ drafts: [DRAFT] }, [buildMedicine({ pharmacyId: 'chemist-delhi' })], {
+      'GET /refill-defaults': () => ({ items: [{ medicineId: 'medicine-1', qty: 30, pharmacy }] }),
+    })
+  }
 
-  await saveForm()
+  it('preselects that pharmacy', async () => {
+    const { savedBodies } = await renderWithDefaultPharmacy(buildChemist({ id: 'chemist-delhi' }))
 
-  expect(savedBodies[0].pharmacyId).toBe('chemist-delhi')
+    await saveForm()
+
+    expect(savedBodies[0].pharmacyId).toBe('chemist-delhi')
+  })
+
+  it('preselects the nearest chemist if that pharmacy is no longer verified', async () => {
+    const { savedBodies } = await renderWithDefaultPharmacy(null)
+
+    await saveForm()
+
+    expect(savedBodies[0].pharmacyId).toBe(buildChemist().id)
+  })
 })
 
 it('lists the chemists near a saved address in another city', async () => {

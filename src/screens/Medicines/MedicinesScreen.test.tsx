@@ -17,6 +17,16 @@ it('says what one tap on Refill orders', async () => {
   expect(await screen.findByText('Order 30 tablets from Om Sai Medical')).toBeOnTheScreen()
 })
 
+it('orders the quantity that the prompt shows', async () => {
+  const createRefill = jest.fn(() => buildRefillOrder())
+  await renderMedicine(LOW_STOCK, { 'POST /refills': createRefill })
+  await screen.findByText(/^Order 30 tablets/)
+
+  await pressButton('Refill')
+
+  expect(createRefill.mock.lastCall[0].body.qty).toBe(30)
+})
+
 it('asks for a pharmacy when the medicine and the member have none', async () => {
   const createRefill = jest.fn(() => buildRefillOrder())
   await renderMedicine(LOW_STOCK, {
