@@ -9,11 +9,13 @@ import { Button, type ButtonProps, showErrorToast } from '@/shared/ui'
 import { useCreateRefillMutation } from './mutations'
 import { useRefillOffer } from './useRefillOffer'
 
-interface RefillButtonProps extends Partial<Pick<ButtonProps, 'size' | 'label'>> {
+interface RefillButtonProps extends Partial<Pick<ButtonProps, 'size' | 'variant' | 'label'>> {
   medicine: Medicine
+  /** Opens the pharmacy picker even if the medicine has a pharmacy. */
+  asksForPharmacy?: boolean
 }
 
-export function RefillButton({ medicine, size = 'small', label }: RefillButtonProps) {
+export function RefillButton({ medicine, asksForPharmacy, ...buttonProps }: RefillButtonProps) {
   const { t } = useTranslation()
   const offer = useRefillOffer(medicine)
   const pharmacySheet = useDisclosure()
@@ -28,11 +30,12 @@ export function RefillButton({ medicine, size = 'small', label }: RefillButtonPr
   return (
     <>
       <Button
-        size={size}
-        label={label ?? t('refill.refill')}
+        size="small"
+        label={t('refill.refill')}
+        {...buttonProps}
         requiresNetwork
         isPending={createRefill.isPending}
-        onPress={offer?.needsPharmacy ? pharmacySheet.open : orderRefill}
+        onPress={asksForPharmacy || offer?.needsPharmacy ? pharmacySheet.open : orderRefill}
       />
       <PharmacySheet
         disclosure={pharmacySheet}

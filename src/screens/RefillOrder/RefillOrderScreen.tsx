@@ -1,62 +1,39 @@
-import CircleX from 'lucide-react-native/icons/circle-x'
-import Info from 'lucide-react-native/icons/info'
 import { useTranslation } from 'react-i18next'
 
 import {
-  getMedicineAppearance,
   formatQuantity,
+  getMedicineAppearance,
+  getMedicineStatus,
   getMedicineTitle,
   type Medicine,
   RemovedMedicineScreen,
   useMedicinesQuery,
 } from '@/entities/medicine'
 import { PROVIDER_APPEARANCES } from '@/entities/provider'
-import { getRefillStatus, isOrderOpen, type RefillOrder, useRefillOrderQuery } from '@/entities/refill'
-import { RefillOrderActions } from '@/features/order-refill'
-import { formatDayAndTime, listKeys } from '@/shared/lib'
+import { isOrderOpen, type RefillOrder, useRefillOrderQuery } from '@/entities/refill'
+import { RefillOrderActions, ReorderActions } from '@/features/order-refill'
 import type { RootStackScreenProps } from '@/shared/navigation'
 import { useNow } from '@/shared/services'
 import {
   CallButton,
   combineQueries,
-  IconLabel,
   IconTile,
   ListCard,
   ListRow,
-  Notice,
   QueryScreen,
   Screen,
   StackHeader,
   Text,
-  Timeline,
 } from '@/shared/ui'
 
-function OrderProgress({ order }: { order: RefillOrder }) {
-  const { t } = useTranslation()
-  const now = useNow()
-  const stepTimes = { sent: order.createdAt, accepted: order.acceptedAt, ready: order.readyAt, stocked: order.closedAt }
+import { OrderProgress } from './OrderProgress'
 
-  if (order.state === 'cancelled') {
-    const title = t(`refill.statuses.${getRefillStatus(order)}`)
-    return <Notice icon={CircleX} tone="red" title={title} message={t('refill.cancelledMessage')} />
-  }
-  const steps = listKeys(stepTimes).map(status => {
-    const time = stepTimes[status]
-    return {
-      title: t(`refill.statuses.${status}`),
-      detail: time === null ? t('refill.stepPending') : formatDayAndTime(time, now),
-      isComplete: time !== null,
-    }
-  })
-  return (
-    <>
-      <Timeline steps={steps} />
-      {isOrderOpen(order) && <IconLabel icon={Info} label={t('refill.pickupHint')} />}
-    </>
-  )
+interface OrderProps {
+  order: RefillOrder
+  medicine: Medicine
 }
 
-function OrderSummary({ order, medicine }: { order: RefillOrder; medicine: Medicine }) {
+function OrderSummary({ order, medicine }: OrderProps) {
   const { name, address, phone } = order.pharmacy
 
   return (
@@ -76,6 +53,29 @@ function OrderSummary({ order, medicine }: { order: RefillOrder; medicine: Medic
   )
 }
 
+function OrderDetail({ order, medicine, onRefresh }: OrderProps & { onRefresh(): Promise<unknown> }) {
+  const { t } = useTranslation()
+  const isFinished = getMedicineStatus(medicine, useNow()) === 'finished'
+  const canReorder = order.state === 'cancelled' && !isFinished
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={t('refill.orderTitle')}>
+          <Text color="secondaryText">{order.code}</Text>
+        </StackHeader>
+      }
+      footer={
+        isOrderOpen(order) ? <RefillOrderActions order={order} /> : canReorder && <ReorderActions medicine={medicine} />
+      }
+      onRefresh={onRefresh}
+    >
+      <OrderSummary order={order} medicine={medicine} />
+      <OrderProgress order={order} />
+    </Screen>
+  )
+}
+
 export function RefillOrderScreen({ route }: RootStackScreenProps<'RefillOrder'>) {
   const { t } = useTranslation()
   const screenQuery = combineQueries(useRefillOrderQuery(route.params.medicineId), useMedicinesQuery())
@@ -87,20 +87,7 @@ export function RefillOrderScreen({ route }: RootStackScreenProps<'RefillOrder'>
         if (order === null || medicine === undefined) {
           return <RemovedMedicineScreen />
         }
-        return (
-          <Screen
-            header={
-              <StackHeader title={t('refill.orderTitle')}>
-                <Text color="secondaryText">{order.code}</Text>
-              </StackHeader>
-            }
-            footer={isOrderOpen(order) && <RefillOrderActions order={order} />}
-            onRefresh={screenQuery.refetch}
-          >
-            <OrderSummary order={order} medicine={medicine} />
-            <OrderProgress order={order} />
-          </Screen>
-        )
+        return <OrderDetail order={order} medicine={medicine} onRefresh={screenQuery.refetch} />
       }}
     </QueryScreen>
   )

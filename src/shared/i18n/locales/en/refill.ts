@@ -4,7 +4,6 @@ export const refill = {
   stockNotCounted: 'Not counted',
   offer: 'Order {{quantity}} from {{pharmacy}}',
   offerWithoutPharmacy: 'Choose a pharmacy and order {{quantity}}',
-  lastOrderDeclined: "The last order couldn't be filled.",
   pharmacy: 'Pharmacy for refills',
   choosePharmacy: 'Choose a pharmacy',
   chooseLocation: 'Near which address?',
@@ -29,5 +28,7 @@ export const refill = {
   cancelMessage: "{{pharmacy}} won't keep this medicine for you.",
   confirmCancel: 'Yes, cancel it',
   keepOrder: 'Keep order',
-  cancelledMessage: "There is nothing to pay. You can order again from the medicine's page.",
+  cancelledMessage: 'There is nothing to pay.',
+  orderAgain: 'Order again',
+  orderElsewhere: 'Order from another pharmacy',
 }

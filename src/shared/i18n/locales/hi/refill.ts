@@ -6,7 +6,6 @@ export const refill: Translation['refill'] = {
   stockNotCounted: 'गिनती नहीं रखी है',
   offer: '{{pharmacy}} से {{quantity}} मँगाएँ',
   offerWithoutPharmacy: 'दवा की दुकान चुनें और {{quantity}} मँगाएँ',
-  lastOrderDeclined: 'पिछला ऑर्डर पूरा नहीं हो सका।',
   pharmacy: 'रीफ़िल के लिए दवा की दुकान',
   choosePharmacy: 'दवा की दुकान चुनें',
   chooseLocation: 'किस पते के पास?',
@@ -31,5 +30,7 @@ export const refill: Translation['refill'] = {
   cancelMessage: '{{pharmacy}} आपके लिए यह दवा नहीं रखेगी।',
   confirmCancel: 'हाँ, रद्द करें',
   keepOrder: 'ऑर्डर रहने दें',
-  cancelledMessage: 'कोई भुगतान नहीं करना है। आप दवा के पेज से फिर ऑर्डर कर सकते हैं।',
+  cancelledMessage: 'कोई भुगतान नहीं करना है।',
+  orderAgain: 'फिर ऑर्डर करें',
+  orderElsewhere: 'दूसरी दुकान से मँगाएँ',
 }
