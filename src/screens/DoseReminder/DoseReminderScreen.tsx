@@ -1,5 +1,7 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import Check from 'lucide-react-native/icons/check'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
 import { useTranslation } from 'react-i18next'
 
 import { isDoseLogged, MINUTE_MS, SNOOZE_MINUTES, useDoses, useMedicinesQuery } from '@/entities/medicine'
@@ -36,7 +38,18 @@ export function DoseReminderScreen({ route, navigation }: RootStackScreenProps<'
           label={t('dose.markAllTaken', { count: unloggedDoses.length })}
           onPress={() => logDoses(unloggedDoses, 'taken')}
         />
-        <Button variant="tonal" label={t('dose.snooze', { minutes: SNOOZE_MINUTES })} onPress={snoozeAndLeave} />
+        <Button
+          variant="tonal"
+          icon={AlarmClock}
+          label={t('dose.snooze', { minutes: SNOOZE_MINUTES })}
+          onPress={snoozeAndLeave}
+        />
+        <Button
+          variant="outline"
+          icon={SkipForward}
+          label={t('dose.skipAll', { count: unloggedDoses.length })}
+          onPress={() => logDoses(unloggedDoses, 'skipped')}
+        />
       </>
     )
 

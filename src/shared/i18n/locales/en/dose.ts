@@ -16,6 +16,8 @@ export const dose = {
   markAllTaken_one: 'Mark as taken',
   markAllTaken_other: 'Mark all as taken',
   skip: 'Skip',
+  skipAll_one: 'Skip',
+  skipAll_other: 'Skip all',
   snooze: 'Snooze {{minutes}} minutes',
   snoozedUntil: 'Snoozed until {{time}}',
   undo: 'Undo',

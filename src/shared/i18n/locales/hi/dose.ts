@@ -18,6 +18,8 @@ export const dose: Translation['dose'] = {
   markAllTaken_one: 'ले ली',
   markAllTaken_other: 'सभी ले लीं',
   skip: 'छोड़ें',
+  skipAll_one: 'छोड़ें',
+  skipAll_other: 'सभी छोड़ें',
   snooze: '{{minutes}} मिनट बाद',
   snoozedUntil: '{{time}} पर फिर याद दिलाएँगे',
   undo: 'वापस लें',
