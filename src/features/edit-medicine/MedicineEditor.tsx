@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { FormProvider, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -6,7 +6,7 @@ import { type Medicine, type MedicineDraft, parseQuantity } from '@/entities/med
 import type { Member } from '@/entities/member'
 import { getIstDate } from '@/shared/lib'
 import { useNow } from '@/shared/services'
-import { Badge, FormScreen, StackHeader, useAndroidBackButton } from '@/shared/ui'
+import { FormScreen, StackHeader, useAndroidBackButton } from '@/shared/ui'
 
 import { DetailsStep } from './DetailsStep'
 import {
@@ -31,13 +31,12 @@ interface MedicineEditorProps {
   /** Undefined for a new medicine. */
   medicine: Medicine | undefined
   draft: MedicineDraft | undefined
-  /** Such as "1 of 2", while stepping through several drafts. */
-  progressLabel: string | undefined
+  headerControls: ReactNode
   onSaved(medicine: Medicine): void
 }
 
 /** One form in two steps: the medicine's details, then its schedule and stock. */
-export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved }: MedicineEditorProps) {
+export function MedicineEditor({ member, medicine, draft, headerControls, onSaved }: MedicineEditorProps) {
   const { t } = useTranslation()
   const today = getIstDate(useNow())
   const [defaultValues] = useState(() =>
@@ -90,7 +89,7 @@ export function MedicineEditor({ member, medicine, draft, progressLabel, onSaved
       {...submitProps}
       header={
         <StackHeader title={title} onBack={returnToFirstStep}>
-          {progressLabel !== undefined && <Badge tone="green" label={progressLabel} />}
+          {headerControls}
         </StackHeader>
       }
       isDirty={form.formState.isDirty || draft !== undefined}

@@ -121,8 +121,16 @@ it('steps to the next draft after saving one', async () => {
 
   await pressButton('Save and remind me')
 
-  expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
-  expect(screen.getByText('Pan 40')).toBeOnTheScreen()
+  expect(await screen.findByText('Pan 40')).toBeOnTheScreen()
+})
+
+it('does not save a skipped draft', async () => {
+  const { savedBodies } = await renderEditor({ drafts: [DRAFT, { ...DRAFT, name: 'Pan 40' }] })
+
+  await pressButton('Skip this one')
+  await saveForm()
+
+  expect(savedBodies).toMatchObject([{ name: 'Pan 40' }])
 })
 
 it('preselects the nearest chemist', async () => {

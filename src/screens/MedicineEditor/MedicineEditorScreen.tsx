@@ -1,9 +1,9 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
-  getCurrentSchedules,
   getMedicineTitle,
+  isTakenWhenNeeded,
   type Medicine,
   RemovedMedicineScreen,
   useMedicinesQuery,
@@ -13,7 +13,7 @@ import { MedicineEditor } from '@/features/edit-medicine'
 import { PermissionSheet, useReminderOptions } from '@/features/sync-reminders'
 import { useDisclosure } from '@/shared/lib'
 import type { RootStackScreenProps } from '@/shared/navigation'
-import { combineQueries, QueryScreen, showToast } from '@/shared/ui'
+import { Badge, combineQueries, QueryScreen, Row, showToast, TextButton } from '@/shared/ui'
 
 export function MedicineEditorScreen({ route, navigation }: RootStackScreenProps<'MedicineEditor'>) {
   const { memberId, medicineId, drafts = [] } = route.params
@@ -21,8 +21,10 @@ export function MedicineEditorScreen({ route, navigation }: RootStackScreenProps
   const editorQuery = combineQueries(useMembersQuery(), useMedicinesQuery(memberId))
   const { hasSeenPermissionSheet } = useReminderOptions()
   const permissionSheet = useDisclosure()
-  const [savedDrafts, setSavedDrafts] = useState<Medicine[]>([])
-  const draftIndex = savedDrafts.length
+  const [draftIndex, setDraftIndex] = useState(0)
+  const hasSavedSchedule = useRef(false)
+  const hasNextDraft = draftIndex + 1 < drafts.length
+  const showNextDraft = () => setDraftIndex(draftIndex + 1)
 
   function leaveEditor() {
     permissionSheet.close()
@@ -34,16 +36,23 @@ export function MedicineEditorScreen({ route, navigation }: RootStackScreenProps
   }
 
   function handleSaved(medicine: Medicine) {
-    const savedMedicines = [...savedDrafts, medicine]
+    hasSavedSchedule.current ||= !isTakenWhenNeeded(medicine)
     showToast(t('medicine.saved', { name: getMedicineTitle(medicine) }))
-    if (savedMedicines.length < drafts.length) {
-      setSavedDrafts(savedMedicines)
-    } else if (!hasSeenPermissionSheet && savedMedicines.flatMap(getCurrentSchedules).length > 0) {
+    if (hasNextDraft) {
+      showNextDraft()
+    } else if (hasSavedSchedule.current && !hasSeenPermissionSheet) {
       permissionSheet.open()
     } else {
       leaveEditor()
     }
   }
+
+  const draftControls = drafts.length > 1 && (
+    <Row gap="lg">
+      {hasNextDraft && <TextButton label={t('medicine.skipDraft')} onPress={showNextDraft} />}
+      <Badge tone="green" label={t('common.countOfTotal', { count: draftIndex + 1, total: drafts.length })} />
+    </Row>
+  )
 
   return (
     <QueryScreen query={editorQuery}>
@@ -60,11 +69,7 @@ export function MedicineEditorScreen({ route, navigation }: RootStackScreenProps
               member={member}
               medicine={medicine}
               draft={drafts[draftIndex]}
-              progressLabel={
-                drafts.length > 1
-                  ? t('common.countOfTotal', { count: draftIndex + 1, total: drafts.length })
-                  : undefined
-              }
+              headerControls={draftControls}
               onSaved={handleSaved}
             />
             <PermissionSheet disclosure={{ isOpen: permissionSheet.isOpen, close: leaveEditor }} />

@@ -41,6 +41,16 @@ it('asks again for confirmation after an edit', async () => {
   expect(screen.getByRole('button', { name: 'Confirm a medicine to continue' })).toBeDisabled()
 })
 
+it('asks before Retake discards an edit', async () => {
+  await scanLines(['Tab. Telma 40 OD'])
+  await fillField('Strength', '80')
+
+  await pressButton('Retake')
+  await pressButton('Keep editing')
+
+  expect(screen.getByLabelText('Strength')).toHaveDisplayValue('80')
+})
+
 it('points out a medicine that the member already takes', async () => {
   await scanLines(['Tab. TELMA 40 OD'], {
     'GET /medicines': () => ({ items: [buildMedicine({ name: 'Telma 40', strength: null })] }),

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next'
 
 import { getMedicineStatus, type MedicineDraft, useMedicinesQuery } from '@/entities/medicine'
 import { MemberMenu } from '@/entities/member'
+import { useDisclosure } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
 import { useNow } from '@/shared/services'
-import { Button, DiscardGuard, Row, Screen, StackHeader } from '@/shared/ui'
+import { Button, ConfirmSheet, DiscardGuard, Row, Screen, StackHeader } from '@/shared/ui'
 
 import { buildDraft } from '../model/buildDraft'
 import { isSameMedicineName } from '../model/names'
@@ -17,6 +18,10 @@ import { type ReviewRow, ReviewRowCard } from './ReviewRowCard'
 
 function buildRow(parsed?: ParsedMedicine): ReviewRow {
   return { key: nanoid(), name: parsed?.name ?? '', strength: parsed?.strength ?? '', isConfirmed: false, parsed }
+}
+
+function buildRowDraft({ name, strength, parsed }: ReviewRow): MedicineDraft {
+  return { ...(parsed && buildDraft(parsed)), name, strength }
 }
 
 interface ReviewStepProps {
@@ -36,6 +41,8 @@ export function ReviewStep({ memberId, photoUri, parsedMedicines, onRetake }: Re
   const { data: medicines = [] } = useMedicinesQuery(memberId)
   const currentMedicines = medicines.filter(medicine => getMedicineStatus(medicine, now) !== 'finished')
   const confirmedRows = rows.filter(row => row.isConfirmed)
+  const isEdited = rows !== initialRows
+  const retakeSheet = useDisclosure()
 
   // Navigates from an effect, because the discard guard turns off only with the next render.
   useEffect(() => {
@@ -50,11 +57,7 @@ export function ReviewStep({ memberId, photoUri, parsedMedicines, onRetake }: Re
         confirmedRows.length === 0 ? t('scan.confirmFirst') : t('scan.setSchedules', { count: confirmedRows.length })
       }
       isDisabled={confirmedRows.length === 0}
-      onPress={() =>
-        setDrafts(
-          confirmedRows.map(({ name, strength, parsed }) => ({ ...(parsed && buildDraft(parsed)), name, strength })),
-        )
-      }
+      onPress={() => setDrafts(confirmedRows.map(buildRowDraft))}
     />
   )
   return (
@@ -66,7 +69,11 @@ export function ReviewStep({ memberId, photoUri, parsedMedicines, onRetake }: Re
       }
       footer={footer}
     >
-      <PhotoCard photoUri={photoUri} title={t('scan.found', { count: parsedMedicines.length })} onRetake={onRetake} />
+      <PhotoCard
+        photoUri={photoUri}
+        title={t('scan.found', { count: parsedMedicines.length })}
+        onRetake={isEdited ? retakeSheet.open : onRetake}
+      />
       {rows.map(row => (
         <ReviewRowCard
           key={row.key}
@@ -85,7 +92,15 @@ export function ReviewStep({ memberId, photoUri, parsedMedicines, onRetake }: Re
           onPress={() => setRows([...rows, buildRow()])}
         />
       </Row>
-      <DiscardGuard hasUnsavedChanges={rows !== initialRows && drafts === undefined} />
+      <ConfirmSheet
+        disclosure={retakeSheet}
+        title={t('scan.retakeTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('scan.confirmRetake')}
+        dismissLabel={t('common.keepEditing')}
+        onConfirm={onRetake}
+      />
+      <DiscardGuard hasUnsavedChanges={isEdited && drafts === undefined} />
     </Screen>
   )
 }

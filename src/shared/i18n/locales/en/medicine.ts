@@ -14,6 +14,7 @@ export const medicine = {
   strengthExample: '500 mg',
   form: 'Type',
   forMember: 'For {{name}}',
+  skipDraft: 'Skip this one',
   saved: '{{name}} saved',
   stockLeft: '{{stock}} left',
   past: 'Past',

@@ -15,6 +15,8 @@ export const scan = {
   unreadableTitle: "We couldn't find any medicines",
   unreadableMessage: "Lay the page flat in good light and hold the phone steady. We can't read handwriting.",
   retake: 'Retake',
+  retakeTitle: 'Take a new photo?',
+  confirmRetake: 'Discard and retake',
   reviewTitle: 'Check the medicines',
   found_one: 'We found {{count}} medicine',
   found_other: 'We found {{count}} medicines',

@@ -16,6 +16,7 @@ export const medicine: Translation['medicine'] = {
   strengthExample: '500 mg',
   form: 'प्रकार',
   forMember: '{{name}} के लिए',
+  skipDraft: 'इसे छोड़ें',
   saved: '{{name}} सेव हो गई',
   stockLeft: '{{stock}} बाकी',
   past: 'पिछली दवाएँ',

@@ -17,6 +17,8 @@ export const scan: Translation['scan'] = {
   unreadableTitle: 'कोई दवा नहीं मिली',
   unreadableMessage: 'पर्चे को अच्छी रोशनी में सीधा रखें और फ़ोन स्थिर पकड़ें। हम हाथ की लिखावट नहीं पढ़ सकते।',
   retake: 'फिर फ़ोटो लें',
+  retakeTitle: 'नई फ़ोटो लें?',
+  confirmRetake: 'हटाकर फिर फ़ोटो लें',
   reviewTitle: 'दवाइयाँ जाँचें',
   found_one: '{{count}} दवा मिली',
   found_other: '{{count}} दवाइयाँ मिलीं',
