@@ -54,8 +54,8 @@ test('a tilted table from the gallery is read row by row', async ({ app, page, c
 
   await app.pressButton('Choose from gallery')
 
-  await expect(app.getText(/^\d+ (days|times? a day)$/)).toHaveText(
-    ['1 time a day', '90 days', '2 times a day', '15 days'],
+  await expect(app.getText(/^(Once a day|\d+ (days|times a day))$/)).toHaveText(
+    ['Once a day', '90 days', '2 times a day', '15 days'],
     { timeout: RECOGNITION_TIMEOUT_MS },
   )
 })

@@ -2,7 +2,7 @@ import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recogn
 
 import type { TextFragment } from '@/shared/device'
 
-function toFragments({ text, cornerPoints }: TextLine): TextFragment[] {
+function buildFragments({ text, cornerPoints }: TextLine): TextFragment[] {
   if (cornerPoints === undefined) {
     return []
   }
@@ -20,5 +20,5 @@ function toFragments({ text, cornerPoints }: TextLine): TextFragment[] {
 
 export async function recognizeText(imageUri: string): Promise<TextFragment[]> {
   const { blocks } = await TextRecognition.recognize(imageUri)
-  return blocks.flatMap(block => block.lines).flatMap(toFragments)
+  return blocks.flatMap(block => block.lines).flatMap(buildFragments)
 }

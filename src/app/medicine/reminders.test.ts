@@ -16,7 +16,7 @@ function buildMedicineAt(times, overrides = {}) {
   return buildMedicine({ schedules: [buildSchedule({ id: `schedule-${overrides.id}`, times })], ...overrides })
 }
 
-function listPending(app) {
+function listPendingNotifications(app) {
   return app.center.store.getState().pending
 }
 
@@ -50,7 +50,7 @@ it('gives unanswered reminders of different days different titles', async () => 
 it('names no medicine or test by default', async () => {
   const app = await startHeadlessApp([buildMedicine()], { routes: FASTING_ROUTES })
 
-  expect(JSON.stringify(listPending(app))).not.toMatch(/Telma|Checkup/)
+  expect(JSON.stringify(listPendingNotifications(app))).not.toMatch(/Telma|Checkup/)
 })
 
 it('names the medicines once showsNames is on', async () => {
@@ -59,7 +59,7 @@ it('names the medicines once showsNames is on', async () => {
   app.services.stores.reminderOptions.setState({ showsNames: true })
   await flushPromises()
 
-  expect(listPending(app)[0].body).toBe('Telma 40: 1 tablet')
+  expect(listPendingNotifications(app)[0].body).toBe('Telma 40: 1 tablet')
 })
 
 it('cancels the reminders of a muted member only', async () => {
@@ -77,7 +77,7 @@ it('cancels the reminders of a muted member only', async () => {
 it('reminds of a paid booking when fasting starts', async () => {
   const app = await startHeadlessApp([], { routes: FASTING_ROUTES })
 
-  expect(listPending(app)).toMatchObject([
+  expect(listPendingNotifications(app)).toMatchObject([
     { title: 'Fasting starts now for Asha', fireAtMs: Date.parse('2027-01-11T21:00+05:30') },
   ])
 })
@@ -87,28 +87,40 @@ it('sets no fasting reminder for an unpaid booking', async () => {
     routes: { 'GET /bookings': () => buildPage([buildBooking(FASTING_FIELDS)]) },
   })
 
-  expect(listPending(app)).toEqual([])
+  expect(listPendingNotifications(app)).toEqual([])
 })
 
-it('does not remind of a dose taken early, even after an edit', async () => {
-  const app = await startHeadlessApp([buildMedicine()])
-  app.setClock('11 19:40')
-  await logDoses(app.services, app.listDoses(), 'taken')
-  await flushPromises()
-  const editedAt = '2027-01-11T19:45:00+05:30'
-  const schedules = [
-    buildSchedule({ effectiveUntil: editedAt }),
-    buildSchedule({ id: 'schedule-2', revision: 2, dose: 2, effectiveFrom: editedAt }),
-  ]
+describe('a 20:00 dose taken at 19:40, before its schedule is edited', () => {
+  async function takeDoseAndEditSchedule() {
+    const app = await startHeadlessApp([buildMedicine()])
+    app.setClock('11 19:40')
+    await logDoses(app.services, app.listDoses(), 'taken')
+    await flushPromises()
+    const editedAt = '2027-01-11T19:45:00+05:30'
+    const schedules = [
+      buildSchedule({ effectiveUntil: editedAt }),
+      buildSchedule({ id: 'schedule-2', revision: 2, dose: 2, effectiveFrom: editedAt }),
+    ]
 
-  storeMedicine(
-    app.services.queryClient,
-    buildMedicine({ revision: 2, schedules, recentLogs: await app.listServerLogs() }),
-  )
-  await flushPromises()
+    storeMedicine(
+      app.services.queryClient,
+      buildMedicine({ revision: 2, schedules, recentLogs: await app.listServerLogs() }),
+    )
+    await flushPromises()
+    return app
+  }
 
-  expect(app.setClock('11 20:00')).toEqual([])
-  expect(app.listDoses()).toMatchObject([{ status: 'taken', quantity: 1 }])
+  it('does not ring', async () => {
+    const app = await takeDoseAndEditSchedule()
+
+    expect(app.setClock('11 20:00')).toEqual([])
+  })
+
+  it('stays taken at its old quantity', async () => {
+    const app = await takeDoseAndEditSchedule()
+
+    expect(app.listDoses()).toMatchObject([{ status: 'taken', quantity: 1 }])
+  })
 })
 
 it('removes the displayed notification when its dose is logged in the app', async () => {
@@ -169,7 +181,7 @@ it.each(['GET /medicines', 'GET /bookings'])('cancels nothing when the cache is 
 it('sets inexact reminders when exact alarms are denied', async () => {
   const app = await startHeadlessApp([buildMedicine()], { permissions: { exactAlarms: false } })
 
-  expect(listPending(app)[0].isExact).toBe(false)
+  expect(listPendingNotifications(app)[0].isExact).toBe(false)
 })
 
 it('makes reminders exact once exact alarms are granted', async () => {
@@ -179,7 +191,7 @@ it('makes reminders exact once exact alarms are granted', async () => {
   permissions.exactAlarms = true
   await app.refetchQueries()
 
-  expect(listPending(app).filter(({ isExact }) => !isExact)).toEqual([])
+  expect(listPendingNotifications(app).filter(({ isExact }) => !isExact)).toEqual([])
 })
 
 it('keeps an inexact reminder that is late to fire', async () => {
@@ -202,7 +214,7 @@ it('fires every reminder under a cap of 64, with 213 doses in 14 days and 20 day
   const pendingCounts = []
 
   while (app.listReminderTimes()[0] < '31') {
-    pendingCounts.push(listPending(app).length)
+    pendingCounts.push(listPendingNotifications(app).length)
     const [notification] = app.setClock(app.listReminderTimes()[0])
     await app.center.sendResponse({ notificationId: notification.id, action: 'take' })
   }

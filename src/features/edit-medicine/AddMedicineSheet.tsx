@@ -28,7 +28,7 @@ export function AddMedicineSheet({ member, disclosure }: { member: Member; discl
     >
       <Column>
         <ListRow
-          title={t('medicine.scan')}
+          title={t('scan.title')}
           subtitle={t('medicine.scanHint')}
           leading={<IconTile icon={ScanLine} tone="violet" />}
           onPress={openScanner}

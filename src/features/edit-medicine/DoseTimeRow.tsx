@@ -6,7 +6,7 @@ import { TextInput } from 'react-native'
 
 import { type DoseUnit, formatAmount, getTimeAppearance, parseClockTime, parseQuantity } from '@/entities/medicine'
 import { formatClockTime, getIstClockTime, useDisclosure } from '@/shared/lib'
-import { createStylesHook, MIN_TOUCH_TARGET, spacing, typography } from '@/shared/theme'
+import { createStylesHook, MIN_TOUCH_TARGET, radius, spacing, typography } from '@/shared/theme'
 import { DateTimePicker, IconButton, IconTile, Row, Text, Touchable } from '@/shared/ui'
 
 import type { MedicineFormValues } from './formValues'
@@ -55,7 +55,7 @@ export function DoseTimeRow({ dose, unit, onChange, onRemove }: DoseTimeRowProps
           maxLength={7}
           maxFontSizeMultiplier={1.3}
           selectTextOnFocus
-          style={styles.input}
+          style={[styles.input, dose.quantity === '' && styles.blankInput]}
         />
         <IconButton
           icon={Plus}
@@ -95,4 +95,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     color: colors.text,
     textAlign: 'center',
   },
+  blankInput: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
 }))

@@ -5,58 +5,18 @@ import { useWindowDimensions } from 'react-native'
 
 import { getMedicineAppearance, getMedicineTitle, type Medicine } from '@/entities/medicine'
 import { getFirstName, type Member } from '@/entities/member'
-import { listKeys, useDisclosure } from '@/shared/lib'
-import {
-  Chip,
-  Column,
-  FormTextField,
-  IconTile,
-  ListRow,
-  Notice,
-  PickerField,
-  SegmentedControl,
-  SelectSheet,
-  Text,
-} from '@/shared/ui'
+import { Column, FormTextField, IconTile, ListRow, Notice, SegmentedControl, Text } from '@/shared/ui'
 
 import { CourseDateFields } from './CourseDateFields'
 import { DoseTimesSection } from './DoseTimesSection'
 import type { MedicineFormValues } from './formValues'
 import { ScheduleSummary } from './ScheduleSummary'
+import { UnitMenu } from './UnitMenu'
 import { useFormField } from './useFormField'
 import { WeekdaysSection } from './WeekdaysSection'
 
 /** Below this width, the medicine's name needs the unit chip's space. */
 const MIN_WIDTH_FOR_UNIT_CHIP = 360
-
-function UnitMenu({ variant }: { variant: 'chip' | 'field' }) {
-  const { t } = useTranslation()
-  const unit = useFormField('unit')
-  const sheet = useDisclosure()
-  const labels = t('medicine.units', { returnObjects: true })
-
-  return (
-    <>
-      {variant === 'field' ? (
-        <PickerField label={t('schedule.unit')} valueText={labels[unit.value]} onPress={sheet.open} />
-      ) : (
-        <Chip
-          hasMenu
-          label={labels[unit.value]}
-          accessibilityLabel={`${t('schedule.unit')}: ${labels[unit.value]}`}
-          onPress={sheet.open}
-        />
-      )}
-      <SelectSheet
-        disclosure={sheet}
-        title={t('schedule.unit')}
-        options={listKeys(labels).map(value => ({ value, label: labels[value] }))}
-        value={unit.value}
-        onChange={unit.setValue}
-      />
-    </>
-  )
-}
 
 interface ScheduleStepProps {
   member: Member

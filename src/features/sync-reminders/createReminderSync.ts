@@ -14,14 +14,14 @@ import type { LocalNotification } from '@/shared/device'
 import type { Services } from '@/shared/services'
 
 import { buildNotification, getNotificationOptions } from './notificationContent'
-import { parseBookingId, TEST_ID } from './notificationIds'
-import { type Fast, type PlanInput, PLANNING_DAYS, planReminders } from './planReminders'
+import { parseBookingId, TEST_NOTIFICATION_ID } from './notificationIds'
+import { type FastingPeriod, type PlanInput, PLANNING_DAYS, planReminders } from './planReminders'
 
 export function getUpcomingBookingsQueryOptions(api: ApiClient) {
   return getBookingsQueryOptions(api, { scope: 'upcoming' })
 }
 
-function listFasts(bookings: Booking[]): Fast[] {
+function listFastingPeriods(bookings: Booking[]): FastingPeriod[] {
   return bookings
     .filter(booking => isAwaitingCollection(booking) && booking.fastingHours > 0)
     .map(booking => ({
@@ -44,7 +44,7 @@ function getPlanInput({ device, stores }: Services, medicines: Medicine[], booki
     unloggedDoses: doses.filter(dose => !isDoseLogged(dose)),
     laterDueAtMs: findNextDueTime(unmutedSchedules, range.endMs),
     snoozes: stores.doseSnoozes.getState().snoozes,
-    fasts: listFasts(bookings),
+    fastingPeriods: listFastingPeriods(bookings),
     mutedMemberIds,
     maxReminderCount: device.notifications.maxReminderCount,
     nowMs,
@@ -84,7 +84,8 @@ export function createReminderSync(services: Services): () => Promise<void> {
     if (medicines === undefined) {
       return
     }
-    const isUnmanaged = (id: string) => id === TEST_ID || (bookingPages === undefined && parseBookingId(id) !== null)
+    const isUnmanaged = (id: string) =>
+      id === TEST_NOTIFICATION_ID || (bookingPages === undefined && parseBookingId(id) !== null)
 
     const input = getPlanInput(services, medicines, bookingPages ? flattenPages(bookingPages) : [])
     const maxReminderCount = input.maxReminderCount - pendingIds.filter(isUnmanaged).length

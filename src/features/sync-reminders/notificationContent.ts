@@ -30,8 +30,8 @@ function getText(reminder: Reminder, { members, showsNames }: ContentOptions): {
     }
     case 'fasting':
       return {
-        title: i18n.t('reminder.fastingTitle', { name: getFirstName(reminder.fast.patientName) }),
-        body: i18n.t('reminder.fastingBody', { time: formatTime(reminder.fast.slotStart) }),
+        title: i18n.t('reminder.fastingTitle', { name: getFirstName(reminder.period.patientName) }),
+        body: i18n.t('reminder.fastingBody', { time: formatTime(reminder.period.slotStart) }),
       }
     case 'renewal':
       return { title: i18n.t('reminder.renewalTitle'), body: i18n.t('reminder.renewalBody') }

@@ -2,8 +2,8 @@ import type { DoseGroup } from '@/entities/medicine'
 
 // An id names its subject, so a response needs no other payload and scheduling again replaces the notification.
 
-export const RENEWAL_ID = 'renewal'
-export const TEST_ID = 'test'
+export const RENEWAL_NOTIFICATION_ID = 'renewal'
+export const TEST_NOTIFICATION_ID = 'test'
 
 export function getDoseNotificationId(kind: 'dose' | 'snooze', { memberId, dueAtMs }: DoseGroup): string {
   return `${kind}/${memberId}/${dueAtMs}`

@@ -14,15 +14,15 @@ const inputFields = {
   ),
   laterDueAtMs: fc.constantFrom(null, 20 * 86_400_000),
   snoozes: fc.array(fc.record({ memberId: memberIdArbitrary, dueAtMs: timeArbitrary, untilMs: timeArbitrary })),
-  fasts: fc.uniqueArray(fc.record({ bookingId: fc.uuid(), startMs: timeArbitrary }), {
-    selector: fast => fast.bookingId,
+  fastingPeriods: fc.uniqueArray(fc.record({ bookingId: fc.uuid(), startMs: timeArbitrary }), {
+    selector: period => period.bookingId,
   }),
   mutedMemberIds: fc.subarray(MEMBER_IDS),
   maxReminderCount: fc.integer({ min: 1, max: 56 }),
   nowMs: fc.constant(0),
 }
 const inputArbitrary = fc.record(inputFields)
-const dosesOnlyInputArbitrary = fc.record({ ...inputFields, snoozes: fc.constant([]), fasts: fc.constant([]) })
+const dosesOnlyInputArbitrary = fc.record({ ...inputFields, snoozes: fc.constant([]), fastingPeriods: fc.constant([]) })
 
 function assertProperty(arbitrary, checkPlan) {
   fc.assert(

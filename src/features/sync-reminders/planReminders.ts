@@ -1,12 +1,12 @@
 import type { Dose, DoseGroup, Snooze } from '@/entities/medicine'
 
-import { getDoseNotificationId, getFastingNotificationId, RENEWAL_ID } from './notificationIds'
+import { getDoseNotificationId, getFastingNotificationId, RENEWAL_NOTIFICATION_ID } from './notificationIds'
 
 export const PLANNING_DAYS = 14
 const RENEWAL_LEAD_MS = 24 * 60 * 60_000
 const RENEWAL_DELAY_MS = 60_000
 
-export interface Fast {
+export interface FastingPeriod {
   bookingId: string
   patientName: string
   startMs: number
@@ -19,7 +19,8 @@ interface Alarm {
 }
 
 type DoseReminder = Alarm & DoseGroup & { kind: 'dose'; doses: Dose[] }
-export type Reminder = DoseReminder | (Alarm & { kind: 'fasting'; fast: Fast }) | (Alarm & { kind: 'renewal' })
+export type Reminder =
+  DoseReminder | (Alarm & { kind: 'fasting'; period: FastingPeriod }) | (Alarm & { kind: 'renewal' })
 
 export interface PlanInput {
   /** The doses that are not logged, from the past days to PLANNING_DAYS ahead. */
@@ -27,7 +28,7 @@ export interface PlanInput {
   /** The first due time after PLANNING_DAYS, of a member who is not muted. */
   laterDueAtMs: number | null
   snoozes: Snooze[]
-  fasts: Fast[]
+  fastingPeriods: FastingPeriod[]
   mutedMemberIds: string[]
   maxReminderCount: number
   nowMs: number
@@ -65,13 +66,13 @@ function listDoseReminders({ unloggedDoses, snoozes, mutedMemberIds }: PlanInput
   })
 }
 
-function buildFastingReminder(fast: Fast): Reminder {
-  return { kind: 'fasting', id: getFastingNotificationId(fast.bookingId), fireAtMs: fast.startMs, fast }
+function buildFastingReminder(period: FastingPeriod): Reminder {
+  return { kind: 'fasting', id: getFastingNotificationId(period.bookingId), fireAtMs: period.startMs, period }
 }
 
 export function planReminders(input: PlanInput): ReminderPlan {
-  const { fasts, laterDueAtMs, maxReminderCount, nowMs } = input
-  const reminders = [...listDoseReminders(input), ...fasts.map(buildFastingReminder)]
+  const { fastingPeriods, laterDueAtMs, maxReminderCount, nowMs } = input
+  const reminders = [...listDoseReminders(input), ...fastingPeriods.map(buildFastingReminder)]
   const futureReminders = reminders
     .filter(reminder => reminder.fireAtMs > nowMs)
     .sort((first, second) => first.fireAtMs - second.fireAtMs)
@@ -81,7 +82,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
   if (firstOmittedMs !== null) {
     const lastCoveredMs = Math.min(upcoming.at(-1)?.fireAtMs ?? nowMs, firstOmittedMs)
     const fireAtMs = Math.max(lastCoveredMs + RENEWAL_DELAY_MS, firstOmittedMs - RENEWAL_LEAD_MS)
-    upcoming.push({ kind: 'renewal', id: RENEWAL_ID, fireAtMs })
+    upcoming.push({ kind: 'renewal', id: RENEWAL_NOTIFICATION_ID, fireAtMs })
   }
   return { upcoming, overdueIds: reminders.filter(reminder => reminder.fireAtMs <= nowMs).map(({ id }) => id) }
 }

@@ -5,7 +5,7 @@ import { useServices } from '@/shared/services'
 import { showErrorToast, showToast } from '@/shared/ui'
 
 import { getNotificationOptions } from './notificationContent'
-import { TEST_ID } from './notificationIds'
+import { TEST_NOTIFICATION_ID } from './notificationIds'
 
 const TEST_DELAY_SECONDS = 5
 
@@ -14,7 +14,7 @@ export function useTestReminderMutation() {
   return useMutation({
     async mutationFn() {
       const notification = {
-        id: TEST_ID,
+        id: TEST_NOTIFICATION_ID,
         fireAtMs: clock.getNow().getTime() + TEST_DELAY_SECONDS * 1000,
         title: i18n.t('reminder.testTitle'),
         body: i18n.t('reminder.testBody'),

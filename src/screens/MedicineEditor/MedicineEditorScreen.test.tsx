@@ -108,11 +108,16 @@ it('counts the first day in the duration of a draft', async () => {
   expect(await screen.findByText('15 Jan · 5 days')).toBeOnTheScreen()
 })
 
-it('leaves the unknown fields of a draft blank', async () => {
+it('leaves the unknown dose of a draft blank', async () => {
   await renderEditor({ drafts: [{ name: 'Glycomet', form: 'tablet', doses: [{ time: '08:00' }] }] })
 
   expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
-  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull()
+})
+
+it('selects no weekday for a draft that names none', async () => {
+  await renderEditor({ drafts: [{ ...DRAFT, weekdays: undefined }] })
+
+  expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(7)
 })
 
 it('steps to the next draft after saving one', async () => {

@@ -13,10 +13,12 @@ export function NotificationsScreen() {
   return (
     <Screen header={<StackHeader title={t('settings.notifications')} />}>
       <ReminderCheckSection />
-      <Section title={t('reminder.options')}>
+      <Section title={t('reminder.privacy')}>
         <ListCard>
           <ShowNamesRow />
         </ListCard>
+      </Section>
+      <Section title={t('reminder.members')}>
         <QueryBoundary isCompact query={membersQuery}>
           {members => (
             <ListCard>

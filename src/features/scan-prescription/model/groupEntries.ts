@@ -53,7 +53,7 @@ function takeDirectionLines(lines: string[]): string[] {
 function countEvidence(heading: Heading, section: Section | null, nextLines: string[]): number {
   const directions = [heading.directions, ...takeDirectionLines(nextLines)].join(' ; ')
   const isKnown = isKnownMedicine(heading.name)
-  const signs = [
+  const signals = [
     heading.formPosition !== null,
     heading.formPosition === 'prefix',
     heading.hasStrengthUnit ||
@@ -64,11 +64,11 @@ function countEvidence(heading: Heading, section: Section | null, nextLines: str
     isKnown,
     heading.isNumbered && heading.form !== null,
   ]
-  const signCount = signs.filter(Boolean).length - (heading.isLabel ? 1 : 0)
-  return section === 'medicines' && signCount > 0 ? signCount + 1 : signCount
+  const signalCount = signals.filter(Boolean).length - (heading.isLabel ? 1 : 0)
+  return section === 'medicines' && signalCount > 0 ? signalCount + 1 : signalCount
 }
 
-function isMarked(heading: Heading): boolean {
+function hasNumberOrFormPrefix(heading: Heading): boolean {
   return heading.isNumbered || heading.formPosition === 'prefix' || heading.formPosition === 'initial'
 }
 
@@ -76,8 +76,8 @@ function isMarked(heading: Heading): boolean {
 function isIngredientLine(heading: Heading, entry: Entry): boolean {
   const hasOwnFrequency = hasFrequency(heading.directions) && (!entry.heading.isNumbered || hasFrequency(entry.line))
   return (
-    isMarked(entry.heading) &&
-    !isMarked(heading) &&
+    hasNumberOrFormPrefix(entry.heading) &&
+    !hasNumberOrFormPrefix(heading) &&
     !hasOwnFrequency &&
     (heading.form === null || entry.heading.isNumbered)
   )

@@ -5,7 +5,7 @@ import { sumBy } from '@/shared/lib'
 const ROW_TOLERANCE = 0.6
 
 /** Rotates the fragments' positions so that text runs along x, however the page was photographed. */
-function levelFragments(fragments: TextFragment[]) {
+function deskewFragments(fragments: TextFragment[]) {
   const angle = Math.atan2(
     sumBy(fragments, ({ start, end }) => end.y - start.y),
     sumBy(fragments, ({ start, end }) => end.x - start.x),
@@ -21,7 +21,7 @@ function levelFragments(fragments: TextFragment[]) {
 /** Rebuilds the page's lines, top to bottom. Text recognition returns a table's columns as separate fragments. */
 export function joinRows(fragments: TextFragment[]): string[] {
   const rows: { maxY: number; cells: { text: string; x: number }[] }[] = []
-  for (const fragment of levelFragments(fragments).sort((a, b) => a.y - b.y)) {
+  for (const fragment of deskewFragments(fragments).sort((a, b) => a.y - b.y)) {
     const row = rows.at(-1)
     if (row !== undefined && fragment.y <= row.maxY) {
       row.cells.push(fragment)

@@ -18,7 +18,7 @@ export function hasSuspectCharacters(name: string): boolean {
 }
 
 /** Maps the characters that OCR confuses with each other to one of them. */
-function mergeLookalikes(word: string): string {
+function normalizeHomoglyphs(word: string): string {
   return word
     .replace(/[1i!|]/g, 'l')
     .replace(/0/g, 'o')
@@ -32,12 +32,14 @@ function isOneEditApart(first: string, second: string): boolean {
   return longer.slice(index + 1) === shorter.slice(longer.length === shorter.length ? index + 1 : index)
 }
 
-const MEDICINE_BY_LOOKALIKE = new Map([...KNOWN_MEDICINES].map(medicine => [mergeLookalikes(medicine), medicine]))
+const MEDICINE_BY_NORMALIZED_NAME = new Map(
+  [...KNOWN_MEDICINES].map(medicine => [normalizeHomoglyphs(medicine), medicine]),
+)
 
 function findIntendedWord(word: string): string | undefined {
-  const lookalike = MEDICINE_BY_LOOKALIKE.get(mergeLookalikes(word))
-  if (lookalike !== undefined || word.length < MIN_MISSPELLING_LENGTH) {
-    return lookalike
+  const homoglyphMatch = MEDICINE_BY_NORMALIZED_NAME.get(normalizeHomoglyphs(word))
+  if (homoglyphMatch !== undefined || word.length < MIN_MISSPELLING_LENGTH) {
+    return homoglyphMatch
   }
   const candidates = [...KNOWN_MEDICINES].filter(
     medicine => Math.abs(medicine.length - word.length) <= 1 && isOneEditApart(medicine, word),

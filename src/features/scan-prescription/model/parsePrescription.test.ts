@@ -1,8 +1,8 @@
-import fastCheck from 'fast-check'
+import fc from 'fast-check'
 
 import { parsePrescription } from './parsePrescription'
 
-function parseOne(...lines: string[]) {
+function parseOnlyMedicine(...lines: string[]) {
   const medicines = parsePrescription(lines)
   expect(medicines).toHaveLength(1)
   return medicines[0]
@@ -31,7 +31,7 @@ describe('name, strength and form', () => {
     ['Cap Sleep Well HS', 'Sleep Well', null, 'capsule'],
     ['Tab A to Z NS OD', 'A to Z NS', null, 'tablet'],
   ])('reads "%s"', (line, name, strength, form) => {
-    expect(parseOne(line)).toMatchObject({ name, strength, form })
+    expect(parseOnlyMedicine(line)).toMatchObject({ name, strength, form })
   })
 
   it('splits medicines that share a line', () => {
@@ -58,13 +58,16 @@ describe('times', () => {
     ['at 7:30 am', ['07:30']],
     ['twice a day for a week', ['08:00', '21:00']],
   ])('reads "%s"', (directions, expected) => {
-    expect(parseOne(`Tab Velmotrin 2 ${directions}`).times).toEqual(expected)
+    expect(parseOnlyMedicine(`Tab Velmotrin 2 ${directions}`).times).toEqual(expected)
   })
 
   it.each(['once a week', '0-1-0 weekly', 'OD every Sunday', '1 tab twice weekiy'])(
     'never makes "%s" daily',
     directions => {
-      expect(parseOne(`Tab Methotrexate 7.5 mg ${directions}`)).toMatchObject({ recurrence: 'weekly', times: [] })
+      expect(parseOnlyMedicine(`Tab Methotrexate 7.5 mg ${directions}`)).toMatchObject({
+        recurrence: 'weekly',
+        times: [],
+      })
     },
   )
 
@@ -78,11 +81,11 @@ describe('times', () => {
     'every 4-6 hours',
     'once a month',
   ])('leaves the times of "%s" blank', directions => {
-    expect(parseOne(`Tab Velmotrin 20 mg ${directions}`).times).toEqual([])
+    expect(parseOnlyMedicine(`Tab Velmotrin 20 mg ${directions}`).times).toEqual([])
   })
 
   it('does not read the opening hours in a footer', () => {
-    expect(parseOne('Tab Rosuvas 10', 'Timing: Mon-Sat 10 am to 2 pm').recurrence).toBe('unknown')
+    expect(parseOnlyMedicine('Tab Rosuvas 10', 'Timing: Mon-Sat 10 am to 2 pm').recurrence).toBe('unknown')
   })
 })
 
@@ -95,7 +98,7 @@ describe('other directions', () => {
     ['1 1/2 tab BD', [null, null]],
     ['BD, 10 tablets', [null, null]],
   ])('reads the doses of "%s"', (directions, expected) => {
-    expect(parseOne(`Velmotrin 20 mg ${directions}`).doses).toEqual(expected)
+    expect(parseOnlyMedicine(`Velmotrin 20 mg ${directions}`).doses).toEqual(expected)
   })
 
   it.each([
@@ -108,11 +111,11 @@ describe('other directions', () => {
     ['for 3-5 days', null],
     ['and come back after 10 days', null],
   ])('reads the duration of "%s"', (directions, expected) => {
-    expect(parseOne(`Tab Velmotrin 20 mg 1-0-1 ${directions}`).durationDays).toBe(expected)
+    expect(parseOnlyMedicine(`Tab Velmotrin 20 mg 1-0-1 ${directions}`).durationDays).toBe(expected)
   })
 
   it('reads directions on the following lines', () => {
-    expect(parseOne('Rx', 'Velmotrin', '20 mg', '1-0-0', 'On an empty stomach', '10 days')).toMatchObject({
+    expect(parseOnlyMedicine('Rx', 'Velmotrin', '20 mg', '1-0-0', 'On an empty stomach', '10 days')).toMatchObject({
       times: ['08:00'],
       strength: '20 mg',
       foodTiming: 'before_food',
@@ -121,25 +124,29 @@ describe('other directions', () => {
   })
 
   it('does not attach advice to the medicine above it', () => {
-    expect(parseOne('Tab Allegra 120 mg', 'Steam inhalation thrice daily').times).toEqual([])
+    expect(parseOnlyMedicine('Tab Allegra 120 mg', 'Steam inhalation thrice daily').times).toEqual([])
   })
 })
 
 describe('confidence', () => {
   it('keeps a misread name as printed, flags it and suggests the likely one', () => {
-    expect(parseOne('Tab. Te1ma 40 OD')).toMatchObject({ name: 'Te1ma', suggestedName: 'Telma', isLowConfidence: true })
+    expect(parseOnlyMedicine('Tab. Te1ma 40 OD')).toMatchObject({
+      name: 'Te1ma',
+      suggestedName: 'Telma',
+      isLowConfidence: true,
+    })
   })
 
   it.each(['Prednisone', 'Telmi'])('suggests no other medicine for %s', name => {
-    expect(parseOne(`Tab ${name} 10 mg OD`).suggestedName).toBeNull()
+    expect(parseOnlyMedicine(`Tab ${name} 10 mg OD`).suggestedName).toBeNull()
   })
 
   it('flags an unknown name with nothing to support it', () => {
-    expect(parseOne('Tab Velmotrin').isLowConfidence).toBe(true)
+    expect(parseOnlyMedicine('Tab Velmotrin').isLowConfidence).toBe(true)
   })
 
   it('does not flag a complete line', () => {
-    expect(parseOne('Tab Velmotrin 20 mg 1-0-1').isLowConfidence).toBe(false)
+    expect(parseOnlyMedicine('Tab Velmotrin 20 mg 1-0-1').isLowConfidence).toBe(false)
   })
 })
 
@@ -164,29 +171,15 @@ describe('text that names no medicine to take', () => {
 })
 
 it('never throws on arbitrary text', () => {
-  const fragment = fastCheck.oneof(
-    fastCheck.string({ unit: 'binary' }),
-    fastCheck.constantFrom(
-      'Tab',
-      'Rx',
-      '1-0-1',
-      '500 mg',
-      '½',
-      '(',
-      '/',
-      'x',
-      'for',
-      'days',
-      'constructor',
-      'every',
-      '1.',
-    ),
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('Tab', 'Rx', '1-0-1', '500 mg', '½', '(', '/', 'x', 'for', 'days', 'constructor', 'every', '1.'),
   )
-  const line = fastCheck.array(fragment).map(fragments => fragments.join(' '))
+  const line = fc.array(fragment).map(fragments => fragments.join(' '))
 
-  const property = fastCheck.property(fastCheck.array(line), lines => {
+  const property = fc.property(fc.array(line), lines => {
     expect(() => parsePrescription(lines)).not.toThrow()
   })
 
-  fastCheck.assert(property, { seed: 1, numRuns: 1000 })
+  fc.assert(property, { seed: 1, numRuns: 1000 })
 })

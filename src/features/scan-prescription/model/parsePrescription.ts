@@ -1,12 +1,13 @@
+import type { DoseUnit, FoodTiming, MedicineForm } from '@/entities/medicine'
+
 import { type Entry, groupEntries } from './groupEntries'
 import { hasSuspectCharacters, isKnownMedicine, suggestName } from './names'
 import { readDurationDays, readFoodTiming } from './readCourse'
-import { type DoseUnit, readDose } from './readDose'
+import { readDose } from './readDose'
 import { type Frequency, readFrequency } from './readFrequency'
 import { findForm } from './readHeading'
 import { readStrength } from './readStrength'
 import { splitLines } from './splitLines'
-import type { MedicineForm } from './vocabulary/forms'
 import { ADVICE_CLAUSE_PATTERN, BILL_PATTERN, LAB_REPORT_PATTERN } from './vocabulary/labels'
 
 const MIN_DOCUMENT_KEYWORDS = 2
@@ -22,7 +23,7 @@ export interface ParsedMedicine extends Pick<Frequency, 'recurrence' | 'times'> 
   doses: (number | null)[]
   doseUnit: DoseUnit | null
   weekdays: number[]
-  foodTiming: ReturnType<typeof readFoodTiming>
+  foodTiming: FoodTiming | null
   durationDays: number | null
   isLowConfidence: boolean
   sourceText: string

@@ -1,5 +1,7 @@
+import type { MedicineForm } from '@/entities/medicine'
+
 import { readStrength, repairStrengthDigits } from './readStrength'
-import { FORM_BY_INITIAL, FORM_BY_WORD, FORM_QUALIFIERS, type MedicineForm } from './vocabulary/forms'
+import { FORM_BY_INITIAL, FORM_BY_WORD, FORM_QUALIFIERS } from './vocabulary/forms'
 import { DIRECTION_WORDS, NON_MEDICINE_WORDS } from './vocabulary/labels'
 
 const MAX_NAME_WORDS = 6
@@ -59,7 +61,7 @@ function isNameWord(word: string): boolean {
 }
 
 /** True for the joining word of "A to Z" or "Calcium with Vitamin D3", which would otherwise begin the directions. */
-function joinsName(previousWords: string[], word: string, nextToken = ''): boolean {
+function isNameConnector(previousWords: string[], word: string, nextToken = ''): boolean {
   return /^[a-z] to | with (vit|calcium|folic|iron|zinc)/i.test([...previousWords, word, nextToken].slice(-3).join(' '))
 }
 
@@ -68,7 +70,7 @@ function readName(text: string): { name: string; remainder: string } | null {
   const words: string[] = []
   for (const token of tokens) {
     const word = token.replace(/[.,:;-]+$/, '')
-    if (!isNameWord(word) && !joinsName(words, word, tokens[words.length + 1])) break
+    if (!isNameWord(word) && !isNameConnector(words, word, tokens[words.length + 1])) break
     words.push(word)
     if (word !== token) break
   }

@@ -60,7 +60,7 @@ export function PhotoStep({ onPhoto, onEnterManually }: { onPhoto(photoUri: stri
   const footer = (
     <>
       <Button icon={Images} label={t('scan.gallery')} onPress={pickFromGallery.mutate} />
-      <Button variant="tonal" label={t('scan.enterManually')} onPress={onEnterManually} />
+      <Button variant="tonal" label={t('medicine.enterManually')} onPress={onEnterManually} />
     </>
   )
   return (

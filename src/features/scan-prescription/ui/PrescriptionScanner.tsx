@@ -16,39 +16,39 @@ export function PrescriptionScanner({ memberId }: { memberId: string }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const { device } = useServices()
-  const reading = useMutation({
+  const recognition = useMutation({
     mutationFn: async (photoUri: string) => parsePrescription(joinRows(await device.recognizeText(photoUri))),
   })
   const enterManually = () => navigation.replace('MedicineEditor', { memberId })
   const header = <StackHeader title={t('scan.title')} />
 
-  if (reading.isIdle) {
-    return <PhotoStep onPhoto={reading.mutate} onEnterManually={enterManually} />
+  if (recognition.isIdle) {
+    return <PhotoStep onPhoto={recognition.mutate} onEnterManually={enterManually} />
   }
-  if (reading.isPending) {
+  if (recognition.isPending) {
     return (
       <Screen header={header}>
-        <PhotoCard photoUri={reading.variables} title={t('scan.reading')} onRetake={reading.reset} />
+        <PhotoCard photoUri={recognition.variables} title={t('scan.reading')} onRetake={recognition.reset} />
         <SkeletonCards count={2}>
           <Skeleton height={40} />
         </SkeletonCards>
       </Screen>
     )
   }
-  if (reading.isSuccess && reading.data.length > 0) {
+  if (recognition.isSuccess && recognition.data.length > 0) {
     return (
       <ReviewStep
         memberId={memberId}
-        photoUri={reading.variables}
-        parsedMedicines={reading.data}
-        onRetake={reading.reset}
+        photoUri={recognition.variables}
+        parsedMedicines={recognition.data}
+        onRetake={recognition.reset}
       />
     )
   }
   const footer = (
     <>
-      <Button label={t('scan.retake')} onPress={reading.reset} />
-      <Button variant="tonal" label={t('scan.enterManually')} onPress={enterManually} />
+      <Button label={t('scan.retake')} onPress={recognition.reset} />
+      <Button variant="tonal" label={t('medicine.enterManually')} onPress={enterManually} />
     </>
   )
   return (

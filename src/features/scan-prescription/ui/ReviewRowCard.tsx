@@ -86,7 +86,7 @@ export function ReviewRowCard({ row, existingMedicine, onChange, onRemove }: Rev
         <TextButton
           color="secondaryText"
           label={t('scan.remove')}
-          accessibilityLabel={t('catalog.removeNamed', { name })}
+          accessibilityLabel={t('scan.removeNamed', { name })}
           onPress={onRemove}
         />
         {isConfirmed ? (

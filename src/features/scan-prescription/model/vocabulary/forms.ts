@@ -1,8 +1,6 @@
-import type { Schemas } from '@/shared/api'
+import type { MedicineForm } from '@/entities/medicine'
 
 import { listWords } from './listWords'
-
-export type MedicineForm = Schemas['MedicineForm']
 
 // Includes the ways in which OCR commonly misreads "Tab", "Syp" and "Inj".
 const FORM_WORDS: [MedicineForm, string][] = [

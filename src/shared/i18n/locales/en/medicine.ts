@@ -1,7 +1,6 @@
 export const medicine = {
   add: 'Add a medicine',
   addFor: 'Add a medicine for {{name}}',
-  scan: 'Scan a prescription',
   scanHint: 'We read the names, you confirm them',
   enterManually: 'Enter it yourself',
   enterManuallyHint: 'Type the name and pick the times',
