@@ -5,6 +5,7 @@ import {
   openManualEntry,
   selectMember,
   waitForScheduledReminders,
+  WHEN_NEEDED_MEDICINE,
 } from '../support/medicines'
 import { captureScreen } from '../support/screenshots'
 import { advanceClock, createAccount, FAMILY_PHONE, setClockToTomorrow, signInThroughApi } from '../support/server'
@@ -19,6 +20,9 @@ test('medicines of a parent', async ({ app, page }) => {
   await app.pressButton(/^Yesterday/)
   await expect(app.getText('Last 30 days')).toBeVisible()
   await captureScreen(page, 'medicines-history')
+  await app.getButton('Previous day').click({ clickCount: 8, delay: 50 })
+  await expect(app.getText(/^Doses older than 7 days/)).toBeAttached()
+  await captureScreen(page, 'medicines-history-older')
   await app.pressButton('Back')
   await app.pressButton(/^Mixtard/)
   await captureScreen(page, 'medicines-detail')
@@ -73,7 +77,7 @@ test('refill queue and a ready order', async ({ app, page }) => {
     const medicine = await createMedicine(account, { name, pillsLeft: 4 })
     await account.api.POST('/refills', { body: { medicineId: medicine.id } })
   }
-  await createMedicine(account, { name: 'Dolo 650', schedules: [] })
+  await createMedicine(account, WHEN_NEEDED_MEDICINE)
   await createMedicine(account, {
     name: 'Azithral 500',
     schedules: [
@@ -99,6 +103,79 @@ test('refill queue and a ready order', async ({ app, page }) => {
   await captureScreen(page, 'medicines-orders')
   await app.pressButton(/Ready to collect/)
   await captureScreen(page, 'refill-ready')
+  await app.pressButton('Add to stock')
+  await expect(app.getButton('Add to stock')).toBeHidden()
+  await captureScreen(page, 'refill-stocked')
+  await app.pressButton('Back')
+  await app.pressButton(/^Azithral/)
+  await captureScreen(page, 'medicines-finished')
+})
+
+test('a when-needed medicine', async ({ app, page }) => {
+  await setClockToTomorrow('14:00')
+  const account = await createAccount()
+  await createMedicine(account, WHEN_NEEDED_MEDICINE)
+  await app.open(account)
+  await expect(app.getText('No doses today')).toBeVisible()
+  await captureScreen(page, 'doses-none')
+  await app.openTab('Medicines')
+  await app.pressButton(/^Dolo 650/)
+  await captureScreen(page, 'when-needed-empty')
+  await app.pressButton('Edit')
+  await captureScreen(page, 'when-needed-editor')
+  await app.pressButton('Back')
+  await app.pressButton('Log a dose')
+  await captureScreen(page, 'when-needed-log')
+  await app.fillField('Tablets taken', '0')
+  await app.pressButton(/^Time/)
+  await app.fillPicker('18:00')
+  await app.pressButton('Mark as taken')
+  await captureScreen(page, 'when-needed-log-errors')
+  await app.fillField('Tablets taken', '1')
+  await app.pressButton(/^Time/)
+  await app.fillPicker('11:30')
+  await app.pressButton('Mark as taken')
+  await captureScreen(page, 'when-needed-detail')
+  await app.pressButton('Back')
+  await app.openTab('Home')
+  await captureScreen(page, 'when-needed-home')
+})
+
+test("other members' due and missed doses", async ({ app, page }) => {
+  await setClockToTomorrow('10:15')
+  await app.open(await signInThroughApi(FAMILY_PHONE))
+  await expect(app.getRadio(/Madhav.*due.*missed/)).toBeVisible()
+  await captureScreen(page, 'doses-family')
+})
+
+test('empty, failed, offline and deleted states', async ({ app, page }) => {
+  await setClockToTomorrow('07:55')
+  const account = await createAccount()
+  const medicine = await createMedicine(account, { pillsLeft: 4 })
+  await advanceClock({ hours: 3 })
+  await page.route('**/adherence?*', route => route.abort())
+  await app.open(account)
+  await app.openTab('Medicines')
+  await app.pressButton(/^Yesterday/)
+  await expect(app.getButton('Retry')).toBeVisible()
+  await captureScreen(page, 'medicines-history-error')
+  await app.pressButton('Back')
+  await app.setPhoneSettings({ isAirplaneMode: true })
+  await captureScreen(page, 'medicines-offline')
+  await app.setPhoneSettings({ isAirplaneMode: false })
+  await app.pressButton(/^Telma 40.*Daily/)
+  await app.pressButton('Delete Telma 40')
+  await captureScreen(page, 'medicines-delete')
+  await app.pressButton('Not now')
+  await app.pressButton('Edit')
+  await app.pressButton('Change time, 8:00 am')
+  await app.fillPicker('12:00')
+  await captureScreen(page, 'medicines-schedule-deferred')
+  await app.pressButton(/^Ends/)
+  await captureScreen(page, 'medicines-schedule-end')
+  await account.api.DELETE('/medicines/{medicine_id}', { params: { path: { medicine_id: medicine.id } } })
+  await expect(app.getText('Medicine deleted')).toBeVisible()
+  await captureScreen(page, 'medicines-removed')
 })
 
 test('doses and reminders', async ({ app, page }) => {
