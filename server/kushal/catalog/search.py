@@ -9,6 +9,8 @@ from sqlalchemy import ColumnElement, Integer, and_, case, cast, func, literal, 
 from kushal.catalog.models import Package
 
 TERM_SEPARATOR = "|"
+# The range holds the Indian scripts, whose vowel signs \w does not match.
+WORD_PATTERN = re.compile(r"(?:[^\W_]|[\u0900-\u0d7f])+")
 
 
 class PackageMatch(NamedTuple):
@@ -18,7 +20,7 @@ class PackageMatch(NamedTuple):
 
 
 def split_words(text: str) -> list[str]:
-    return re.findall(r"[^\W_]+", text.casefold())
+    return WORD_PATTERN.findall(text.casefold())
 
 
 def build_search_columns(*, name: str, tests: Sequence[str], aliases: Sequence[str]) -> dict[str, str]:

@@ -24,6 +24,13 @@ async def test_alias_matches(client):
     assert await search_names(client, "tft") == ["Thyroid Profile"]
 
 
+async def test_hindi_aliases_that_differ_in_a_vowel_sign_are_distinct(client, session):
+    await create_package(session, name="Heart Care", aliases=["दिल"])
+    await create_package(session, name="Lentil Allergy", aliases=["दाल"])
+
+    assert await search_names(client, "दिल") == ["Heart Care"]
+
+
 async def test_words_match_in_any_order(client):
     assert await search_names(client, "sugar fasting") == ["Full Body Checkup"]
 
