@@ -1,5 +1,4 @@
-import Info from 'lucide-react-native/icons/info'
-import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 
 import { type ColorName, typography } from '@/shared/theme'
 
@@ -17,10 +16,11 @@ interface IconLabelProps {
 /** Text after a small icon, which aligns with its first line. */
 export function IconLabel({ icon, label, variant = 'caption', color = 'secondaryText' }: IconLabelProps) {
   const { fontSize, lineHeight } = typography[variant]
+  const { fontScale } = useWindowDimensions()
 
   return (
     <Row gap="xs" align="flex-start">
-      <Column justify="center" style={{ width: fontSize + 4, height: lineHeight }}>
+      <Column justify="center" style={{ width: fontSize + 4, height: lineHeight * fontScale }}>
         <Icon icon={icon} color={color} size={fontSize + 2} />
       </Column>
       <Text variant={variant} color={color}>
@@ -28,10 +28,4 @@ export function IconLabel({ icon, label, variant = 'caption', color = 'secondary
       </Text>
     </Row>
   )
-}
-
-export function Disclaimer() {
-  const { t } = useTranslation()
-
-  return <IconLabel icon={Info} label={t('common.disclaimer')} />
 }

@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
-import { ScrollView } from 'react-native'
 
-import { createStylesHook, radius, SCREEN_MARGIN, spacing } from '@/shared/theme'
+import { createStylesHook, radius } from '@/shared/theme'
 
 import { Icon } from '../primitives/Icon'
 import { Text } from '../primitives/Text'
 import { Touchable } from '../primitives/Touchable'
+import { HorizontalStrip } from './HorizontalStrip'
 import type { SelectProps } from './select'
 
 interface ChipProps {
@@ -40,23 +40,6 @@ export function Chip({ label, onPress, isSelected, leading, hasMenu, accessibili
   )
 }
 
-/** A row that scrolls sideways to the screen's edges. */
-export function HorizontalStrip({ children }: { children: ReactNode }) {
-  const styles = useStyles()
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
-  )
-}
-
 export function ChipSelect<Value>({ options, value, onChange }: SelectProps<Value>) {
   return (
     <HorizontalStrip>
@@ -86,6 +69,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -6 },
-  stripContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
 }))

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { formatDay, formatWeekday, getIstDate, toIst } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 
-import { HorizontalStrip } from './Chip'
 import { ChoiceTile } from './ChoiceTile'
+import { HorizontalStrip } from './HorizontalStrip'
 
 interface DateStripProps {
   /** Calendar dates as YYYY-MM-DD. */

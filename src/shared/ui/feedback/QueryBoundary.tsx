@@ -7,15 +7,8 @@ import { getErrorMessage } from '@/shared/i18n'
 
 import { EmptyCard } from './EmptyCard'
 import { EmptyState } from './EmptyState'
+import type { QueryState } from './queryState'
 import { SkeletonCards } from './Skeleton'
-
-/** The part of a TanStack Query result that decides which state is shown. */
-export interface QueryState<Data> {
-  data: Data | undefined
-  error: Error | null
-  isPaused: boolean
-  refetch(): Promise<unknown>
-}
 
 interface QueryFallbackProps {
   query: QueryState<unknown>
@@ -50,17 +43,4 @@ export function QueryBoundary<Data>({ children, ...fallbackProps }: QueryBoundar
   const { data } = fallbackProps.query
 
   return data === undefined ? <QueryFallback {...fallbackProps} /> : children(data)
-}
-
-/** Returns a state that has data once both queries do. */
-export function combineQueries<First, Second>(
-  first: QueryState<First>,
-  second: QueryState<Second>,
-): QueryState<[First, Second]> {
-  return {
-    data: first.data === undefined || second.data === undefined ? undefined : [first.data, second.data],
-    error: first.error ?? second.error,
-    isPaused: first.isPaused || second.isPaused,
-    refetch: () => Promise.all([first.refetch(), second.refetch()]),
-  }
 }

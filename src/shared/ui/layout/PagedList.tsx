@@ -71,12 +71,6 @@ export function PagedList<Item extends { id: string }>({
   )
 }
 
-/** Holds controls that stay in place above a list. */
-export function ListToolbar({ children }: { children: ReactNode }) {
-  return <View style={styles.toolbar}>{children}</View>
-}
-
 const styles = StyleSheet.create({
   row: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
-  toolbar: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 })

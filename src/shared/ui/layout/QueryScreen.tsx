@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { QueryFallback, type QueryState } from '../feedback/QueryBoundary'
+import { QueryFallback } from '../feedback/QueryBoundary'
+import type { QueryState } from '../feedback/queryState'
 import { StackHeader } from './Header'
 import { Screen } from './Screen'
 
