@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountQuery } from '@/entities/account'
 import { ProfileSetupScreen } from '@/screens/ProfileSetup'
-import { QueryFallback, Screen, TabHeader } from '@/shared/ui'
+import { SCREEN_MARGIN } from '@/shared/theme'
+import { Column, QueryFallback, ScreenFrame, TabHeader } from '@/shared/ui'
 
 import { accountScreens } from './accountScreens'
 import { bookingScreens } from './bookingScreens'
@@ -19,9 +20,11 @@ export function SignedInNavigator() {
 
   if (accountQuery.data === undefined) {
     return (
-      <Screen header={<TabHeader title={t('common.appName')} />}>
-        <QueryFallback query={accountQuery} />
-      </Screen>
+      <ScreenFrame header={<TabHeader title={t('common.appName')} />}>
+        <Column flex={1} style={{ paddingHorizontal: SCREEN_MARGIN }}>
+          <QueryFallback query={accountQuery} />
+        </Column>
+      </ScreenFrame>
     )
   }
   if (accountQuery.data.profile === null) {

@@ -23,18 +23,28 @@ const TAB_ICONS: Record<keyof TabParamList, IconComponent> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const selectedRoute = state.routes[state.index]
+
+  function handlePress(name: keyof TabParamList) {
+    if (name === selectedRoute?.name) {
+      // useScrollToTop listens for this event.
+      navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true })
+    } else {
+      navigation.navigate(name)
+    }
+  }
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {listKeys(TAB_ICONS).map(name => {
-        const isSelected = state.routes[state.index]?.name === name
+        const isSelected = name === selectedRoute?.name
         const color = isSelected ? 'green' : 'secondaryText'
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => handlePress(name)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -57,7 +67,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
   tab: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   indicator: {
     paddingHorizontal: spacing.lg,

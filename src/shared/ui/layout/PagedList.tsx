@@ -1,6 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import type { ReactElement, ReactNode, Ref } from 'react'
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -20,7 +21,7 @@ interface PagedListProps<Item> {
   emptyState: ReactElement
   header?: ReactNode
   skeleton?: ReactNode
-  ref?: Ref<FlashListRef<Item>>
+  ref?: RefObject<FlashListRef<Item> | null>
 }
 
 /** A virtualized list of cards, with loading, empty and error states, pull to refresh, and paging on scroll. */
@@ -34,6 +35,9 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const insets = useSafeAreaInsets()
   const refreshControl = useRefreshControl(query.refetch)
+  const defaultRef = useRef<FlashListRef<Item>>(null)
+  const listRef = ref ?? defaultRef
+  useScrollToTop(listRef)
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) {
@@ -43,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       tabIndex={0}
       data={query.data}
       keyExtractor={item => item.id}

@@ -1,6 +1,11 @@
-import { type ReactNode, useState } from 'react'
+import { useScrollToTop } from '@react-navigation/native'
+import { type ReactNode, useRef, useState } from 'react'
 import { View } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStylesHook, SCREEN_MARGIN, spacing } from '@/shared/theme'
@@ -37,10 +42,13 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps) {
   const insets = useSafeAreaInsets()
   const refreshControl = useRefreshControl(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
+  useScrollToTop(scrollViewRef)
 
   return (
     <ScreenFrame header={header}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         tabIndex={0}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
