@@ -1,8 +1,11 @@
-const DEVANAGARI_DIGITS = '०१२३४५६७८९'
+const INDIAN_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g
+// Each of these scripts has a Unicode block of the same size, with its zero at the same offset.
+const BLOCK_SIZE = 0x80
+const ZERO_OFFSET = 0x66
 
-/** Converts the digits that a Hindi keyboard types to ASCII. */
+/** Converts the digits that a keyboard for an Indian script types to ASCII. */
 export function normalizeDigits(text: string): string {
-  return text.replace(/[०-९]/g, digit => String(DEVANAGARI_DIGITS.indexOf(digit)))
+  return text.replace(INDIAN_DIGIT_PATTERN, digit => String((digit.charCodeAt(0) % BLOCK_SIZE) - ZERO_OFFSET))
 }
 
 export function extractDigits(text: string): string {
