@@ -2,31 +2,22 @@ import { useSelectedMemberQuery } from '@/entities/member'
 import { useServices } from '@/shared/services'
 import { QueryBoundary, Screen } from '@/shared/ui'
 
-import { AppointmentsSection } from './AppointmentsSection'
 import { HomeHeader } from './HomeHeader'
+import { MemberSections } from './MemberSections'
 import { NewReportNotices } from './NewReportNotices'
 import { Shortcuts } from './Shortcuts'
-import { StepsSection } from './StepsSection'
-import { TodayDosesSection } from './TodayDosesSection'
-import { UpcomingSection } from './UpcomingSection'
 
 export function HomeScreen() {
   const { queryClient } = useServices()
   const memberQuery = useSelectedMemberQuery()
+  const refetchQueries = () => queryClient.invalidateQueries()
 
   return (
-    <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen header={<HomeHeader />} onRefresh={refetchQueries}>
       <Shortcuts />
       <NewReportNotices />
       <QueryBoundary query={memberQuery}>
-        {member => (
-          <>
-            <TodayDosesSection member={member} />
-            <UpcomingSection member={member} />
-            <AppointmentsSection memberId={member.id} />
-            <StepsSection member={member} />
-          </>
-        )}
+        {member => <MemberSections member={member} onRetry={refetchQueries} />}
       </QueryBoundary>
     </Screen>
   )

@@ -1,15 +1,13 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import { useTranslation } from 'react-i18next'
 
-import { BookingCard, useBookingsQuery } from '@/entities/booking'
-import type { Member } from '@/entities/member'
+import { type Booking, BookingCard } from '@/entities/booking'
 import { useRootNavigation } from '@/shared/navigation'
-import { EmptyCard, QueryBoundary, Section, TextButton } from '@/shared/ui'
+import { EmptyCard, QueryBoundary, type QueryState, Section, TextButton } from '@/shared/ui'
 
-export function UpcomingSection({ member }: { member: Member }) {
+export function UpcomingSection({ bookingsQuery }: { bookingsQuery: QueryState<Booking[]> }) {
   const { t } = useTranslation()
   const { navigate } = useRootNavigation()
-  const bookingsQuery = useBookingsQuery({ scope: 'upcoming', memberId: member.id })
 
   return (
     <Section
