@@ -14,7 +14,7 @@ function Shortcut({ label, onPress, ...appearance }: IconAppearance & { label: s
   return (
     <Touchable onPress={onPress} style={styles.shortcut}>
       <IconTile {...appearance} size="shortcut" />
-      <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" weight="medium">
         {label}
       </Text>
     </Touchable>
@@ -26,7 +26,7 @@ export function Shortcuts() {
   const { navigate } = useRootNavigation()
 
   return (
-    <Row gap="none" align="flex-start" style={styles.row}>
+    <Row wrap gap="xs" style={styles.row}>
       <Shortcut
         icon={FlaskConical}
         tone="teal"
@@ -42,6 +42,6 @@ export function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md },
-  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  row: { rowGap: spacing.md, paddingTop: spacing.md },
+  shortcut: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 6 },
 })

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { spacing } from '@/shared/theme'
-import { Column, GradientPanel, IconTile, Row, Text } from '@/shared/ui'
+import { lightTheme, spacing, ThemeContext } from '@/shared/theme'
+import { Column, GradientPanel, type IconAppearance, IconTile, Row, Text } from '@/shared/ui'
 
 import { LanguageToggle } from './LanguageToggle'
 
@@ -17,6 +17,15 @@ const BENEFITS = [
   { name: 'family', icon: HeartPulse, tone: 'rose' },
 ] as const
 
+/** Always light, because the dark theme's tints have no contrast with the gradient. */
+function HeroTile(appearance: IconAppearance) {
+  return (
+    <ThemeContext value={lightTheme}>
+      <IconTile {...appearance} />
+    </ThemeContext>
+  )
+}
+
 export function SignInHero() {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
@@ -24,7 +33,7 @@ export function SignInHero() {
   return (
     <GradientPanel variant="header" style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
       <Row>
-        <IconTile icon={Sprout} tone="green" />
+        <HeroTile icon={Sprout} tone="green" />
         <Column flex={1}>
           <Text variant="heading" color="onGradient">
             {t('common.appName')}
@@ -39,7 +48,7 @@ export function SignInHero() {
         <Column gap="xl">
           {BENEFITS.map(({ name, icon, tone }) => (
             <Row key={name} gap="md">
-              <IconTile icon={icon} tone={tone} />
+              <HeroTile icon={icon} tone={tone} />
               <Column flex={1}>
                 <Text variant="label" color="onGradient">
                   {t(`signIn.benefits.${name}.title`)}

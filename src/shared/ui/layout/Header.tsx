@@ -27,11 +27,15 @@ export function StackHeader({ title, onBack, children }: HeaderProps & { onBack?
     <Row gap="xs" wrap={children !== undefined} style={[styles.stackHeader, { marginTop: insets.top }]}>
       <IconButton icon={ArrowLeft} accessibilityLabel={t('common.back')} onPress={onBack ?? navigation.goBack} />
       {title !== undefined && (
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        <Text role="heading" variant="title" numberOfLines={2} style={styles.stackTitle}>
           {title}
         </Text>
       )}
-      {children}
+      {children !== undefined && (
+        <Row gap="xs" style={styles.stackControls}>
+          {children}
+        </Row>
+      )}
     </Row>
   )
 }
@@ -42,10 +46,10 @@ export function TabHeader({ title, children }: HeaderProps) {
 
   return (
     <Row wrap style={[styles.tabHeader, { marginTop: insets.top }]}>
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text role="heading" variant="heading" style={styles.tabTitle}>
         {title}
       </Text>
-      <Row wrap style={styles.controls}>
+      <Row wrap style={styles.tabControls}>
         {children}
       </Row>
     </Row>
@@ -54,6 +58,8 @@ export function TabHeader({ title, children }: HeaderProps) {
 
 const styles = StyleSheet.create({
   stackHeader: { paddingLeft: spacing.xs, paddingRight: SCREEN_MARGIN, paddingTop: spacing.sm },
+  stackTitle: { flexGrow: 1, paddingVertical: spacing.xs },
+  stackControls: { marginLeft: 'auto' },
   tabHeader: {
     minHeight: 60,
     alignContent: 'center',
@@ -61,6 +67,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flexGrow: 1 },
-  controls: { maxWidth: '100%' },
+  tabTitle: { flexGrow: 1 },
+  tabControls: { maxWidth: '100%' },
 })
