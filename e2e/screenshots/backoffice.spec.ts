@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses'
 import { openBackOffice } from '../support/backoffice'
 import { captureScreen } from '../support/screenshots'
 import { test } from '../support/test'
@@ -50,4 +51,13 @@ test('back office import', async ({ app }) => {
     await captureScreen(page, `backoffice-import-${screenName}`)
     await page.getByRole('link', { name: 'Choose another file' }).click()
   }
+})
+
+test('back office states', async ({ app }) => {
+  const page = await openBackOffice(app.page, 'bookings?q=K-999999')
+  await captureScreen(page, 'backoffice-no-results')
+  await page.goto(`${API_URL}/backoffice/service-areas/411038`)
+  await captureScreen(page, 'backoffice-service-area')
+  await page.goto(`${API_URL}/backoffice/service-areas/194101`)
+  await captureScreen(page, 'backoffice-not-found')
 })

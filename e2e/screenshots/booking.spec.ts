@@ -1,5 +1,7 @@
+import { API_URL } from '../support/addresses'
+import { createPendingBooking } from '../support/bookings'
 import { captureScreen } from '../support/screenshots'
-import { createAccount, setClockToTomorrow, TEST_CARD_NUMBER } from '../support/server'
+import { createAccount, FAMILY_PHONE, setClockToTomorrow, signInThroughApi, TEST_CARD_NUMBER } from '../support/server'
 import { expect, test } from '../support/test'
 
 test('from the catalog to a cancelled booking', async ({ app, page }) => {
@@ -65,4 +67,70 @@ test('catalog states', async ({ app, page }) => {
   await app.setPhoneSettings({ isAirplaneMode: true })
   await expect(app.getText('Diabetes Care')).toBeVisible()
   await captureScreen(page, 'catalog-offline')
+})
+
+test('choosing the patient and address', async ({ app, page }) => {
+  await app.open(await signInThroughApi(FAMILY_PHONE))
+  await app.openTab('Tests')
+  await app.pressButton(/^Diabetes Care/)
+  await app.pressButton('Book')
+  await app.pressButton('Change patient')
+  await captureScreen(page, 'booking-patient-sheet')
+  await app.pressRadio(/Madhav/)
+  await app.pressButton('Change address')
+  await captureScreen(page, 'booking-address-sheet')
+})
+
+test('booking without a served address', async ({ app, page }) => {
+  const account = await createAccount({ pincode: '194101' })
+  await account.api.DELETE('/addresses/{address_id}', { params: { path: { address_id: account.addressId } } })
+  await app.open(account)
+  await app.openTab('Tests')
+  await app.pressButton(/^Diabetes Care/)
+  await app.pressButton('Book')
+  await captureScreen(page, 'booking-no-address')
+  await app.pressButton(/^Add an address/)
+  await app.pressButton('Save address')
+  await captureScreen(page, 'booking-address-invalid')
+  await app.fillField(/^Flat, building/, '3 Fort Road')
+  await app.pressButton('Save address')
+  await expect(app.getText('Choose another address to continue.')).toBeVisible()
+  await captureScreen(page, 'booking-not-served')
+})
+
+test('booking form states', async ({ app, page }) => {
+  await app.open(await createAccount())
+  await page.route(`${API_URL}/slots?*`, route => route.abort(), { times: 2 })
+  await page.route(`${API_URL}/bookings`, route => route.abort())
+  await app.openTab('Tests')
+  await app.pressButton(/^Diabetes Care/)
+  await app.pressButton('Book')
+  await expect(app.getButton('Retry')).toBeVisible()
+  await captureScreen(page, 'booking-slots-error')
+  await app.pressButton('Retry')
+  await app.pressButton('Continue to pay')
+  await expect(app.getButton('Retry')).toBeVisible()
+  await captureScreen(page, 'booking-form-error')
+})
+
+test('booking list states and an unpaid booking', async ({ app, page }) => {
+  const account = await createAccount()
+  await createPendingBooking(account)
+  await page.route(`${API_URL}/bookings?scope=past`, () => {})
+  await page.route(`${API_URL}/bookings?scope=reports`, route => route.abort())
+  await app.open(account)
+  await app.openTab('Tests')
+  await app.pressButton('Bookings')
+  await app.pressRadio('Past')
+  await captureScreen(page, 'booking-list-loading')
+  await app.pressButton('Reports')
+  await expect(app.getButton('Retry')).toBeVisible()
+  await captureScreen(page, 'reports-error')
+  await app.pressButton('Back')
+  await app.pressRadio('Upcoming')
+  await app.pressButton(/Payment pending/)
+  await captureScreen(page, 'booking-unpaid')
+  await app.pressButton('Pay ₹1,499')
+  await app.setPhoneSettings({ isAirplaneMode: true })
+  await captureScreen(page, 'payment-offline')
 })
