@@ -43,7 +43,8 @@ async def _refuse_request(
 def register_error_pages(app: FastAPI) -> None:
     @app.exception_handler(SignInRequiredError)
     async def redirect_to_sign_in(request: Request, error: SignInRequiredError) -> Response:
-        query = f"?{urlencode({'next': request.url.path})}" if request.method == "GET" else ""
+        next_path = request.url.replace(scheme="", netloc="")
+        query = f"?{urlencode({'next': next_path})}" if request.method == "GET" else ""
         return RedirectResponse(SIGN_IN_PATH + query, status_code=303)
 
     @app.exception_handler(CsrfTokenError)

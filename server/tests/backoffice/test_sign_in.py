@@ -58,9 +58,11 @@ async def test_correct_password_is_refused_after_too_many_failures(browser):
 
 
 async def test_sign_in_returns_to_the_requested_page(browser):
-    response = await submit_credentials(browser, query="?next=/backoffice/audit-log")
+    sign_in_page = await browser.get("/backoffice/bookings?queue=report_due&page=2")
 
-    assert response.url.path == "/backoffice/audit-log"
+    response = await submit_credentials(browser, query=f"?{sign_in_page.url.params}")
+
+    assert response.url.raw_path == b"/backoffice/bookings?queue=report_due&page=2"
 
 
 async def test_sign_in_ignores_a_next_page_outside_the_back_office(browser):
@@ -121,9 +123,14 @@ def test_openapi_document_omits_the_back_office(app):
     assert [path for path in app.openapi()["paths"] if "backoffice" in path] == []
 
 
-@pytest.mark.parametrize(("path", "cache_control"), [("sign-in", "no-store"), ("static/theme.css", "no-cache")])
-async def test_responses_forbid_scripts_and_caching(anonymous_client, path, cache_control):
-    headers = (await anonymous_client.get(f"/backoffice/{path}")).headers
+async def test_pages_forbid_scripts(anonymous_client):
+    response = await anonymous_client.get(SIGN_IN_PATH)
 
-    assert "script-src 'none'" in headers["Content-Security-Policy"]
-    assert headers["Cache-Control"] == cache_control
+    assert "script-src 'none'" in response.headers["Content-Security-Policy"]
+
+
+@pytest.mark.parametrize(("path", "expected"), [("sign-in", "no-store"), ("static/theme.css", "no-cache")])
+async def test_only_static_files_may_be_stored_in_a_cache(anonymous_client, path, expected):
+    response = await anonymous_client.get(f"/backoffice/{path}")
+
+    assert response.headers["Cache-Control"] == expected
