@@ -13,10 +13,10 @@ EMAIL = "imran@kushal.test"
 
 @pytest.fixture
 def run_command(database_url):
-    def run(*arguments, stdin):
+    def invoke_cli(*arguments, stdin):
         return asyncio.to_thread(CliRunner().invoke, cli, arguments, input=stdin, env={"DATABASE_URL": database_url})
 
-    return run
+    return invoke_cli
 
 
 @pytest.fixture

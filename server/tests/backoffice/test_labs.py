@@ -30,11 +30,12 @@ async def test_confirmation_is_shown_once(staff_client):
     assert "Sahyog Diagnostics: Added" not in await read_page(staff_client, "/backoffice/labs")
 
 
-async def test_refused_form_keeps_its_values_and_marks_the_field(staff_client):
-    response = await add_lab(staff_client, city=" ")
+async def test_refused_form_keeps_its_values(staff_client):
+    assert get_input_value(await add_lab(staff_client, city=" "), "name") == "Sahyog Diagnostics"
 
-    assert get_input_value(response, "name") == "Sahyog Diagnostics"
-    assert "City Fill this in" in get_page_text(response)
+
+async def test_refused_form_marks_the_field(staff_client):
+    assert "City Fill this in" in get_page_text(await add_lab(staff_client, city=" "))
 
 
 async def test_duplicate_name_is_refused_in_any_case(staff_client, session):

@@ -22,7 +22,7 @@ async def test_prescription_with_a_package_can_be_paid_at_once(client, booking_r
     assert (booking["state"], booking["prescriptionFileId"]) == ("pending_payment", file_id)
 
 
-async def test_attached_prescription_is_not_swept(client, booking_request, file_id, clock, runtime, run_jobs):
+async def test_attached_prescription_is_not_deleted(client, booking_request, file_id, clock, runtime, run_jobs):
     await create_booking(client, booking_request, prescriptionFileId=file_id)
 
     clock.advance(days=2)

@@ -23,7 +23,7 @@ async def charged_booking(client, pending_booking):
 
 @pytest.fixture
 def run_during_verification(client, session, payment_provider, charged_booking, monkeypatch):
-    async def run(action):
+    async def run_action(action):
         """Start `action` inside the processor call, which answers once `action` has finished or waits for a lock."""
         async with asyncio.timeout(TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
 
@@ -38,47 +38,47 @@ def run_during_verification(client, session, payment_provider, charged_booking, 
             monkeypatch.setattr(payment_provider, "verify", verify_after_action)
             await verify_payment(client, charged_booking)
 
-    return run
+    return run_action
 
 
 @pytest.fixture
-def drain_refunds(clock, run_jobs, payment_provider):
-    async def drain():
+def process_refunds(clock, run_jobs, payment_provider):
+    async def run_refund_jobs():
         clock.advance(minutes=5)
         await asyncio.gather(run_jobs(), run_jobs())
         return list(payment_provider.refunded_paise_by_key.values())
 
-    return drain
+    return run_refund_jobs
 
 
 async def test_cancellation_during_verification_refunds_once(
-    client, charged_booking, run_during_verification, drain_refunds
+    client, charged_booking, run_during_verification, process_refunds
 ):
     await run_during_verification(client.post(f"/bookings/{charged_booking['id']}/cancel"))
 
-    assert await drain_refunds() == [charged_booking["amountPaise"]]
+    assert await process_refunds() == [charged_booking["amountPaise"]]
 
 
-async def test_simultaneous_verifications_and_cancellations_refund_once(client, charged_booking, drain_refunds):
+async def test_simultaneous_verifications_and_cancellations_refund_once(client, charged_booking, process_refunds):
     paths = [f"/bookings/{charged_booking['id']}/{action}" for action in ["payment/verify", "cancel"] * 3]
 
     await asyncio.gather(*(client.post(path) for path in paths))
 
-    assert await drain_refunds() == [charged_booking["amountPaise"]]
+    assert await process_refunds() == [charged_booking["amountPaise"]]
 
 
 async def test_expiry_during_verification_leaves_the_booking_confirmed(
-    client, clock, runtime, payment_provider, charged_booking, run_during_verification, drain_refunds
+    client, clock, runtime, payment_provider, charged_booking, run_during_verification, process_refunds
 ):
     clock.advance(minutes=31)
 
     await run_during_verification(expire_unpaid_bookings(runtime, provider=payment_provider))
 
-    assert ((await get_booking(client, charged_booking))["state"], await drain_refunds()) == ("confirmed", [])
+    assert ((await get_booking(client, charged_booking))["state"], await process_refunds()) == ("confirmed", [])
 
 
 async def test_card_charged_just_after_the_expiry_check_is_refunded(
-    client, clock, runtime, run_jobs, payment_provider, pending_booking, drain_refunds, monkeypatch
+    client, clock, runtime, run_jobs, payment_provider, pending_booking, process_refunds, monkeypatch
 ):
     checkout_url = await start_checkout(client, pending_booking)
 
@@ -94,12 +94,12 @@ async def test_card_charged_just_after_the_expiry_check_is_refunded(
     await expire_unpaid_bookings(runtime, provider=payment_provider)
     await run_jobs()
 
-    assert await drain_refunds() == [pending_booking["amountPaise"]]
+    assert await process_refunds() == [pending_booking["amountPaise"]]
 
 
 async def test_account_deletion_during_verification_refunds_once(
-    client, charged_booking, run_during_verification, drain_refunds
+    client, charged_booking, run_during_verification, process_refunds
 ):
     await run_during_verification(client.delete("/me"))
 
-    assert await drain_refunds() == [charged_booking["amountPaise"]]
+    assert await process_refunds() == [charged_booking["amountPaise"]]

@@ -6,7 +6,7 @@ from kushal.bookings.errors import InvalidBookingTransitionError
 from kushal.bookings.models import Booking, BookingState
 from kushal.bookings.states import transition_booking
 
-LEGAL_TARGETS = {
+ALLOWED_TARGETS = {
     "awaiting_quote": ["pending_payment", "cancelled"],
     "pending_payment": ["confirmed", "cancelled"],
     "confirmed": ["collector_assigned", "cancelled"],
@@ -20,9 +20,9 @@ LEGAL_TARGETS = {
     [
         (state, target)
         for state, target in product(BookingState, repeat=2)
-        if target not in LEGAL_TARGETS.get(state, [])
+        if target not in ALLOWED_TARGETS.get(state, [])
     ],
 )
-async def test_illegal_transition_is_refused(session, clock, state, target_state):
+async def test_invalid_transition_is_refused(session, clock, state, target_state):
     with pytest.raises(InvalidBookingTransitionError):
         await transition_booking(session, booking=Booking(state=state), target_state=target_state, now=clock.now)

@@ -40,13 +40,13 @@ async def receive_message(websocket):
 async def register_socket(push_url):
     async with AsyncExitStack() as exit_stack:
 
-        async def register(token):
+        async def open_socket(token):
             websocket = await exit_stack.enter_async_context(connect(push_url, proxy=None))
             await websocket.send(json.dumps({"token": token}))
             assert await receive_message(websocket) == RESYNC_MESSAGE
             return websocket
 
-        yield register
+        yield open_socket
 
 
 async def create_pending_booking(session, account):

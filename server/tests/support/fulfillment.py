@@ -41,15 +41,14 @@ class BookingDriver:
         return get_page_text(response)
 
     async def advance_to(self, target_state):
-        if target_state == "cancelled":
-            await self.submit_action("cancellation")
-        for state in ["awaiting_quote", "pending_payment", "confirmed", "collector_assigned", "sample_collected"]:
-            if target_state in {state, "cancelled"}:
-                break
-            if state == "pending_payment":
-                await pay_booking(self.client, self.booking)
+        booking = await self.fetch_booking()
+        while (state := booking["state"]) != target_state:
+            if target_state == "cancelled":
+                await self.submit_action("cancellation")
+            elif state == "pending_payment":
+                await pay_booking(self.client, booking)
             else:
                 await self.submit_action(NEXT_ACTIONS[state])
-        booking = await self.fetch_booking()
-        assert booking["state"] == target_state
+            booking = await self.fetch_booking()
+            assert booking["state"] != state
         return booking
