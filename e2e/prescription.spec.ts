@@ -95,3 +95,21 @@ test('a quote whose fasting time has begun is paid after moving to a later slot'
 
   await expect(app.getButton('Pay ₹1,049')).toBeEnabled()
 })
+
+test('a quote corrected while its card page is open is paid at the new price', async ({ app, page }) => {
+  const account = await createAccount()
+  await createPendingBooking(account, { packageIds: [], customTests: ['Serum ferritin'] })
+  const staff = await StaffBookingPage.open(page, account.phone)
+  await staff.sendQuote({ fastingHours: 0 })
+  await app.open(account)
+  await app.pressButton(/Payment pending/)
+  await app.pressButton('Pay ₹1,049')
+  await app.pressButton('Pay ₹1,049 by card')
+  await expect(page.getByTitle('Card page')).toBeVisible()
+
+  await staff.correctFirstPrice('400')
+  await app.pressButton('Pay ₹999 by card')
+  await app.submitCard(TEST_CARD_NUMBER)
+
+  await expect(app.getText(/^₹999 paid/)).toBeVisible()
+})

@@ -46,6 +46,12 @@ export class StaffBookingPage {
     await this.submitForm('Send quote', 'Quoted ₹1,049')
   }
 
+  async correctFirstPrice(price: string) {
+    await this.page.getByText('Correct this quote').click()
+    await this.page.getByLabel('Price 1', { exact: true }).fill(price)
+    await this.submitForm('Send correction', 'Quote corrected')
+  }
+
   async declineBooking(reason: string) {
     await this.page.getByText('Decline this booking').click()
     await this.page.getByLabel('Reason').fill(reason)

@@ -54,6 +54,7 @@ export function createBookingRoutes(baseUrl: string): FixtureRoutes {
     'POST /bookings/{booking_id}/payment': () => ({
       checkoutUrl: `${baseUrl}/checkout`,
       returnUrl: `${baseUrl}/checkout?`,
+      amountPaise: buildPackage().offerPricePaise,
     }),
     'POST /bookings/{booking_id}/payment/verify': () => storeBooking(buildConfirmedBooking()),
     'POST /bookings/{booking_id}/cancel': () => storeBooking(buildRefundedBooking()),

@@ -11,7 +11,7 @@ from kushal.bookings.service import needs_new_slot
 from kushal.bookings.states import publish_booking_change, transition_booking
 from kushal.payments.models import Payment
 from kushal.payments.provider import PaymentProvider, PaymentState
-from kushal.payments.service import call_processor, create_refunds, get_or_create_pending_payment, lock_pending_payment
+from kushal.payments.service import call_processor, create_refunds, get_or_create_pending_payment, lock_pending_payments
 
 
 async def start_payment(
@@ -34,13 +34,18 @@ async def start_payment(
     )
 
 
+def _can_confirm(booking: Booking, *, payment: Payment) -> bool:
+    # The amounts differ if staff corrected the quote after the checkout was created.
+    return booking.state is BookingState.PENDING_PAYMENT and booking.amount_paise == payment.amount_paise
+
+
 async def verify_payment(session: AsyncSession, *, provider: PaymentProvider, payment: Payment, now: datetime) -> None:
     """Store the processor's state of the locked `payment`. A capture either confirms its booking or is refunded."""
     payment.state = await call_processor(provider.verify(order_id=payment.order_id))
     if payment.state is not PaymentState.CAPTURED:
         return
     booking = await session.get(Booking, payment.booking_id, with_for_update=True, populate_existing=True)
-    if booking is not None and booking.state is BookingState.PENDING_PAYMENT:
+    if booking is not None and _can_confirm(booking, payment=payment):
         await transition_booking(session, booking=booking, target_state=BookingState.CONFIRMED, now=now)
         return
     await create_refunds(session, payments=[payment], now=now)
@@ -48,9 +53,8 @@ async def verify_payment(session: AsyncSession, *, provider: PaymentProvider, pa
         await publish_booking_change(session, booking=booking)
 
 
-async def verify_pending_payment(
+async def verify_pending_payments(
     session: AsyncSession, *, provider: PaymentProvider, booking_id: UUID, now: datetime
 ) -> None:
-    payment = await lock_pending_payment(session, booking_id=booking_id)
-    if payment is not None:
+    for payment in await lock_pending_payments(session, booking_id=booking_id):
         await verify_payment(session, provider=provider, payment=payment, now=now)

@@ -1,50 +1,16 @@
-"""The changes that staff make. Each function takes a locked booking."""
+"""Collection, report delivery and cancellation by staff. Each function takes a locked booking."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import NamedTuple
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.notices import enqueue_booking_sms
-from kushal.bookings.schemas import BookingItem
 from kushal.bookings.service import cancel_bookings
 from kushal.bookings.states import publish_booking_change, transition_booking
-from kushal.catalog.models import PackageCategory
 from kushal.core.settings import Settings
 from kushal.files.models import FileKind
 from kushal.files.service import erase_file, store_file
-
-QUOTE_PAYMENT_HOURS = 24
-
-
-class QuoteLine(NamedTuple):
-    name: str
-    price_paise: int
-
-
-async def quote_booking(
-    session: AsyncSession, *, booking: Booking, lines: Sequence[QuoteLine], fasting_hours: int, now: datetime
-) -> None:
-    """Add the non-empty `lines` to the packages of `booking`, and ask for payment."""
-    items = [BookingItem.model_validate(item) for item in booking.items] + [
-        BookingItem(
-            package_id=None,
-            name=line.name,
-            category=PackageCategory.OTHER,
-            list_price_paise=line.price_paise,
-            offer_price_paise=line.price_paise,
-        )
-        for line in lines
-    ]
-    booking.items = [item.model_dump(mode="json") for item in items]
-    booking.amount_paise = sum(item.offer_price_paise for item in items)
-    booking.fasting_hours = max(booking.fasting_hours, fasting_hours)
-    booking.payment_due_at = now + timedelta(hours=QUOTE_PAYMENT_HOURS)
-    await transition_booking(session, booking=booking, target_state=BookingState.PENDING_PAYMENT, now=now)
-    text = f"Your price is ready. Pay in the app within {QUOTE_PAYMENT_HOURS} hours to confirm."
-    await enqueue_booking_sms(session, booking=booking, text=text, now=now)
 
 
 async def assign_collector(session: AsyncSession, *, booking: Booking, name: str, phone: str, now: datetime) -> None:

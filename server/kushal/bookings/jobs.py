@@ -1,11 +1,12 @@
 import logging
+from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kushal.bookings.checkout import verify_payment, verify_pending_payment
+from kushal.bookings.checkout import verify_payment, verify_pending_payments
 from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.notices import enqueue_booking_sms
 from kushal.bookings.queues import build_delay_condition
@@ -19,6 +20,9 @@ from kushal.payments.provider import PaymentProvider, PaymentState
 from kushal.payments.service import compute_next_attempt_at
 
 logger = logging.getLogger(__name__)
+
+# A quote is still of use after its slot, because the user can pick another.
+QUOTE_GRACE_PERIOD = timedelta(hours=24)
 
 
 async def verify_due_payments(runtime: Runtime, *, provider: PaymentProvider) -> None:
@@ -42,7 +46,7 @@ async def expire_unpaid_bookings(runtime: Runtime, *, provider: PaymentProvider)
 
     async def expire_booking(session: AsyncSession, booking_id: UUID) -> None:
         try:
-            await verify_pending_payment(session, provider=provider, booking_id=booking_id, now=now)
+            await verify_pending_payments(session, provider=provider, booking_id=booking_id, now=now)
         except ProcessorUnavailableError:
             logger.warning("Processor unavailable; expiry of booking_id=%s is postponed", booking_id)
             return
@@ -56,6 +60,19 @@ async def expire_unpaid_bookings(runtime: Runtime, *, provider: PaymentProvider)
 
     # process_due_rows would lock the booking before its payment, against the lock order in checkout.py.
     await process_due_ids(runtime, model=Booking, is_due=is_due, process_id=expire_booking)
+
+
+async def expire_unquoted_bookings(runtime: Runtime) -> None:
+    """Cancel each booking that staff have not priced by QUOTE_GRACE_PERIOD after its slot."""
+    now = runtime.clock.get_now()
+
+    async def expire_booking(session: AsyncSession, booking: Booking) -> None:
+        await cancel_bookings(session, bookings=[booking], reason=CancelReason.QUOTE_NOT_SENT, now=now)
+        text = "Sorry, we couldn't price it in time, so it is cancelled. You can book again in the app."
+        await enqueue_booking_sms(session, booking=booking, text=text, now=now)
+
+    is_due = (Booking.state == BookingState.AWAITING_QUOTE) & (Booking.slot_start <= now - QUOTE_GRACE_PERIOD)
+    await process_due_rows(runtime, model=Booking, is_due=is_due, process_row=expire_booking)
 
 
 async def announce_delayed_reports(runtime: Runtime) -> None:
@@ -73,5 +90,6 @@ def list_booking_jobs(provider: PaymentProvider) -> list[Job]:
     return [
         Job(partial(verify_due_payments, provider=provider), interval_seconds=15),
         Job(partial(expire_unpaid_bookings, provider=provider), interval_seconds=15),
+        Job(expire_unquoted_bookings, interval_seconds=60),
         Job(announce_delayed_reports, interval_seconds=15),
     ]

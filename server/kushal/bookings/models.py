@@ -26,6 +26,7 @@ class CancelReason(StrEnum):
     USER_REQUEST = "user_request"
     PAYMENT_EXPIRED = "payment_expired"
     QUOTE_DECLINED = "quote_declined"
+    QUOTE_NOT_SENT = "quote_not_sent"
     STAFF_REQUEST = "staff_request"
     MEMBER_DELETED = "member_deleted"
 
@@ -94,6 +95,10 @@ class Booking(Record):
     @property
     def code(self) -> str:
         return f"K-{self.number}"
+
+    @property
+    def has_unpaid_quote(self) -> bool:
+        return self.state is BookingState.PENDING_PAYMENT and self.quoted_at is not None
 
     def is_report_delayed(self, now: datetime) -> bool:
         is_overdue = self.report_due_at is not None and now > self.report_due_at

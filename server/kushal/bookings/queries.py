@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 
 from kushal.bookings.models import Booking, BookingState
 from kushal.bookings.schemas import BookingDefaultResponse, BookingResponse, BookingScope, StoredBookingFields
-from kushal.bookings.service import can_reschedule, get_lead_hours, needs_new_slot
+from kushal.bookings.service import can_reschedule, get_min_lead_hours, needs_new_slot
 from kushal.bookings.states import FINAL_STATES, USER_CANCELLABLE_STATES
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Page, paginate_by_time, split_page
@@ -28,18 +28,19 @@ SCOPE_CONDITIONS: dict[BookingScope, ColumnElement[bool]] = {
 
 def _build_response(booking: Booking, *, now: datetime) -> BookingResponse:
     stored_fields = StoredBookingFields.model_validate(booking)
-    latest_payment = booking.payments[-1] if booking.payments else None
+    payments = booking.payments[::-1]
+    latest_payment = next((payment for payment in payments if payment.amount_paise == booking.amount_paise), None)
     return BookingResponse(
         **dict(stored_fields),
         package_ids=[item.package_id for item in stored_fields.items if item.package_id is not None],
         payment_state=latest_payment.state if latest_payment else None,
         payment_ref=latest_payment.order_id if latest_payment else None,
-        refund=latest_payment.refund if latest_payment else None,
+        refund=next((payment.refund for payment in payments if payment.refund is not None), None),
         is_delayed=booking.is_report_delayed(now),
         can_cancel=booking.state in USER_CANCELLABLE_STATES,
         can_reschedule=can_reschedule(booking, now=now),
         needs_new_slot=needs_new_slot(booking, now=now),
-        min_lead_hours=get_lead_hours(booking),
+        min_lead_hours=get_min_lead_hours(booking),
     )
 
 

@@ -26,6 +26,8 @@ router = APIRouter(tags=["bookings"])
 
 PROCESSOR_LIMIT = limit_concurrency(ExternalService.PAYMENT_PROCESSOR, refusal_type=ProcessorUnavailableError)
 
+MinLeadHoursQuery = Annotated[int, Query(alias="minLeadHours", ge=slots.MIN_LEAD_HOURS, le=24)]
+
 
 @router.get("/slots", dependencies=[Depends(get_identity)])
 async def list_slots(
@@ -33,9 +35,11 @@ async def list_slots(
     session: SessionDep,
     now: NowDep,
     date: CalendarDate | None = None,
-    lead_hours: Annotated[int, Query(alias="minLeadHours", ge=slots.MIN_LEAD_HOURS, le=24)] = slots.MIN_LEAD_HOURS,
+    min_lead_hours: MinLeadHoursQuery = slots.MIN_LEAD_HOURS,
 ) -> ItemList[SlotResponse]:
-    return ItemList(items=await slots.list_slots(session, pincode=pincode, day=date, lead_hours=lead_hours, now=now))
+    return ItemList(
+        items=await slots.list_slots(session, pincode=pincode, day=date, min_lead_hours=min_lead_hours, now=now)
+    )
 
 
 @router.get("/booking-defaults")
@@ -105,7 +109,7 @@ async def start_payment(
     booking = await service.lock_booking(session, user_id=user_id, booking_id=booking_id)
     return_url = str(request.url_for("finish_checkout"))
     payment = await checkout.start_payment(session, provider=provider, booking=booking, return_url=return_url, now=now)
-    return CheckoutResponse(checkout_url=payment.checkout_url, return_url=return_url)
+    return CheckoutResponse(checkout_url=payment.checkout_url, return_url=return_url, amount_paise=payment.amount_paise)
 
 
 @router.post("/bookings/{booking_id}/payment/verify", dependencies=[PROCESSOR_LIMIT])
@@ -113,5 +117,5 @@ async def verify_payment(
     booking_id: UUID, session: SessionDep, user_id: UserIdDep, provider: PaymentProviderDep, now: NowDep
 ) -> BookingResponse:
     booking = await queries.get_booking(session, user_id=user_id, booking_id=booking_id, now=now)
-    await checkout.verify_pending_payment(session, provider=provider, booking_id=booking.id, now=now)
+    await checkout.verify_pending_payments(session, provider=provider, booking_id=booking.id, now=now)
     return await queries.get_booking(session, user_id=user_id, booking_id=booking_id, now=now)

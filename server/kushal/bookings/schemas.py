@@ -96,9 +96,9 @@ class StoredBookingFields(ApiModel):
 
 class BookingResponse(StoredBookingFields):
     package_ids: list[UUID]
-    payment_state: PaymentState | None = Field(description="State of the latest payment attempt")
+    payment_state: PaymentState | None = Field(description="State of the latest attempt to pay `amountPaise`")
     payment_ref: str | None
-    refund: RefundResponse | None
+    refund: RefundResponse | None = Field(description="That of the latest payment that has one")
     is_delayed: bool
     can_cancel: bool
     can_reschedule: bool
@@ -114,3 +114,4 @@ class BookingDefaultResponse(ApiModel):
 class CheckoutResponse(ApiModel):
     checkout_url: str
     return_url: str
+    amount_paise: int = Field(description="What the page charges. Open it only if the user was shown this amount")

@@ -53,18 +53,14 @@ async def cancel_booking_as_user(session: AsyncSession, *, booking: Booking, now
     await cancel_bookings(session, bookings=[booking], reason=CancelReason.USER_REQUEST, now=now)
 
 
-def _has_unpaid_quote(booking: Booking) -> bool:
-    return booking.state is BookingState.PENDING_PAYMENT and booking.quoted_at is not None
-
-
-def get_lead_hours(booking: Booking) -> int:
+def get_min_lead_hours(booking: Booking) -> int:
     # The user learns of a quote's fasting time only after choosing the slot.
-    return max(MIN_LEAD_HOURS, booking.fasting_hours) if _has_unpaid_quote(booking) else MIN_LEAD_HOURS
+    return max(MIN_LEAD_HOURS, booking.fasting_hours) if booking.has_unpaid_quote else MIN_LEAD_HOURS
 
 
 def needs_new_slot(booking: Booking, *, now: datetime) -> bool:
-    lead_hours = get_lead_hours(booking)
-    return _has_unpaid_quote(booking) and not has_lead_time(booking.slot_start, now=now, lead_hours=lead_hours)
+    min_lead_hours = get_min_lead_hours(booking)
+    return booking.has_unpaid_quote and not has_lead_time(booking.slot_start, now=now, min_lead_hours=min_lead_hours)
 
 
 def can_reschedule(booking: Booking, *, now: datetime) -> bool:
@@ -82,7 +78,7 @@ async def reschedule_booking(session: AsyncSession, *, booking: Booking, slot_st
     if not can_reschedule(booking, now=now):
         raise RescheduleWindowClosedError(hours=MIN_LEAD_HOURS)
     await reserve_slot(
-        session, pincode=booking.pincode, slot_start=slot_start, now=now, lead_hours=get_lead_hours(booking)
+        session, pincode=booking.pincode, slot_start=slot_start, now=now, min_lead_hours=get_min_lead_hours(booking)
     )
     booking.slot_start = slot_start
     if booking.state is BookingState.COLLECTOR_ASSIGNED:

@@ -28,8 +28,8 @@ def list_slot_starts(now: datetime) -> list[datetime]:
     return [combine_ist(day, time(hour)) for day in days for hour in SLOT_START_HOURS]
 
 
-def has_lead_time(slot_start: datetime, *, now: datetime, lead_hours: int = MIN_LEAD_HOURS) -> bool:
-    return slot_start - now >= timedelta(hours=lead_hours)
+def has_lead_time(slot_start: datetime, *, now: datetime, min_lead_hours: int = MIN_LEAD_HOURS) -> bool:
+    return slot_start - now >= timedelta(hours=min_lead_hours)
 
 
 async def _find_full_slots(
@@ -49,7 +49,7 @@ async def _find_full_slots(
 
 
 async def list_slots(
-    session: AsyncSession, *, pincode: str, day: date | None, lead_hours: int, now: datetime
+    session: AsyncSession, *, pincode: str, day: date | None, min_lead_hours: int, now: datetime
 ) -> list[SlotResponse]:
     """Return the slots of `day`, or of the whole booking period if `day` is None."""
     area = await session.get(ServiceArea, pincode)
@@ -61,7 +61,7 @@ async def list_slots(
     full_slots = await _find_full_slots(session, area=area, slot_starts=slot_starts)
 
     def get_availability(slot_start: datetime) -> SlotAvailability:
-        if not has_lead_time(slot_start, now=now, lead_hours=lead_hours):
+        if not has_lead_time(slot_start, now=now, min_lead_hours=min_lead_hours):
             return SlotAvailability.BELOW_MIN_LEAD_TIME
         return SlotAvailability.AT_CAPACITY if slot_start in full_slots else SlotAvailability.AVAILABLE
 
@@ -69,14 +69,14 @@ async def list_slots(
 
 
 async def reserve_slot(
-    session: AsyncSession, *, pincode: str, slot_start: datetime, now: datetime, lead_hours: int = MIN_LEAD_HOURS
+    session: AsyncSession, *, pincode: str, slot_start: datetime, now: datetime, min_lead_hours: int = MIN_LEAD_HOURS
 ) -> None:
     """Raise unless `slot_start` can take one more booking. The area stays locked until the transaction ends."""
     area = await session.get(ServiceArea, pincode, with_for_update=True)
     if area is None:
         raise PincodeNotServedError
-    if not has_lead_time(slot_start, now=now, lead_hours=lead_hours):
-        raise SlotBelowMinLeadTimeError(hours=lead_hours)
+    if not has_lead_time(slot_start, now=now, min_lead_hours=min_lead_hours):
+        raise SlotBelowMinLeadTimeError(hours=min_lead_hours)
     if slot_start not in list_slot_starts(now):
         raise SlotInvalidError(days=MAX_DAYS_AHEAD)
     if await _find_full_slots(session, area=area, slot_starts=[slot_start]):

@@ -33,7 +33,10 @@ class Payment(Record):
     __tablename__ = "payments"
     __table_args__ = (
         CheckConstraint("amount_paise > 0", name="amount_paise"),
-        Index("uq_payments_pending", "booking_id", unique=True, postgresql_where=text("state = 'pending'")),
+        # A processor's order cannot be withdrawn, so the payment of a quote stays pending after a correction.
+        Index(
+            "uq_payments_pending", "booking_id", "amount_paise", unique=True, postgresql_where=text("state = 'pending'")
+        ),
         Index("ix_payments_due", "next_verification_at", postgresql_where=text("state = 'pending'")),
     )
 

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,10 +42,10 @@ async def get_or_create_pending_payment(
     return_url: str,
     now: datetime,
 ) -> Payment:
-    """Return the one pending payment of `booking_id`. The caller holds the booking's row lock."""
+    """Return the one pending payment of `amount_paise` for `booking_id`. The caller holds the booking's row lock."""
     payments = (await session.scalars(select(Payment).where(Payment.booking_id == booking_id))).all()
     for payment in payments:
-        if payment.state is PaymentState.PENDING:
+        if payment.state is PaymentState.PENDING and payment.amount_paise == amount_paise:
             return payment
 
     payment_id = uuid4()
@@ -68,17 +68,18 @@ async def get_or_create_pending_payment(
     return payment
 
 
-async def lock_pending_payment(session: AsyncSession, *, booking_id: UUID) -> Payment | None:
-    payments = await session.scalars(
-        select(Payment)
-        .where(Payment.booking_id == booking_id, Payment.state == PaymentState.PENDING)
-        .with_for_update(key_share=True)
-    )
-    return payments.one_or_none()
+async def _lock_payments(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Payment]:
+    # A booking's payments overlap with its user's, so both sets are locked in the same order.
+    statement = select(Payment).where(*conditions).order_by(Payment.id).with_for_update(key_share=True)
+    return (await session.scalars(statement)).all()
+
+
+async def lock_pending_payments(session: AsyncSession, *, booking_id: UUID) -> Sequence[Payment]:
+    return await _lock_payments(session, Payment.booking_id == booking_id, Payment.state == PaymentState.PENDING)
 
 
 async def lock_user_payments(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(select(Payment.id).where(Payment.user_id == user_id).with_for_update(key_share=True))
+    await _lock_payments(session, Payment.user_id == user_id)
 
 
 async def create_refunds(session: AsyncSession, *, payments: Sequence[Payment], now: datetime) -> None:

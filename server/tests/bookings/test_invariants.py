@@ -124,6 +124,11 @@ class BookingMachine(RuleBasedStateMachine):
         if state in NEXT_ACTIONS:
             self.run(driver.submit_action(NEXT_ACTIONS[state]))
 
+    @rule(driver=drivers, price=st.sampled_from(["300", "450"]), card_number=CARD_NUMBERS)
+    def quote_and_start_checkout(self, driver, price, card_number):
+        self.run(driver.submit_action("quote", price_1=price))
+        self.start_checkout(driver, card_number, should_verify=False)
+
     @rule(driver=drivers)
     def cancel_booking_as_staff(self, driver):
         self.run(driver.submit_action("cancellation"))

@@ -4,7 +4,7 @@ import { formatRupees, sumBy } from '@/shared/lib'
 import type { ColorName, TextVariant } from '@/shared/theme'
 import { Card, Column, Divider, Row, Text } from '@/shared/ui'
 
-import type { Booking } from './booking'
+import { type Booking, isPaid } from './booking'
 
 interface BillLineProps {
   label: string
@@ -43,7 +43,7 @@ export function Bill({ booking }: { booking: Booking }) {
       <Divider />
       <BillLine
         variant="title"
-        label={booking.paymentState === 'captured' ? t('payment.paid') : t('payment.toPay')}
+        label={isPaid(booking) ? t('payment.paid') : t('payment.toPay')}
         amount={formatRupees(booking.amountPaise)}
       />
     </Card>

@@ -9,7 +9,7 @@ export type BookingStatus = Booking['state'] | 'delayed' | 'expired' | 'declined
 
 export function getBookingStatus(booking: Booking): BookingStatus {
   if (booking.isDelayed) return 'delayed'
-  if (booking.cancelReason === 'payment_expired') return 'expired'
+  if (booking.cancelReason === 'payment_expired' || booking.cancelReason === 'quote_not_sent') return 'expired'
   if (booking.cancelReason === 'quote_declined') return 'declined'
   return booking.state
 }
@@ -18,6 +18,10 @@ export type PayableBooking = Booking & { amountPaise: number; paymentDueAt: stri
 
 export function isPayable(booking: Booking): booking is PayableBooking {
   return booking.state === 'pending_payment' && booking.amountPaise !== null && booking.paymentDueAt !== null
+}
+
+export function isPaid(booking: Booking): boolean {
+  return booking.confirmedAt !== null
 }
 
 /** False for a deleted member, whose tests the form would otherwise open under another member's name. */

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
-import { type Booking, storeBooking } from '@/entities/booking'
+import { type Booking, isPaid, storeBooking } from '@/entities/booking'
 import { readBody } from '@/shared/api'
 import { formatRupees } from '@/shared/lib'
 import { useServices } from '@/shared/services'
@@ -15,7 +15,7 @@ export function CancelBookingButton({ booking }: { booking: Booking }) {
       readBody(api.POST('/bookings/{booking_id}/cancel', { params: { path: { booking_id: booking.id } } })),
     onSuccess: cancelledBooking => storeBooking(queryClient, cancelledBooking),
   })
-  const paidPaise = booking.paymentState === 'captured' ? booking.amountPaise : null
+  const paidPaise = isPaid(booking) ? booking.amountPaise : null
 
   return (
     <DestructiveButton

@@ -22,7 +22,12 @@ export function CardPage({ checkout, onClose }: { checkout: Schemas['CheckoutRes
   return (
     <ScreenFrame header={<StackHeader title={t('payment.cardPageTitle')} />}>
       <KeyboardAvoidingView behavior="padding" style={[styles.page, { marginBottom: insets.bottom }]}>
-        <CheckoutView {...checkout} onReturn={onClose} onLoadError={handleLoadError} />
+        <CheckoutView
+          checkoutUrl={checkout.checkoutUrl}
+          returnUrl={checkout.returnUrl}
+          onReturn={onClose}
+          onLoadError={handleLoadError}
+        />
       </KeyboardAvoidingView>
     </ScreenFrame>
   )

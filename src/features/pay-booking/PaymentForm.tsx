@@ -1,23 +1,33 @@
 import CreditCard from 'lucide-react-native/icons/credit-card'
+import IndianRupee from 'lucide-react-native/icons/indian-rupee'
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
 
 import { Bill, BookingSummary, type PayableBooking } from '@/entities/booking'
 import { formatRupees } from '@/shared/lib'
+import { useRootNavigation } from '@/shared/navigation'
 import { Button, ErrorNotice, IconLabel, Notice, Screen, Section, StackHeader } from '@/shared/ui'
 
 import { CardPage } from './CardPage'
+import { EarlierPriceRefundNotice } from './EarlierPriceRefundNotice'
 import { PaymentDeadlineNotice } from './PaymentDeadlineNotice'
 import { useCheckout } from './useCheckout'
 
 export function PaymentForm({ booking }: { booking: PayableBooking }) {
   const { t } = useTranslation()
-  const { startPayment, verifyPayment, closeCardPage } = useCheckout(booking.id)
+  const navigation = useRootNavigation()
+  const { startPayment, verifyPayment, hasPriceChanged, openCheckout, closeCardPage } = useCheckout(booking)
 
-  if (startPayment.isSuccess) {
-    return <CardPage checkout={startPayment.data} onClose={closeCardPage} />
+  if (openCheckout !== undefined) {
+    return <CardPage checkout={openCheckout} onClose={closeCardPage} />
   }
-  const footer = (
+  const footer = booking.needsNewSlot ? (
+    <Button
+      label={t('booking.pickNewSlot')}
+      requiresNetwork
+      onPress={() => navigation.navigate('Reschedule', { bookingId: booking.id })}
+    />
+  ) : (
     <>
       {booking.paymentState === 'failed' && !verifyPayment.isPending && !verifyPayment.isError && (
         <Notice
@@ -25,6 +35,14 @@ export function PaymentForm({ booking }: { booking: PayableBooking }) {
           icon={CreditCard}
           title={t('payment.declinedTitle')}
           message={t('payment.declinedMessage')}
+        />
+      )}
+      {hasPriceChanged && (
+        <Notice
+          tone="amber"
+          icon={IndianRupee}
+          title={t('payment.priceChangedTitle')}
+          message={t('payment.priceChangedMessage')}
         />
       )}
       <ErrorNotice error={startPayment.error} onRetry={startPayment.mutate} />
@@ -44,6 +62,7 @@ export function PaymentForm({ booking }: { booking: PayableBooking }) {
   return (
     <Screen header={<StackHeader title={t('payment.title')} />} footer={footer}>
       <PaymentDeadlineNotice booking={booking} />
+      <EarlierPriceRefundNotice booking={booking} />
       <BookingSummary booking={booking} />
       <Section title={t('payment.bill')}>
         <Bill booking={booking} />

@@ -1,2 +1,3 @@
+export * from './EarlierPriceRefundNotice'
 export * from './PaymentDeadlineNotice'
 export * from './PaymentForm'

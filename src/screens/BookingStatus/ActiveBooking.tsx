@@ -2,10 +2,18 @@ import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Bill, type Booking, canBookAgain, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
+import {
+  Bill,
+  type Booking,
+  canBookAgain,
+  FastingNotice,
+  isAwaitingCollection,
+  isPaid,
+  isPayable,
+} from '@/entities/booking'
 import { CancelBookingButton } from '@/features/cancel-booking'
 import { BookAgainButton } from '@/features/create-booking'
-import { PaymentDeadlineNotice } from '@/features/pay-booking'
+import { EarlierPriceRefundNotice, PaymentDeadlineNotice } from '@/features/pay-booking'
 import { useRootNavigation } from '@/shared/navigation'
 import { Avatar, Button, CallButton, Column, ListCard, ListRow, Notice, Row } from '@/shared/ui'
 
@@ -36,10 +44,6 @@ function CurrentStep({ booking }: { booking: Booking }) {
   if (booking.state === 'awaiting_quote') {
     return <QuoteRequest booking={booking} />
   }
-  if (booking.needsNewSlot) {
-    const message = t('booking.slotTooCloseMessage', { hours: booking.minLeadHours })
-    return <Notice tone="amber" icon={Clock} title={t('booking.slotTooCloseTitle')} message={message} />
-  }
   if (booking.isDelayed) {
     return <Notice tone="amber" icon={Clock} title={t('report.delayedTitle')} message={t('report.delayedMessage')} />
   }
@@ -52,7 +56,7 @@ function CurrentStep({ booking }: { booking: Booking }) {
       {collectorName !== null && collectorPhone !== null && (
         <CollectorCard name={collectorName} phone={collectorPhone} />
       )}
-      <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />
+      {!booking.needsNewSlot && <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />}
     </>
   )
 }
@@ -60,15 +64,20 @@ function CurrentStep({ booking }: { booking: Booking }) {
 export function ActiveBooking({ booking }: { booking: Booking }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
-  const isPaid = booking.confirmedAt !== null
+  const bill = (
+    <>
+      <Bill booking={booking} />
+      <EarlierPriceRefundNotice booking={booking} />
+    </>
+  )
 
   return (
     <>
       <StatusPanel booking={booking} />
       <CurrentStep booking={booking} />
-      {!isPaid && <Bill booking={booking} />}
+      {!isPaid(booking) && bill}
       <BookingTimeline booking={booking} />
-      {isPaid && <Bill booking={booking} />}
+      {isPaid(booking) && bill}
       {canBookAgain(booking) && <BookAgainButton booking={booking} variant="tonal" />}
       <Row wrap gap="md">
         {booking.canReschedule && !booking.needsNewSlot && (

@@ -27,12 +27,12 @@ it('offers Pay and Cancel with 20 minutes left, 10 minutes after booking', async
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeEnabled()
 })
 
-it('warns that a quote paid after its fasting time starts needs a new slot', async () => {
+it('asks for a quote to be paid before its fasting time starts', async () => {
   await renderStatus(
     buildBooking({ quotedAt: '2027-01-11T03:30:00Z', paymentDueAt: '2027-01-12T03:30:00Z', minLeadHours: 10 }),
   )
 
-  expect(await screen.findByText("After 9:00 pm today, you'll need a new slot.")).toBeOnTheScreen()
+  expect(await screen.findByText('Pay by 9:00 pm today to keep this slot')).toBeOnTheScreen()
 })
 
 it('explains the refund of a payment that arrived after expiry', async () => {
@@ -80,4 +80,10 @@ it('does not offer Book again for a deleted member', async () => {
   await screen.findByText('Booking cancelled')
 
   expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull()
+})
+
+it('explains the refund of a price that was corrected before it was paid', async () => {
+  await renderStatus(buildBooking({ amountPaise: 90_000, refund: buildRefundedBooking().refund }))
+
+  expect(await screen.findByText(/The price had changed by the time you paid/)).toBeOnTheScreen()
 })

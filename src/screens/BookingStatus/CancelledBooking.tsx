@@ -1,19 +1,23 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import { useTranslation } from 'react-i18next'
 
-import { type Booking, BookingSummary } from '@/entities/booking'
+import { type Booking, BookingSummary, isPaid } from '@/entities/booking'
 import type { Schemas } from '@/shared/api'
 import { formatDayAndTime, formatDayInSentence, formatRupees, formatTime } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Card, IconTile, RowContent, Section, Text, Timeline } from '@/shared/ui'
 
-function RefundSection({ refund, isLatePayment }: { refund: Schemas['RefundResponse']; isLatePayment: boolean }) {
+function RefundSection({ booking, refund }: { booking: Booking; refund: Schemas['RefundResponse'] }) {
   const { t } = useTranslation()
   const now = useNow()
 
   return (
     <Section title={t('payment.refundTitle', { amount: formatRupees(refund.amountPaise) })}>
-      {isLatePayment && <Text color="secondaryText">{t('payment.latePayment')}</Text>}
+      {!isPaid(booking) && (
+        <Text color="secondaryText">
+          {refund.amountPaise === booking.amountPaise ? t('payment.latePayment') : t('payment.earlierPricePaid')}
+        </Text>
+      )}
       <Timeline
         steps={[
           { title: t('payment.refundInitiated'), detail: formatDayAndTime(refund.initiatedAt, now), isComplete: true },
@@ -53,7 +57,7 @@ export function CancelledBooking({ booking, reason, cancelledAt }: CancelledBook
         />
         {booking.cancelNote !== null && <Text>{t('booking.cancelNote', { note: booking.cancelNote })}</Text>}
       </Card>
-      {booking.refund && <RefundSection refund={booking.refund} isLatePayment={booking.confirmedAt === null} />}
+      {booking.refund && <RefundSection booking={booking} refund={booking.refund} />}
       <Section title={t('booking.whatYouBooked')}>
         <BookingSummary booking={booking} />
       </Section>

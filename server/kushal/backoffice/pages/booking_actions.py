@@ -9,7 +9,7 @@ from starlette.datastructures import FormData
 from kushal.backoffice.context import StaffContextDep
 from kushal.backoffice.fields import RupeeAmount
 from kushal.backoffice.validation import REQUIRED_MESSAGE, describe_error
-from kushal.bookings import fulfillment
+from kushal.bookings import fulfillment, quotes
 from kushal.bookings.models import Booking, CancelReason
 from kushal.bookings.schemas import MAX_ITEMS
 from kushal.catalog.schemas import FastingHours
@@ -39,6 +39,8 @@ def compute_revision(booking: Booking) -> str:
     values = (
         booking.state,
         booking.slot_start,
+        booking.items,
+        booking.fasting_hours,
         booking.collector_name,
         booking.collector_phone,
         booking.report_file_id,
@@ -62,7 +64,7 @@ async def lock_unchanged_booking(
 BookingDep = Annotated[Booking, Depends(lock_unchanged_booking)]
 
 
-def _parse_quote_lines(form: FormData) -> list[fulfillment.QuoteLine]:
+def _parse_quote_lines(form: FormData) -> list[quotes.QuoteLine]:
     """Read the fields name_1, price_1, name_2 and so on, skipping blank lines."""
     lines = []
     for line_number in range(1, MAX_ITEMS + 1):
@@ -74,7 +76,7 @@ def _parse_quote_lines(form: FormData) -> list[fulfillment.QuoteLine]:
         except ValidationError as error:
             details = error.errors()[0]
             raise StaffActionError(describe_error(details), field_name=f"{details['loc'][0]}_{line_number}") from error
-        lines.append(fulfillment.QuoteLine(name=line.name, price_paise=line.price))
+        lines.append(quotes.QuoteLine(name=line.name, price_paise=line.price))
     if not lines:
         raise StaffActionError(REQUIRED_MESSAGE, field_name="name_1")
     return lines
@@ -85,10 +87,11 @@ async def quote_booking(
     booking: BookingDep, fasting_hours: Annotated[FastingHours, Form()], context: StaffContextDep
 ) -> Response:
     lines = _parse_quote_lines(await context.request.form())
-    await fulfillment.quote_booking(
+    verb = "Quote corrected to" if booking.has_unpaid_quote else "Quoted"
+    await quotes.quote_booking(
         context.session, booking=booking, lines=lines, fasting_hours=fasting_hours, now=context.now
     )
-    action = f"Quoted {format_rupees(sum(line.price_paise for line in lines))}"
+    action = f"{verb} {format_rupees(sum(line.price_paise for line in lines))}"
     return await context.finish_action(subject=get_audit_subject(booking), action=action)
 
 

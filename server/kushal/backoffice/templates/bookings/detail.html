@@ -16,6 +16,7 @@
     {% if booking.state == "awaiting_quote" %}{% include "bookings/quote.html" %}{% endif %}
     {% include "bookings/next_step.html" %}
     {% if booking.items or (booking.custom_tests and booking.state == "cancelled") %}{% include "bookings/bill.html" %}{% endif %}
+    {% if booking.has_unpaid_quote %}{% include "bookings/quote.html" %}{% endif %}
     {% if booking.state not in ["report_ready", "cancelled"] %}{% include "bookings/cancellation.html" %}{% endif %}
   </div>
 

@@ -12,7 +12,8 @@
   "member_deleted": ("Cancelled by customer", "red", "x"),
   "staff_request": ("Cancelled by staff", "red", "x"),
   "quote_declined": ("Declined", "red", "x"),
-  "payment_expired": ("Expired", "red", "x"),
+  "payment_expired": ("Not paid in time", "red", "x"),
+  "quote_not_sent": ("Not priced in time", "red", "x"),
 } %}
 
 {% macro status_badge(booking, now) %}

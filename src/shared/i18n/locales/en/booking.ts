@@ -84,6 +84,10 @@ export const booking = {
       title: "We couldn't take this booking",
       message: "Our team declined it {{day}} at {{time}}. You weren't charged.",
     },
+    quote_not_sent: {
+      title: 'Booking expired',
+      message: "We're sorry, we couldn't price it in time. You weren't charged.",
+    },
     staff_request: {
       title: 'Booking cancelled',
       message: "We're sorry. Our team cancelled it {{day}} at {{time}}.",
