@@ -1,12 +1,11 @@
 from collections.abc import Iterable, Mapping
-from datetime import date, datetime
 from typing import NamedTuple
 
 from fastapi import Request, Response
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from kushal.core.clock import IST, get_ist_date
+from kushal.core.formatting import format_date, format_date_time, format_phone, format_time
 from kushal.core.money import format_rupees
 
 
@@ -34,24 +33,6 @@ NAVIGATION = {
         NavigationLink("Audit log", "/backoffice/audit-log", "scroll-text"),
     ],
 }
-
-
-def format_date(value: date) -> str:
-    day = get_ist_date(value) if isinstance(value, datetime) else value
-    return f"{day.day} {day:%b %Y}"
-
-
-def format_time(instant: datetime) -> str:
-    return f"{instant.astimezone(IST):%I:%M %p}".lstrip("0").lower()
-
-
-def format_date_time(instant: datetime) -> str:
-    return f"{format_date(instant)}, {format_time(instant)}"
-
-
-def format_phone(phone: str) -> str:
-    digits = phone.removeprefix("+91")
-    return f"{digits[:5]} {digits[5:]}"
 
 
 def format_label(enum_value: str) -> str:

@@ -7,7 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.notices import enqueue_booking_sms
 from kushal.bookings.service import cancel_bookings
+from kushal.bookings.slots import SLOT_DURATION
 from kushal.bookings.states import publish_booking_change, transition_booking
+from kushal.core.formatting import format_date_time, format_phone, format_time
 from kushal.core.settings import Settings
 from kushal.files.models import FileKind
 from kushal.files.service import erase_file, store_file
@@ -21,7 +23,9 @@ async def assign_collector(session: AsyncSession, *, booking: Booking, name: str
         await transition_booking(session, booking=booking, target_state=BookingState.COLLECTOR_ASSIGNED, now=now)
     booking.collector_name = name
     booking.collector_phone = phone
-    await enqueue_booking_sms(session, booking=booking, text=f"{name} ({phone}) will collect the sample.", now=now)
+    slot = f"{format_date_time(booking.slot_start)} to {format_time(booking.slot_start + SLOT_DURATION)}"
+    text = f"{name} ({format_phone(phone)}) will collect the sample on {slot}."
+    await enqueue_booking_sms(session, booking=booking, text=text, now=now)
 
 
 async def mark_sample_collected(session: AsyncSession, *, booking: Booking, now: datetime) -> None:

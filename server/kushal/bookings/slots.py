@@ -18,6 +18,7 @@ from kushal.catalog.models import ServiceArea
 from kushal.core.clock import combine_ist, get_ist_date
 
 SLOT_START_HOURS = range(6, 12)
+SLOT_DURATION = timedelta(hours=1)
 MIN_LEAD_HOURS = 3
 MAX_DAYS_AHEAD = 14
 

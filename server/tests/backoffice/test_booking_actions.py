@@ -118,7 +118,10 @@ def collect_sms_text(account, run_jobs, sms_inbox):
     ("state", "expected"),
     [
         ("pending_payment", "Your price is ready"),
-        ("collector_assigned", "Ravi Pawar (+919822055555)"),
+        (
+            "collector_assigned",
+            "Ravi Pawar (+91 98220 55555) will collect the sample on 12 Jan 2027, 10:00 am to 11:00 am",
+        ),
         ("report_ready", "Your report is ready"),
         ("cancelled", "we had to cancel it"),
     ],

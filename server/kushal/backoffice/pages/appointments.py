@@ -9,7 +9,7 @@ from kushal.appointments.states import transition_appointment_as_staff
 from kushal.auth.models import User
 from kushal.backoffice.context import StaffContextDep
 from kushal.backoffice.paging import PageNumberQuery, fetch_row_page
-from kushal.backoffice.templating import format_date_time
+from kushal.core.formatting import format_date_time
 from kushal.providers.service import get_provider
 
 router = APIRouter(prefix="/appointments")
