@@ -1,8 +1,11 @@
+import { useQueries } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
+import { i18n } from '@/shared/i18n'
 import { createPersistedStore, type PersistedStore, useServices } from '@/shared/services'
+import { showToast } from '@/shared/ui'
 
-import type { LabPackage } from './queries'
+import { getPackageQueryOptions, type LabPackage } from './queries'
 
 interface CartState {
   packages: LabPackage[]
@@ -19,7 +22,8 @@ declare module '@/shared/services' {
   }
 }
 
-export const MAX_CUSTOM_TESTS = 20
+/** The server's limit for packages, and separately for custom tests. */
+export const MAX_CART_ITEMS = 20
 export const MAX_TEST_NAME_LENGTH = 80
 
 const EMPTY_CART: CartState = { packages: [], customTests: [], customTestDraft: null, prescriptionFileId: null }
@@ -41,17 +45,32 @@ export function useCart() {
   const { packages, customTests, prescriptionFileId } = state
   const listOtherPackages = (packageId: string) => store.getState().packages.filter(({ id }) => id !== packageId)
 
+  function setItems<Key extends 'packages' | 'customTests'>(key: Key, items: CartState[Key]) {
+    if (items.length > MAX_CART_ITEMS) {
+      showToast(i18n.t('catalog.cartFull', { limit: MAX_CART_ITEMS }))
+    } else {
+      store.setState({ [key]: items })
+    }
+  }
+
   return {
     ...state,
     itemCount: packages.length + customTests.length + (prescriptionFileId === null ? 0 : 1),
     hasPackage: (packageId: string) => packages.some(({ id }) => id === packageId),
-    addPackage: (labPackage: LabPackage) =>
-      store.setState({ packages: [...listOtherPackages(labPackage.id), labPackage] }),
+    addPackage: (labPackage: LabPackage) => setItems('packages', [...listOtherPackages(labPackage.id), labPackage]),
     removePackage: (packageId: string) => store.setState({ packages: listOtherPackages(packageId) }),
-    addCustomTest: (text: string) => store.setState({ customTests: appendTestName(customTests, text) }),
+    addCustomTest: (text: string) => setItems('customTests', appendTestName(customTests, text)),
     removeCustomTest: (name: string) => store.setState({ customTests: customTests.filter(other => other !== name) }),
     setCustomTestDraft: (customTestDraft: string | null) => store.setState({ customTestDraft }),
     setPrescription: (fileId: string | null) => store.setState({ prescriptionFileId: fileId }),
     resetCart: (contents: Partial<CartState> = {}) => store.setState({ ...EMPTY_CART, ...contents }),
   }
+}
+
+/** Returns the cart's packages at their current prices. The stored copies serve until those load, and offline. */
+export function useCartPackages(): LabPackage[] {
+  const { api } = useServices()
+  const { packages } = useCart()
+  const packageQueries = useQueries({ queries: packages.map(({ id }) => getPackageQueryOptions(api, id)) })
+  return packages.map((storedPackage, index) => packageQueries[index]?.data ?? storedPackage)
 }

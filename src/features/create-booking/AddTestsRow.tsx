@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { MAX_CUSTOM_TESTS, MAX_TEST_NAME_LENGTH, useCart } from '@/entities/lab-package'
+import { MAX_CART_ITEMS, MAX_TEST_NAME_LENGTH, useCart } from '@/entities/lab-package'
 import { spacing } from '@/shared/theme'
 import { Button, Column, Row, TextButton, TextField } from '@/shared/ui'
 
@@ -59,7 +59,7 @@ export function AddTestsRow({ canAddPrescription, onAddPrescription }: AddTestsR
       {canAddPrescription && (
         <TextButton icon={Paperclip} label={t('prescription.add')} requiresNetwork onPress={onAddPrescription} />
       )}
-      {cart.customTests.length < MAX_CUSTOM_TESTS && (
+      {cart.customTests.length < MAX_CART_ITEMS && (
         <TextButton icon={Pencil} label={t('prescription.typeTest')} onPress={() => cart.setCustomTestDraft('')} />
       )}
     </Row>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { Address } from '@/entities/address'
 import { FastingNotice, SlotPicker, useSlotSelection } from '@/entities/booking'
-import { appendTestName, TotalPrice, useCart } from '@/entities/lab-package'
+import { appendTestName, TotalPrice, useCart, useCartPackages } from '@/entities/lab-package'
 import type { Member } from '@/entities/member'
 import { getRefusal } from '@/shared/api'
 import { useDisclosure } from '@/shared/lib'
+import { useRootNavigation } from '@/shared/navigation'
 import { Button, Column, ErrorNotice, IconLabel, ListCard, Row, Screen, Section, StackHeader, Text } from '@/shared/ui'
 
 import { CartSection } from './CartSection'
@@ -35,7 +36,9 @@ export function BookingForm({
   onAddressChange,
 }: BookingFormProps) {
   const { t } = useTranslation()
-  const { packages, prescriptionFileId, ...cart } = useCart()
+  const navigation = useRootNavigation()
+  const { prescriptionFileId, ...cart } = useCart()
+  const packages = useCartPackages()
   const prescriptionSheet = useDisclosure()
   const upload = usePrescriptionUpload()
   const fastingHours = Math.max(0, ...packages.map(labPackage => labPackage.fastingHours))
@@ -55,6 +58,10 @@ export function BookingForm({
   const hasTests = cart.itemCount > 0 || customTests.length > 0
   const isComplete = address !== undefined && slotStart !== undefined && hasTests && !upload.isUploading
 
+  function openAddressForm() {
+    navigation.navigate('AddressForm', { returnTo: 'Booking' })
+  }
+
   function submitBooking() {
     if (isComplete) {
       // Pins a preselected slot, so that a retry sends the same one even if availability has changed.
@@ -71,7 +78,7 @@ export function BookingForm({
   }
 
   function retryBooking() {
-    // A request that timed out may have taken the slot's last place, which leaves the form incomplete.
+    // A request that timed out may have taken the slot's remaining capacity, which leaves the form incomplete.
     if (!isComplete && createBooking.variables !== undefined) {
       createBooking.mutate(createBooking.variables)
     } else {
@@ -88,13 +95,17 @@ export function BookingForm({
       <Row gap="xxl">
         {!needsQuote && <TotalPrice packages={packages} />}
         <Column flex={1}>
-          <Button
-            label={needsSlot ? t('booking.pickSlot') : submitLabel}
-            isDisabled={!isComplete}
-            isPending={createBooking.isPending}
-            requiresNetwork
-            onPress={submitBooking}
-          />
+          {address === undefined ? (
+            <Button label={t('address.add')} requiresNetwork onPress={openAddressForm} />
+          ) : (
+            <Button
+              label={needsSlot ? t('booking.pickSlot') : submitLabel}
+              isDisabled={!isComplete}
+              isPending={createBooking.isPending}
+              requiresNetwork
+              onPress={submitBooking}
+            />
+          )}
         </Column>
       </Row>
     </>
@@ -103,7 +114,7 @@ export function BookingForm({
     <Screen header={<StackHeader title={t('booking.formTitle')} />} footer={footer}>
       <ListCard>
         <PatientRow member={member} onChange={onMemberChange} />
-        <CollectionAddressRow address={address} onChange={onAddressChange} />
+        <CollectionAddressRow address={address} onChange={onAddressChange} onAdd={openAddressForm} />
       </ListCard>
       <Section title={t('booking.pickSlot')}>
         {address ? (
@@ -119,7 +130,7 @@ export function BookingForm({
         isUploading={upload.isUploading}
         onAddPrescription={prescriptionSheet.open}
       />
-      <IconLabel icon={ShieldCheck} label={needsQuote ? t('booking.quotePromise') : t('booking.refundPromise')} />
+      <IconLabel icon={ShieldCheck} label={needsQuote ? t('booking.quotePolicy') : t('booking.refundPolicy')} />
       <PrescriptionSheet disclosure={prescriptionSheet} onSelect={upload.pickFile} />
     </Screen>
   )

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator } from 'react-native'
+import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { CustomTestRow, PrescriptionRow } from '@/entities/booking'
-import { CategoryIcon, useCart } from '@/entities/lab-package'
+import { CategoryIcon, useCart, useCartPackages } from '@/entities/lab-package'
 import { formatRupees } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
-import { useTheme } from '@/shared/theme'
-import { IconButton, ListCard, ListRow, Section, Text, TextButton } from '@/shared/ui'
+import { spacing, useTheme } from '@/shared/theme'
+import { Column, IconButton, ListCard, ListRow, Section, Text, TextButton } from '@/shared/ui'
 
 import { AddTestsRow } from './AddTestsRow'
 
@@ -15,13 +15,15 @@ function RemoveButton({ name, onPress }: { name: string; onPress(): void }) {
   const { t } = useTranslation()
 
   return (
-    <IconButton
-      icon={X}
-      iconSize={18}
-      color="secondaryText"
-      accessibilityLabel={t('catalog.removeNamed', { name })}
-      onPress={onPress}
-    />
+    <Column style={styles.removeButton}>
+      <IconButton
+        icon={X}
+        iconSize={18}
+        color="secondaryText"
+        accessibilityLabel={t('catalog.removeNamed', { name })}
+        onPress={onPress}
+      />
+    </Column>
   )
 }
 
@@ -37,6 +39,7 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
   const { colors } = useTheme()
   const navigation = useRootNavigation()
   const cart = useCart()
+  const packages = useCartPackages()
   const hasPrescription = cart.prescriptionFileId !== null
 
   return (
@@ -52,7 +55,7 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
             subtitle={t('booking.emptyCartMessage')}
           />
         )}
-        {cart.packages.map(({ id, name, category, tests, offerPricePaise }) => (
+        {packages.map(({ id, name, category, tests, offerPricePaise }) => (
           <ListRow
             key={id}
             leading={<CategoryIcon category={category} />}
@@ -92,3 +95,8 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
     </Section>
   )
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the card's content edge.
+  removeButton: { marginHorizontal: -spacing.md },
+})

@@ -3,23 +3,22 @@ import { useTranslation } from 'react-i18next'
 
 import { type Address, AddressIcon, AddressRow, formatAddress, useAddressesQuery } from '@/entities/address'
 import { useDisclosure } from '@/shared/lib'
-import { useRootNavigation } from '@/shared/navigation'
 import { Button, ListRow, SelectSheet, TextButton } from '@/shared/ui'
 
 interface CollectionAddressRowProps {
   address: Address | undefined
   onChange(addressId: string): void
+  onAdd(): void
 }
 
-export function CollectionAddressRow({ address, onChange }: CollectionAddressRowProps) {
+export function CollectionAddressRow({ address, onChange, onAdd }: CollectionAddressRowProps) {
   const { t } = useTranslation()
-  const navigation = useRootNavigation()
   const { data: addresses = [] } = useAddressesQuery()
   const sheet = useDisclosure()
 
-  function openAddressForm() {
+  function addAddress() {
     sheet.close()
-    navigation.navigate('AddressForm', { returnTo: 'Booking' })
+    onAdd()
   }
 
   if (address === undefined) {
@@ -28,7 +27,7 @@ export function CollectionAddressRow({ address, onChange }: CollectionAddressRow
         leading={<AddressIcon />}
         title={t('address.add')}
         subtitle={t('booking.addressTitle')}
-        onPress={openAddressForm}
+        onPress={addAddress}
       />
     )
   }
@@ -53,7 +52,7 @@ export function CollectionAddressRow({ address, onChange }: CollectionAddressRow
         value={address.id}
         onChange={onChange}
       >
-        <Button variant="tonal" icon={Plus} label={t('address.add')} requiresNetwork onPress={openAddressForm} />
+        <Button variant="tonal" icon={Plus} label={t('address.add')} requiresNetwork onPress={addAddress} />
       </SelectSheet>
     </>
   )

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, userEvent } from '@testing-library/react-native'
 
 import { buildAddress } from '../../../dev/fixture-server/builders/account'
 import { buildBooking, buildPackage } from '../../../dev/fixture-server/builders/booking'
@@ -100,4 +100,19 @@ it('asks for a slot after the day is changed', async () => {
   await pressRadio('Today')
 
   expect(screen.getByRole('button', { name: 'Pick a slot' })).toBeDisabled()
+})
+
+it('totals the current price of a package that was added at another', async () => {
+  await renderBooking({ 'GET /packages/{package_id}': () => buildPackage({ offerPricePaise: 159_900 }) })
+
+  expect(await screen.findByText('You save ₹1,900')).toBeOnTheScreen()
+})
+
+it('makes adding an address the main action while there is none', async () => {
+  await renderBooking({ 'GET /addresses': () => ({ items: [] }) })
+  const [, footerButton] = await screen.findAllByRole('button', { name: 'Add an address' })
+
+  await userEvent.press(footerButton)
+
+  expect(await screen.findByRole('button', { name: 'Save address' })).toBeOnTheScreen()
 })

@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import { useTranslation } from 'react-i18next'
 
-import { useCart } from '@/entities/lab-package'
+import { useCart, useCartPackages } from '@/entities/lab-package'
 import { useIsOnline } from '@/shared/api'
 import { formatRupees, sumBy } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
@@ -13,7 +13,8 @@ export function CartBar() {
   const styles = useStyles()
   const navigation = useRootNavigation()
   const isOnline = useIsOnline()
-  const { packages, itemCount } = useCart()
+  const { itemCount } = useCart()
+  const packages = useCartPackages()
 
   if (itemCount === 0) {
     return null

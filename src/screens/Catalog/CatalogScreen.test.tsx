@@ -69,3 +69,14 @@ it('offers to book a search with no result as a typed test', async () => {
   await screen.findByText('Book home collection')
   expect(services.stores.cart.getState().customTests).toEqual(['Serum copper'])
 })
+
+it('refuses a 21st package', async () => {
+  const services = await renderTab('Tests')
+  const packages = Array.from({ length: 20 }, (_, index) => buildPackage({ id: `other-package-${index}` }))
+  await act(async () => services.stores.cart.setState({ packages }))
+
+  await pressButton('Add Diabetes Care')
+
+  expect(await screen.findByText(/One booking takes up to 20/)).toBeOnTheScreen()
+  expect(services.stores.cart.getState().packages).toEqual(packages)
+})

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { useAccountQuery } from '@/entities/account'
 import { useCoverageQuery } from '@/entities/address'
 import { PACKAGE_CATEGORIES, PackageCard, type PackageCategory, usePackagesQuery } from '@/entities/lab-package'
+import { useIsOnline } from '@/shared/api'
 import { useRootNavigation } from '@/shared/navigation'
 import {
   Chip,
@@ -41,6 +42,7 @@ function CatalogSkeleton() {
 export function CatalogScreen() {
   const { t } = useTranslation()
   const { navigate } = useRootNavigation()
+  const isOnline = useIsOnline()
   const [searchQuery, setSearchQuery] = useState('')
   const [category, setCategory] = useState<PackageCategory | null>(null)
   const packagesQuery = usePackagesQuery({ q: searchQuery, category })
@@ -80,13 +82,15 @@ export function CatalogScreen() {
                 message={t('catalog.notServedMessage', { pincode: coverage.pincode })}
               />
             )}
-            <Notice
-              tone="blue"
-              icon={Upload}
-              title={t('prescription.promptTitle')}
-              message={t('prescription.promptMessage')}
-              onPress={() => navigate('Booking', { shouldAddPrescription: true })}
-            />
+            {isOnline && (
+              <Notice
+                tone="blue"
+                icon={Upload}
+                title={t('prescription.promptTitle')}
+                message={t('prescription.promptMessage')}
+                onPress={() => navigate('Booking', { shouldAddPrescription: true })}
+              />
+            )}
           </>
         }
         renderItem={labPackage => (

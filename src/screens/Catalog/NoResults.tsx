@@ -17,7 +17,11 @@ export function NoResults({ searchQuery, hasCategory, onClearCategory }: NoResul
   const cart = useCart()
 
   function bookCustomTest() {
-    cart.addCustomTest(searchQuery)
+    if (searchQuery === '') {
+      cart.setCustomTestDraft('')
+    } else {
+      cart.addCustomTest(searchQuery)
+    }
     navigate('Booking')
   }
 

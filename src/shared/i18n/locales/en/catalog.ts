@@ -26,6 +26,7 @@ export const catalog = {
   cartSummary_other: '{{count}} packages · {{amount}}',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
+  cartFull: 'One booking takes up to {{limit}} tests or packages. Remove one first.',
   chooseSlot: 'Choose a slot',
   certifiedLab: 'Certified lab',
   fasting: 'Fasting',

@@ -19,7 +19,7 @@ export const payment = {
   pageFailed: "The card page didn't load. Please try again.",
   verifying: 'Checking your payment',
   declinedTitle: 'Your card was declined',
-  declinedMessage: "You weren't charged. Try again or use another card.",
+  declinedMessage: "You weren't charged. Try another card.",
   priceChangedTitle: 'Our team has corrected the price',
   priceChangedMessage: 'Check the new bill before you pay.',
   successTitle: "You're booked",

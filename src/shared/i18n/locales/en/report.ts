@@ -10,5 +10,5 @@ export const report = {
   renderFailedTitle: "Couldn't show this report",
   renderFailedMessage: 'It may need a password. Share it to open it in another app.',
   delayedTitle: 'Your report is taking longer than promised',
-  delayedMessage: "We're sorry. We'll send an SMS as soon as it's ready.",
+  delayedMessage: "We're sorry. We'll send an SMS once it's ready.",
 }

@@ -28,6 +28,7 @@ export const catalog: Translation['catalog'] = {
   cartSummary_other: '{{count}} पैकेज · {{amount}}',
   itemCount_one: '{{count}} आइटम',
   itemCount_other: '{{count}} आइटम',
+  cartFull: 'एक बुकिंग में ज़्यादा से ज़्यादा {{limit}} टेस्ट या पैकेज हो सकते हैं। पहले एक हटाएँ।',
   chooseSlot: 'समय चुनें',
   certifiedLab: 'प्रमाणित लैब',
   fasting: 'खाली पेट',

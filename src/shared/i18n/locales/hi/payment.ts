@@ -21,7 +21,7 @@ export const payment: Translation['payment'] = {
   pageFailed: 'कार्ड का पेज नहीं खुला। कृपया फिर कोशिश करें।',
   verifying: 'भुगतान जाँचा जा रहा है',
   declinedTitle: 'आपका कार्ड अस्वीकार हुआ',
-  declinedMessage: 'कोई पैसा नहीं कटा। फिर कोशिश करें या दूसरा कार्ड लें।',
+  declinedMessage: 'कोई पैसा नहीं कटा। दूसरा कार्ड आज़माएँ।',
   priceChangedTitle: 'हमारी टीम ने कीमत सुधारी है',
   priceChangedMessage: 'भुगतान से पहले नया बिल देख लें।',
   successTitle: 'बुकिंग हो गई',
