@@ -57,6 +57,7 @@ export function createBookingRoutes(baseUrl: string): FixtureRoutes {
       amountPaise: buildPackage().offerPricePaise,
     }),
     'POST /bookings/{booking_id}/payment/verify': () => storeBooking(buildConfirmedBooking()),
+    'POST /bookings/{booking_id}/reschedule': ({ body }) => storeBooking(buildBooking({ ...bookings[0], ...body })),
     'POST /bookings/{booking_id}/cancel': () => storeBooking(buildRefundedBooking()),
   }
 }

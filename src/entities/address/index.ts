@@ -1,4 +1,5 @@
 export * from './AddressRow'
+export * from './CoverageLabel'
 export * from './locations'
 export * from './PincodeField'
 export * from './queries'

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useNow } from '@/shared/services'
 import { IconTile, ListCard, ListRow } from '@/shared/ui'
 
-import { type Booking, formatSlot, getBookingTitle } from './booking'
+import { type Booking, formatBookingAddress, formatSlot, getBookingTitle } from './booking'
 
 export function BookingSummary({ booking }: { booking: Booking }) {
   const { t } = useTranslation()
@@ -21,7 +21,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
       <ListRow
         leading={<IconTile icon={MapPin} tone="blue" />}
         title={booking.addressLabel}
-        subtitle={`${booking.addressLine}, ${booking.pincode}`}
+        subtitle={formatBookingAddress(booking)}
       />
     </ListCard>
   )

@@ -46,6 +46,10 @@ export function getBookingTitle(booking: Booking): string {
     : i18n.t('booking.titleWithMore', { name: firstName, count: otherNames.length })
 }
 
+export function formatBookingAddress({ addressLine, pincode }: Booking): string {
+  return `${addressLine}, ${pincode}`
+}
+
 /** "7–8 am" */
 export function formatSlotHours(slotStart: string): string {
   const startHour = toIst(slotStart).hour()

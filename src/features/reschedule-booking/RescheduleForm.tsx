@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import {
   type Booking,
+  BOOKINGS_QUERY_KEY,
   BookingSummary,
   FastingNotice,
   SlotPicker,
@@ -17,7 +18,7 @@ export function RescheduleForm({ booking, onSaved }: { booking: Booking; onSaved
   const { t } = useTranslation()
   const { api, queryClient } = useServices()
   const slotSelection = useSlotSelection(booking)
-  const reschedule = useMutation({
+  const rescheduleBooking = useMutation({
     mutationFn: (slotStart: string) =>
       readBody(
         api.POST('/bookings/{booking_id}/reschedule', {
@@ -29,23 +30,29 @@ export function RescheduleForm({ booking, onSaved }: { booking: Booking; onSaved
       storeBooking(queryClient, movedBooking)
       showToast(t('booking.rescheduled'))
     },
+    onError: () => {
+      queryClient.invalidateQueries({ queryKey: BOOKINGS_QUERY_KEY })
+    },
   })
   const { slotStart } = slotSelection
+  const isCurrentSlot = slotStart === booking.slotStart
 
   function submitSlot() {
     if (slotStart !== undefined) {
-      reschedule.mutate(slotStart, { onSuccess: () => onSaved() })
+      // Pins a preselected slot, so that a retry sends the same one even if availability has changed.
+      slotSelection.selectSlot(slotStart)
+      rescheduleBooking.mutate(slotStart, { onSuccess: () => onSaved() })
     }
   }
 
   const footer = (
     <>
-      <ErrorNotice error={reschedule.error} onRetry={submitSlot} />
+      <ErrorNotice error={rescheduleBooking.error} onRetry={submitSlot} />
       <Button
-        label={t('booking.confirmSlot')}
+        label={isCurrentSlot ? t('booking.currentSlot') : t('booking.confirmSlot')}
         requiresNetwork
-        isDisabled={slotStart === undefined}
-        isPending={reschedule.isPending}
+        isDisabled={slotStart === undefined || isCurrentSlot}
+        isPending={rescheduleBooking.isPending}
         onPress={submitSlot}
       />
     </>

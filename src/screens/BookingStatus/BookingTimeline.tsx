@@ -21,7 +21,10 @@ export function BookingTimeline({ booking }: { booking: Booking }) {
   const reportDetail =
     reportDueAt === null
       ? t('booking.reportWithin', { hours: booking.turnaroundHours })
-      : t('booking.reportDue', { time: formatTime(reportDueAt), day: formatDayInSentence(reportDueAt, now) })
+      : t(booking.isDelayed ? 'booking.reportOverdue' : 'booking.reportDue', {
+          time: formatTime(reportDueAt),
+          day: formatDayInSentence(reportDueAt, now),
+        })
   const hasQuoteStep = booking.state === 'awaiting_quote' || booking.quotedAt !== null
   return (
     <Timeline

@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import User from 'lucide-react-native/icons/user'
 import { useTranslation } from 'react-i18next'
 
-import { type Booking, formatSlot, getBookingStatus, getBookingTitle } from '@/entities/booking'
+import { type Booking, formatBookingAddress, formatSlot, getBookingStatus, getBookingTitle } from '@/entities/booking'
 import { getFirstName } from '@/entities/member'
 import { useNow } from '@/shared/services'
 import { GradientPanel, IconLabel, Text } from '@/shared/ui'
@@ -16,7 +16,7 @@ export function StatusPanel({ booking }: { booking: Booking }) {
       ? {
           heading: formatSlot(booking.slotStart, now),
           icon: MapPin,
-          label: `${getFirstName(booking.patientName)} · ${booking.addressLine}, ${booking.pincode}`,
+          label: `${getFirstName(booking.patientName)} · ${formatBookingAddress(booking)}`,
         }
       : { heading: getBookingTitle(booking), icon: User, label: booking.patientName }
 

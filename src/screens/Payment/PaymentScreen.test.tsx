@@ -30,11 +30,16 @@ async function renderPayment(booking = buildBooking()) {
   return { getBooking, pushGateway }
 }
 
+async function pressPay(amount) {
+  await pressButton(`Pay ${amount} by card`)
+  await act(() => jest.advanceTimersByTimeAsync(0))
+}
+
 it('asks again before opening a card page for an amount that was not shown', async () => {
   const { getBooking } = await renderPayment()
   getBooking.mockReturnValue(CORRECTED_BOOKING)
 
-  await pressButton('Pay ₹1,499 by card')
+  await pressPay('₹1,499')
 
   expect(await screen.findByRole('button', { name: 'Pay ₹1,800 by card' })).toBeEnabled()
   expect(screen.queryByText('Card page')).toBeNull()
@@ -43,16 +48,16 @@ it('asks again before opening a card page for an amount that was not shown', asy
 it('opens the card page once the corrected amount is accepted', async () => {
   const { getBooking } = await renderPayment()
   getBooking.mockReturnValue(CORRECTED_BOOKING)
-  await pressButton('Pay ₹1,499 by card')
+  await pressPay('₹1,499')
 
-  await pressButton('Pay ₹1,800 by card')
+  await pressPay('₹1,800')
 
   expect(await screen.findByText('Card page')).toBeOnTheScreen()
 })
 
 it('closes the card page when staff correct the price', async () => {
   const { getBooking, pushGateway } = await renderPayment()
-  await pressButton('Pay ₹1,499 by card')
+  await pressPay('₹1,499')
   await screen.findByText('Card page')
   getBooking.mockReturnValue(CORRECTED_BOOKING)
 
