@@ -11,10 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.core.schemas import ApiModel
 
 EVENT_CHANNEL = "kushal_events"
-# Without autoflush, a record that is changed again after its event is still written by one UPDATE.
-NOTIFY_EVENTS = select(
-    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
-).execution_options(autoflush=False)
+NOTIFY_EVENTS = select(func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text)))))
 
 
 class PushTopic(StrEnum):
@@ -42,7 +39,9 @@ async def publish_events(session: AsyncSession, *, topic: PushTopic, user_id_by_
         Event(user_id=user_id, message=PushMessage(topic=topic, record_id=record_id)).model_dump_json()
         for record_id, user_id in user_id_by_record_id.items()
     ]
-    await session.execute(NOTIFY_EVENTS, {"payloads": payloads})
+    # Without a flush, a record that is changed again after its event is still written by one UPDATE.
+    with session.no_autoflush:
+        await session.execute(NOTIFY_EVENTS, {"payloads": payloads})
 
 
 async def publish_event(session: AsyncSession, *, user_id: UUID, topic: PushTopic, record_id: UUID) -> None:
