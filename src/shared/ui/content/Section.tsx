@@ -15,7 +15,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps) {
   return (
     <Column gap="md" style={styles.section}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text role="heading" variant="title">
           {title}
         </Text>

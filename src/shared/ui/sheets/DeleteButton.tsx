@@ -1,8 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { useIsOnline } from '@/shared/api'
 import { useDisclosure } from '@/shared/lib'
+import { spacing } from '@/shared/theme'
 
 import { IconButton } from '../controls/IconButton'
 import { ConfirmSheet } from './ConfirmSheet'
@@ -21,7 +23,7 @@ export function DeleteButton({ name, message, mutation }: DeleteButtonProps) {
   const sheet = useDisclosure()
 
   return (
-    <>
+    <View style={styles.container}>
       <IconButton
         icon={Trash}
         iconSize={20}
@@ -38,6 +40,11 @@ export function DeleteButton({ name, message, mutation }: DeleteButtonProps) {
         mutation={mutation}
         onConfirm={mutation.mutate}
       />
-    </>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the end of the row.
+  container: { marginRight: -spacing.md },
+})
