@@ -24,7 +24,7 @@ export function MemberSwitcher() {
   const selectMember = useSelectMember()
 
   return (
-    <HorizontalStrip>
+    <HorizontalStrip selectedIndex={members.findIndex(({ id }) => id === selectedMember?.id)}>
       {members.map(member => {
         const isSelected = member.id === selectedMember?.id
         return (

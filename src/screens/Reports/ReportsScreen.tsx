@@ -8,9 +8,8 @@ import { formatFullDate } from '@/shared/lib'
 import type { RootStackScreenProps } from '@/shared/navigation'
 import {
   Card,
-  Chip,
+  ChipSelect,
   EmptyState,
-  HorizontalStrip,
   IconTile,
   ListToolbar,
   PagedList,
@@ -24,26 +23,16 @@ export function ReportsScreen({ navigation }: RootStackScreenProps<'Reports'>) {
   const { data: members = [] } = useMembersQuery()
   const [memberId, setMemberId] = useState<string>()
   const reportsQuery = useBookingsQuery({ scope: 'reports', memberId })
+  const memberOptions = [
+    { value: undefined, label: t('report.everyone') },
+    ...members.map(member => ({ value: member.id, label: getMemberLabel(member) })),
+  ]
 
   return (
     <ScreenFrame header={<StackHeader title={t('report.listTitle')} />}>
       {members.length > 1 && (
         <ListToolbar>
-          <HorizontalStrip>
-            <Chip
-              label={t('report.everyone')}
-              isSelected={memberId === undefined}
-              onPress={() => setMemberId(undefined)}
-            />
-            {members.map(member => (
-              <Chip
-                key={member.id}
-                label={getMemberLabel(member)}
-                isSelected={member.id === memberId}
-                onPress={() => setMemberId(member.id)}
-              />
-            ))}
-          </HorizontalStrip>
+          <ChipSelect options={memberOptions} value={memberId} onChange={setMemberId} />
         </ListToolbar>
       )}
       <PagedList

@@ -42,10 +42,10 @@ export function Chip({ label, onPress, isSelected, leading, hasMenu, accessibili
 
 export function ChipSelect<Value>({ options, value, onChange }: SelectProps<Value>) {
   return (
-    <HorizontalStrip>
+    <HorizontalStrip selectedIndex={options.findIndex(option => option.value === value)}>
       {options.map(option => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

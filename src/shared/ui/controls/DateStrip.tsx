@@ -18,7 +18,7 @@ export function DateStrip({ dates, value, onChange }: DateStripProps) {
   const now = useNow()
 
   return (
-    <HorizontalStrip>
+    <HorizontalStrip selectedIndex={dates.findIndex(date => date === value)}>
       {dates.map(date => (
         <ChoiceTile
           key={date}
