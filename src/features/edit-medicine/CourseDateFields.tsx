@@ -23,7 +23,9 @@ export function CourseDateFields() {
   const endDate = useFormField('endDate')
   const durationSheet = useDisclosure()
   const endDatePicker = useDisclosure()
-  const endDateOptions = [null, ...COMMON_DURATIONS_DAYS.map(dayCount => addDays(startDate.value, dayCount - 1))]
+  const today = getIstDate(now)
+  const firstRemainingDate = startDate.value > today ? startDate.value : today
+  const endDateOptions = [null, ...COMMON_DURATIONS_DAYS.map(dayCount => addDays(firstRemainingDate, dayCount - 1))]
 
   function formatEndDate(date: string | null): string {
     if (date === null) {

@@ -29,7 +29,9 @@ export function DoseTimeRow({ dose, unit, onChange, onRemove }: DoseTimeRowProps
   const time = formatClockTime(dose.time)
   const quantity = parseQuantity(dose.quantity) ?? 0
   const step = HALVABLE_UNITS.includes(unit) ? 0.5 : 1
-  const setStepCount = (stepCount: number) => onChange({ ...dose, quantity: formatAmount(stepCount * step, unit) })
+  const decreasedQuantity = (Math.ceil(quantity / step) - 1) * step
+  const increasedQuantity = quantity === 0 ? 1 : (Math.floor(quantity / step) + 1) * step
+  const setQuantity = (newQuantity: number) => onChange({ ...dose, quantity: formatAmount(newQuantity, unit) })
 
   return (
     <Row wrap justify="flex-end" gap="xs" style={styles.row}>
@@ -44,7 +46,7 @@ export function DoseTimeRow({ dose, unit, onChange, onRemove }: DoseTimeRowProps
           iconSize={20}
           accessibilityLabel={t('schedule.decreaseDose', { time })}
           isDisabled={quantity <= step}
-          onPress={() => setStepCount(Math.ceil(quantity / step) - 1)}
+          onPress={() => setQuantity(decreasedQuantity)}
         />
         <TextInput
           aria-label={t('schedule.doseAt', { time })}
@@ -62,7 +64,7 @@ export function DoseTimeRow({ dose, unit, onChange, onRemove }: DoseTimeRowProps
           tone="green"
           iconSize={20}
           accessibilityLabel={t('schedule.increaseDose', { time })}
-          onPress={() => setStepCount(Math.floor(quantity / step) + 1)}
+          onPress={() => setQuantity(increasedQuantity)}
         />
         <IconButton
           icon={X}
@@ -95,5 +97,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     color: colors.text,
     textAlign: 'center',
   },
-  blankInput: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control },
+  blankInput: {
+    width: MIN_TOUCH_TARGET - spacing.sm,
+    marginHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
 }))

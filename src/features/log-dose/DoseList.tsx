@@ -24,18 +24,18 @@ const UNDO_OFFER_MS = MINUTE_MS
 interface DoseRowProps {
   dose: Dose
   isReadOnly?: boolean
-  /** For a list that spans several days. */
-  showsDay?: boolean
+  /** Titles the row with its day and time, for a list of one medicine's doses. */
+  isTitledByTime?: boolean
 }
 
-function DoseTime({ dose, showsDay }: DoseRowProps) {
+function DoseTime({ dose }: { dose: Dose }) {
   const { t } = useTranslation()
   const now = useNow()
   const snooze = useSnooze({ memberId: dose.medicine.memberId, dueAtMs: dose.dueAtMs })
   const isSnoozed = snooze !== undefined && snooze.untilMs > now.getTime() && !isDoseLogged(dose)
 
   if (dose.status !== 'due' && !isSnoozed) {
-    return showsDay ? formatDayAndTime(dose.dueAtMs, now) : formatTime(dose.dueAtMs)
+    return formatTime(dose.dueAtMs)
   }
   return (
     <Text weight="medium" color="amber">
@@ -73,11 +73,12 @@ function DoseRowAction({ dose }: { dose: Dose }) {
   )
 }
 
-function DoseRow({ dose, isReadOnly, showsDay }: DoseRowProps) {
+function DoseRow({ dose, isReadOnly, isTitledByTime }: DoseRowProps) {
   const { t } = useTranslation()
   const sheet = useDisclosure()
   const isOnline = useIsOnline()
-  const isActionRecent = (dose.actionAtMs ?? 0) + UNDO_OFFER_MS > useNow().getTime()
+  const now = useNow()
+  const isActionRecent = (dose.actionAtMs ?? 0) + UNDO_OFFER_MS > now.getTime()
   const hasAction = dose.status === 'due' || (isDoseLogged(dose) && isActionRecent)
   // An online log is normally sent within a moment, so the label would only flicker.
   const showsUnsentLabel = dose.isUnsent && !(isOnline && isActionRecent)
@@ -86,11 +87,15 @@ function DoseRow({ dose, isReadOnly, showsDay }: DoseRowProps) {
   return (
     <>
       <ListRow
-        title={getMedicineTitle(dose.medicine)}
+        title={isTitledByTime ? formatDayAndTime(dose.dueAtMs, now) : getMedicineTitle(dose.medicine)}
         subtitle={
-          <Text color="secondaryText">
-            <DoseTime dose={dose} showsDay={showsDay} /> · {details}
-          </Text>
+          isTitledByTime ? (
+            details
+          ) : (
+            <Text color="secondaryText">
+              <DoseTime dose={dose} /> · {details}
+            </Text>
+          )
         }
         leading={<IconTile {...getMedicineAppearance(dose.medicine)} />}
         trailing={!hasAction && <DoseStatusBadge status={dose.status} />}

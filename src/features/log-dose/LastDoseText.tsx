@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { type Medicine, useRecentlyTakenDoses } from '@/entities/medicine'
+import { CORRECTION_WINDOW_DAYS, type Medicine, useRecentlyTakenDoses } from '@/entities/medicine'
 import { formatDayInSentence, formatTime } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 
@@ -11,7 +11,7 @@ export function LastDoseText({ medicine }: { medicine: Medicine }) {
   const [lastDose] = useRecentlyTakenDoses(medicine)
 
   if (lastDose === undefined) {
-    return t('schedule.whenNeeded')
+    return t('dose.noneLoggedRecently', { days: CORRECTION_WINDOW_DAYS })
   }
   return t('dose.lastTaken', { day: formatDayInSentence(lastDose.dueAtMs, now), time: formatTime(lastDose.dueAtMs) })
 }

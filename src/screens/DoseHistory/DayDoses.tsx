@@ -32,11 +32,11 @@ function DosesOrEmptyCard({ doses, isReadOnly }: { doses: Dose[]; isReadOnly?: b
   }
   return (
     <>
-      <DoseList doses={doses} isReadOnly={isReadOnly} />
       <IconLabel
         icon={Info}
         label={isReadOnly ? t('dose.readOnlyHint', { days: CORRECTION_WINDOW_DAYS }) : t('dose.correctionHint')}
       />
+      <DoseList doses={doses} isReadOnly={isReadOnly} />
     </>
   )
 }

@@ -13,7 +13,7 @@ import {
 } from '@/entities/medicine'
 import type { Member } from '@/entities/member'
 import { AddMedicineSheet } from '@/features/edit-medicine'
-import { DoseList, RefusedDoseNotices, WhenNeededList } from '@/features/log-dose'
+import { DoseList, RefusedDoseNotices, WhenNeededSection } from '@/features/log-dose'
 import { RefillNotice } from '@/features/order-refill'
 import { ReminderWarning } from '@/features/sync-reminders'
 import { formatDayInSentence, formatTime, useDisclosure } from '@/shared/lib'
@@ -76,10 +76,10 @@ export function TodayDosesSection({ member }: { member: Member }) {
           return doses.length === 0 ? <NoDosesCard medicines={medicines} /> : <DoseList doses={doses} />
         }}
       </QueryBoundary>
-      <WhenNeededList medicines={medicinesQuery.data ?? []} />
       {medicinesQuery.data?.map(medicine => (
         <RefillNotice key={medicine.id} medicine={medicine} />
       ))}
+      <WhenNeededSection medicines={medicinesQuery.data ?? []} />
     </Section>
   )
 }

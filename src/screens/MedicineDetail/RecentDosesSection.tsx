@@ -12,9 +12,14 @@ export function RecentDosesSection({ medicine }: { medicine: Medicine }) {
   return (
     <Section title={t('dose.lastDays', { days: CORRECTION_WINDOW_DAYS })}>
       {doses.length === 0 ? (
-        <EmptyCard icon={CalendarCheck} tone="green" title={t('dose.noneTaken')} message={t('dose.noneTakenMessage')} />
+        <EmptyCard
+          icon={CalendarCheck}
+          tone="green"
+          title={t('dose.noneLogged')}
+          message={t('dose.noneLoggedMessage')}
+        />
       ) : (
-        <DoseList doses={doses} showsDay />
+        <DoseList doses={doses} isTitledByTime />
       )}
     </Section>
   )

@@ -114,6 +114,23 @@ it('leaves the unknown dose of a draft blank', async () => {
   expect(await screen.findByLabelText('Dose at 8:00 am')).toHaveDisplayValue('')
 })
 
+it('steps a blank dose to one whole tablet', async () => {
+  await renderEditor({ drafts: [{ ...DRAFT, doses: [{ time: '08:00' }] }] })
+
+  await pressButton('Increase the dose at 8:00 am')
+
+  expect(screen.getByLabelText('Dose at 8:00 am')).toHaveDisplayValue('1')
+})
+
+it('offers end dates from today for a course that has started', async () => {
+  const medicine = buildMedicine({ schedules: [buildSchedule({ startDate: '2027-01-01' })] })
+  await renderEditor({ medicineId: medicine.id }, [medicine])
+
+  await pressButton(/^Ends/)
+
+  expect(await screen.findByRole('radio', { name: '13 Jan · 13 days' })).toBeOnTheScreen()
+})
+
 it('selects no weekday for a draft that names none', async () => {
   await renderEditor({ drafts: [{ ...DRAFT, weekdays: undefined }] })
 
