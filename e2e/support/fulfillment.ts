@@ -34,7 +34,7 @@ export class StaffBookingPage {
   }
 
   private async submitForm(buttonName: string, expectedConfirmation: string) {
-    await this.page.locator('form').getByRole('button', { name: buttonName }).click()
+    await this.page.locator('form, [role="dialog"]').getByRole('button', { name: buttonName }).click()
     await expect(this.page.getByRole('status')).toContainText(expectedConfirmation)
   }
 

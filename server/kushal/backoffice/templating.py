@@ -46,6 +46,7 @@ def list_options(enum_values: Iterable[str]) -> list[tuple[str, str]]:
 ENVIRONMENT = Environment(
     loader=PackageLoader("kushal.backoffice"),
     autoescape=True,
+    auto_reload=False,
     undefined=StrictUndefined,
     trim_blocks=True,
     lstrip_blocks=True,

@@ -5,7 +5,7 @@ import secrets
 from datetime import datetime, timedelta
 from hashlib import sha256
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -20,6 +20,12 @@ SESSION_LIFETIME = timedelta(hours=12)
 ATTEMPT_WINDOW = timedelta(minutes=15)
 MAX_FAILED_ATTEMPTS_PER_EMAIL = 5
 MAX_ATTEMPTS_PER_IP = 100
+
+SELECT_UNEXPIRED_SESSION = (
+    select(StaffSession)
+    .options(joinedload(StaffSession.staff, innerjoin=True))
+    .where(StaffSession.token_digest == bindparam("token_digest"), StaffSession.expires_at > bindparam("now"))
+)
 
 
 def compute_token_digest(token: str) -> str:
@@ -55,8 +61,6 @@ def create_staff_session(session: AsyncSession, *, staff: StaffAccount, now: dat
 
 async def find_staff_session(session: AsyncSession, *, token: str, now: datetime) -> StaffSession | None:
     staff_sessions = await session.scalars(
-        select(StaffSession)
-        .options(joinedload(StaffSession.staff))
-        .where(StaffSession.token_digest == compute_token_digest(token), StaffSession.expires_at > now)
+        SELECT_UNEXPIRED_SESSION, {"token_digest": compute_token_digest(token), "now": now}
     )
     return staff_sessions.one_or_none()

@@ -42,6 +42,12 @@ async def test_customer_sees_the_order_as_declined(staff_client, client, order):
     assert (saved_order["state"], saved_order["isDeclined"]) == ("cancelled", True)
 
 
+async def test_declined_order_is_listed_as_closed(staff_client, order):
+    await submit_action(staff_client, order, "decline")
+
+    assert "Declined" in await read_page(staff_client, QUEUE_PATH, queue="closed")
+
+
 async def test_order_cancelled_by_the_customer_cannot_be_accepted(staff_client, client, order):
     await client.post(f"/refills/{order['id']}/cancel")
 

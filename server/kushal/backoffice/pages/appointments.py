@@ -2,24 +2,27 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
+from sqlalchemy import select
 
 from kushal.appointments.models import ACTIVE_STATES, Appointment, AppointmentState
-from kushal.appointments.queries import SELECT_APPOINTMENTS
 from kushal.appointments.states import transition_appointment_as_staff
 from kushal.auth.models import User
 from kushal.backoffice.context import StaffContextDep
 from kushal.backoffice.paging import PageNumberQuery, fetch_row_page
 from kushal.core.formatting import format_date_time
+from kushal.providers.models import Provider
 from kushal.providers.service import get_provider
 
 router = APIRouter(prefix="/appointments")
+
+SELECT_QUEUE_ROWS = select(Appointment, Provider.name, Provider.phone, User.phone).join(Appointment.provider).join(User)
 
 
 @router.get("")
 async def list_appointments(
     context: StaffContextDep, state: AppointmentState = AppointmentState.REQUESTED, page_number: PageNumberQuery = 1
 ) -> Response:
-    statement = SELECT_APPOINTMENTS.add_columns(User.phone).join(User).where(Appointment.state == state)
+    statement = SELECT_QUEUE_ROWS.where(Appointment.state == state)
     if state in ACTIVE_STATES:
         statement = statement.order_by(Appointment.slot_start, Appointment.id)
     else:

@@ -2,15 +2,23 @@ from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from sqlalchemy.orm import load_only
 
 from kushal.backoffice.context import StaffContextDep
 from kushal.backoffice.paging import PageNumberQuery, fetch_row_page
 from kushal.core.schemas import SearchText
+from kushal.medicines.models import Medicine
+from kushal.providers.models import Provider
 from kushal.refills import service
 from kushal.refills.models import RefillState
 from kushal.refills.queries import select_refill_queue
 
 router = APIRouter(prefix="/refills")
+
+LOAD_LISTED_COLUMNS = [
+    load_only(Medicine.name, Medicine.strength, raiseload=True),
+    load_only(Provider.name, Provider.phone, raiseload=True),
+]
 
 
 @router.get("")
@@ -21,7 +29,7 @@ async def list_refill_orders(
     page_number: PageNumberQuery = 1,
 ) -> Response:
     statement = select_refill_queue(state=None if queue == "closed" else RefillState(queue), query=q)
-    page = await fetch_row_page(context.session, statement, page_number=page_number)
+    page = await fetch_row_page(context.session, statement.options(*LOAD_LISTED_COLUMNS), page_number=page_number)
     return context.render_page("refills.html", page=page, queue=queue)
 
 

@@ -22,7 +22,6 @@
 .button.danger { color: var(--red); border-color: var(--outline); }
 .button.text { padding: 0 12px; color: var(--secondary-text); }
 .stack > .button { align-self: flex-start; }
-form.inline { display: inline-block; }
 
 input, select, textarea {
   width: 100%;

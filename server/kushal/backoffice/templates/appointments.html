@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Appointments{% endblock %}
 {% block subtitle %}Call the provider, then confirm. The customer gets an SMS.{% endblock %}
@@ -8,23 +6,23 @@
 {% block content %}
 {{ ui.filter_chips("state", states|options, state) }}
 {% call(row) ui.paged_table(page, ["Time", "Provider", "Patient", "Actions"], "No appointment is %s."|format(state), "calendar-check") %}
-{% set appointment, phone = row %}
+{% set appointment, provider_name, provider_phone, phone = row %}
 {% set action = "/backoffice/appointments/%s/state"|format(appointment.id) %}
 <td>{{ appointment.slot_start|date }}<small>{{ appointment.slot_start|time }}</small></td>
 <td>
-  <a href="/backoffice/providers/{{ appointment.provider_id }}">{{ appointment.provider.name }}</a>
-  <small>{{ ui.phone_link(appointment.provider.phone) }}</small>
+  <a href="/backoffice/providers/{{ appointment.provider_id }}">{{ provider_name }}</a>
+  <small>{{ ui.phone_link(provider_phone) }}</small>
 </td>
 <td>{{ appointment.patient_name }}<small>{{ ui.phone_link(phone) }}</small></td>
 <td class="actions">
   {% if state == "requested" %}
-  {{ forms.action_button(action, "Confirm", {"state": "confirmed"}) }}
+  {{ forms.action_button(action, "Confirm", "state", "confirmed") }}
   {% elif state == "confirmed" %}
-  {{ forms.action_button(action, "Mark done", {"state": "done"}) }}
+  {{ forms.action_button(action, "Mark done", "state", "done") }}
   {% endif %}
   {% if state in ["requested", "confirmed"] %}
   {{ forms.confirm_button(action, "Cancel", "Cancel the appointment of %s?"|format(appointment.patient_name),
-                          "The slot is offered to others.", {"state": "cancelled"}) }}
+                          "The slot is offered to others.", "state", "cancelled") }}
   {% endif %}
 </td>
 {% endcall %}

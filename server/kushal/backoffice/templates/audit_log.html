@@ -1,5 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
 
 {% block title %}Audit log{% endblock %}
 {% block subtitle %}Who changed what, latest first. Times are IST.{% endblock %}

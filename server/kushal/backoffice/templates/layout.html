@@ -1,9 +1,10 @@
-{# The frame of a signed-in page. Blocks: title, subtitle, back_link, actions, content. #}
+{# The frame of a signed-in page. Its blocks (title, subtitle, back_link, actions, content) can use `ui` and `forms`. #}
 {% extends "document.html" %}
 {% import "macros/ui.html" as ui with context %}
 {% import "macros/forms.html" as forms with context %}
 
 {% block body %}
+{% set current_path = request.url.path %}
 <div class="shell">
   <aside class="sidebar">
     {{ ui.brand() }}
@@ -11,7 +12,7 @@
       {% for heading, links in navigation.items() %}
       <p class="nav-heading">{{ heading }}</p>
       {% for link in links %}
-      <a href="{{ link.path }}" {% if request.url.path.startswith(link.path) %}aria-current="page"{% endif %}>
+      <a href="{{ link.path }}" {% if current_path.startswith(link.path) %}aria-current="page"{% endif %}>
         {{ ui.icon(link.icon) }}{{ link.label }}
       </a>
       {% endfor %}
@@ -39,4 +40,5 @@
     {% block content %}{% endblock %}
   </main>
 </div>
+<form id="action-form" method="post">{{ forms.hidden("csrf_token", csrf_token) }}</form>
 {% endblock %}

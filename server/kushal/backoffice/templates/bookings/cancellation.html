@@ -7,7 +7,7 @@
       This can't be undone.
       {% if booking.confirmed_at %}{{ booking.amount_paise|rupees }} goes back to the customer's card.{% endif %}
     </p>
-    {{ forms.hidden_fields({"revision": revision}) }}
+    {{ forms.hidden("revision", revision) }}
     {{ forms.textarea(form, "note", "Reason", hint="The customer reads this in the app", rows=2) }}
     {{ forms.submit(verb ~ " booking", variant="danger") }}
   </div>

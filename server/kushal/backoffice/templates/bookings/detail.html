@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 {% from "bookings/macros.html" import status_badge %}
 
 {% set path = request.url.path %}

@@ -1,5 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
 {% from "bookings/macros.html" import status_badge %}
 
 {% block title %}Bookings{% endblock %}

@@ -7,14 +7,14 @@
 <p class="secondary">{{ booking.collector_name }} visits on {{ booking.slot_start|date_time }}.</p>
 {{ forms.confirm_button(path ~ "/collection", "Mark as collected", "Has the sample of %s been collected?"|format(booking.patient_name),
                         "The customer can no longer cancel, and the report is due in %d hours."|format(booking.turnaround_hours),
-                        {"revision": revision}, variant="primary") }}
+                        "revision", revision, variant="primary") }}
 {% endcall %}
 {% endif %}
 
 {% if booking.state in ["confirmed", "collector_assigned"] %}
 {% call(form) forms.form(path ~ "/collector", class="card stack") %}
 <h2>{{ "Send someone else" if booking.collector_name else "Assign a collector" }}</h2>
-{{ forms.hidden_fields({"revision": revision}) }}
+{{ forms.hidden("revision", revision) }}
 <div class="grid">
   {{ forms.input(form, "name", "Collector's name") }}
   {{ forms.input(form, "phone", "Collector's phone", type="tel", hint="The customer can call this number") }}
@@ -40,7 +40,7 @@
 <p class="secondary">Due by {{ booking.report_due_at|date_time }}.</p>
 {% endif %}
 {{ ui.notice("Check that it is for %s, booking %s."|format(booking.patient_name, booking.code), "blue", "user") }}
-{{ forms.hidden_fields({"revision": revision}) }}
+{{ forms.hidden("revision", revision) }}
 {{ forms.input(form, "file", "Report PDF", type="file", accept="application/pdf", hint="Up to 10 MB") }}
 {{ forms.submit("Replace report", "upload", "tinted") if booking.report_file_id else forms.submit("Send report", "upload") }}
 {% endcall %}

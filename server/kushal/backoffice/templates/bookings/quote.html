@@ -13,7 +13,7 @@
 {% endmacro %}
 
 {% macro quote_fields(form) %}
-{{ forms.hidden_fields({"revision": revision}) }}
+{{ forms.hidden("revision", revision) }}
 {% if booking.items|length > quoted_items|length %}
 <p class="secondary">These are added to the booking's packages, which are already priced.</p>
 {% endif %}

@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Add challenge{% endblock %}
 {% block back_link %}{{ ui.back_link("/backoffice/challenges", "Challenges") }}{% endblock %}

@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Challenges{% endblock %}
 {% block subtitle %}A step challenge starts by itself every Monday. Add others here.{% endblock %}

@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% set upload_path = "/backoffice/imports?kind=" ~ plan.importer.name %}
 

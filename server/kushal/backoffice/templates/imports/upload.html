@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Import{% endblock %}
 {% block subtitle %}You see what will change before anything is saved.{% endblock %}

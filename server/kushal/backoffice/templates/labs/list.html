@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Labs{% endblock %}
 {% block subtitle %}Customers see packages from certified labs only.{% endblock %}
@@ -19,11 +17,11 @@
 <td>{{ ui.badge("Certified", "green", "badge-check") }}</td>
 <td class="actions">
   {{ forms.confirm_button(action, "Withdraw", "Withdraw the certification of %s?"|format(lab.name),
-                          "Its packages leave the catalogue. Existing bookings stay.", {"is_certified": false}) }}
+                          "Its packages leave the catalogue. Existing bookings stay.", "is_certified", false) }}
 </td>
 {% else %}
 <td>{{ ui.badge("Not certified", "amber", "clock") }}</td>
-<td class="actions">{{ forms.action_button(action, "Certify", {"is_certified": true}) }}</td>
+<td class="actions">{{ forms.action_button(action, "Certify", "is_certified", true) }}</td>
 {% endif %}
 {% endcall %}
 {% endblock %}

@@ -5,15 +5,13 @@
 {% macro form(action, class="stack") %}
 {% set is_refused = flash and flash.refused_form and flash.refused_form.action == action %}
 <form method="post" action="{{ action }}" class="{{ class }}" {{ kwargs|xmlattr }}>
-  {{ hidden_fields({"csrf_token": csrf_token}) }}
+  {{ hidden("csrf_token", csrf_token) }}
   {{ caller(flash.refused_form if is_refused else {"action": action, "submitted": {}, "errors": {}}) }}
 </form>
 {% endmacro %}
 
-{% macro hidden_fields(values) %}
-{% for name, value in values.items() %}
+{% macro hidden(name, value) %}
 <input type="hidden" name="{{ name }}" value="{{ value }}">
-{% endfor %}
 {% endmacro %}
 
 {# Passes the caller the control's attributes and the value to show. #}
@@ -72,23 +70,22 @@
 <button class="button {{ variant }}">{{ icon(icon_name) if icon_name }}{{ label }}</button>
 {% endmacro %}
 
-{# A form of one button, which posts `values`. #}
-{% macro action_button(action, label, values={}, icon_name=none, variant="tinted") %}
-{% call(_) form(action, class="inline") %}{{ hidden_fields(values) }}{{ submit(label, icon_name, variant) }}{% endcall %}
+{# Posts to `action` through the one form that layout.html holds for all such buttons. #}
+{% macro action_button(action, label, name="", value="", variant="tinted") %}
+<button class="button {{ variant }}" form="action-form" formaction="{{ action }}" {% if name %}name="{{ name }}" value="{{ value }}"{% endif %}>{{ label }}</button>
 {% endmacro %}
 
 {# An irreversible action_button, which first shows `question` and its `consequence`. #}
-{% macro confirm_button(action, label, question, consequence, values={}, variant="danger") %}
+{% macro confirm_button(action, label, question, consequence, name="", value="", variant="danger") %}
 <button type="button" class="button {{ variant }}" popovertarget="{{ action }}:dialog">{{ label }}</button>
 <div id="{{ action }}:dialog" class="card dialog" role="dialog" aria-label="{{ question }}" popover>
-  {% call(_) form(action) %}
-  {{ hidden_fields(values) }}
-  <h2>{{ question }}</h2>
-  <p class="secondary">{{ consequence }}</p>
-  <div class="row">
-    {{ submit(label, variant=variant) }}
-    <button type="button" class="button text" popovertarget="{{ action }}:dialog">Go back</button>
+  <div class="stack">
+    <h2>{{ question }}</h2>
+    <p class="secondary">{{ consequence }}</p>
+    <div class="row">
+      {{ action_button(action, label, name, value, variant) }}
+      <button type="button" class="button text" popovertarget="{{ action }}:dialog">Go back</button>
+    </div>
   </div>
-  {% endcall %}
 </div>
 {% endmacro %}

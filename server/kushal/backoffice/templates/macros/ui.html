@@ -46,12 +46,9 @@
 </div>
 {% endmacro %}
 
-{# Submits the query parameter q, and keeps the parameters named in `keep`. #}
-{% macro search(label, keep=[]) %}
+{# Submits the query parameter q. #}
+{% macro search(label) %}
 <form class="search" role="search">
-  {% for name in keep if name in request.query_params %}
-  <input type="hidden" name="{{ name }}" value="{{ request.query_params[name] }}">
-  {% endfor %}
   {{ icon("search") }}
   <input type="search" name="q" value="{{ request.query_params.get('q', '') }}" maxlength="100"
          placeholder="{{ label }}" aria-label="{{ label }}">
@@ -62,8 +59,7 @@
 {% macro filter_chips(name, options, selected) %}
 <nav class="row" aria-label="Filter">
   {% for value, label in options %}
-  <a class="chip" href="?{{ request.url.remove_query_params('page').include_query_params(**{name: value}).query }}"
-     {% if value == selected %}aria-current="true"{% endif %}>{{ label }}</a>
+  <a class="chip" href="?{{ name }}={{ value }}" {% if value == selected %}aria-current="true"{% endif %}>{{ label }}</a>
   {% endfor %}
 </nav>
 {% endmacro %}
@@ -94,9 +90,8 @@
 
 {# A table of a NumberedPage, with its paging links and empty states. #}
 {% macro paged_table(page, headings, empty_text, empty_icon="inbox") %}
-{% set render_cells = caller %}
 {% if page.rows %}
-{% call(row) table(page.rows, headings) %}{{ render_cells(row) }}{% endcall %}
+{{ table(page.rows, headings, caller=caller) }}
 {% elif request.query_params.get("q") %}
 {{ empty_state("search", "Nothing matches “" ~ request.query_params["q"] ~ "”. Check it and search again.") }}
 {% else %}

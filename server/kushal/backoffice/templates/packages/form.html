@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}{{ package.name or "Add package" }}{% endblock %}
 {% block subtitle %}Existing bookings keep the price at which they were made.{% endblock %}

@@ -1,5 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
 
 {% block title %}Packages{% endblock %}
 {% block subtitle %}In the order that customers see them. A single test is a package of one.{% endblock %}

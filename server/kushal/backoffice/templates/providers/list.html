@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Providers{% endblock %}
 {% block subtitle %}Customers see verified providers only.{% endblock %}
@@ -26,11 +24,11 @@
 <td>{{ ui.badge("Verified", "green", "badge-check") }}</td>
 <td class="actions">
   {{ forms.confirm_button(action, "Revoke", "Revoke the verification of %s?"|format(provider.name),
-                          "It leaves the app, and its upcoming appointments are cancelled.", {"is_verified": false}) }}
+                          "It leaves the app, and its upcoming appointments are cancelled.", "is_verified", false) }}
 </td>
 {% else %}
 <td>{{ ui.badge("Not verified", "amber", "clock") }}</td>
-<td class="actions">{{ forms.action_button(action, "Verify", {"is_verified": true}) }}</td>
+<td class="actions">{{ forms.action_button(action, "Verify", "is_verified", true) }}</td>
 {% endif %}
 {% endcall %}
 {% endblock %}

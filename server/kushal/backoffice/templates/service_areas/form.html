@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}{{ "Service area " ~ area.pincode if area.pincode else "Add service area" }}{% endblock %}
 {% block back_link %}{{ ui.back_link("/backoffice/service-areas", "Service areas") }}{% endblock %}

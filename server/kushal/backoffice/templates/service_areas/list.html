@@ -1,6 +1,4 @@
 {% extends "layout.html" %}
-{% import "macros/ui.html" as ui with context %}
-{% import "macros/forms.html" as forms with context %}
 
 {% block title %}Service areas{% endblock %}
 {% block subtitle %}The pincodes that collectors visit.{% endblock %}
