@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.models import User
 from kushal.bookings.models import Booking, BookingState
+from kushal.bookings.slots import SLOT_DURATION
+from kushal.bookings.states import USER_CANCELLABLE_STATES
 from kushal.core.phone import normalize_phone
 from kushal.payments.models import Payment, Refund, RefundState
 
@@ -30,6 +32,10 @@ STATE_BY_QUEUE = {
     BookingQueue.REPORT_DUE: BookingState.SAMPLE_COLLECTED,
 }
 IS_REFUND_PENDING = Refund.state == RefundState.INITIATED
+
+
+def is_slot_missed(booking: Booking, *, now: datetime) -> bool:
+    return booking.state in USER_CANCELLABLE_STATES and now > booking.slot_start + SLOT_DURATION
 
 
 def build_delay_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:

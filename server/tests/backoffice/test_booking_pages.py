@@ -1,7 +1,7 @@
 import pytest
 
 from kushal.bookings.queues import BookingQueue
-from tests.support.backoffice import read_page
+from tests.support.backoffice import read_page, sign_in_staff
 from tests.support.bookings import create_booking, prepare_booking_request
 from tests.support.files import PNG_CONTENT, upload_prescription
 from tests.support.time import parse_ist
@@ -44,6 +44,23 @@ async def test_queue_starts_with_the_earliest_slot(staff_client, driver, session
     page_text = await read_page(staff_client, LIST_PATH)
 
     assert page_text.index(urgent_booking["code"]) < page_text.index(driver.booking["code"])
+
+
+@pytest.mark.parametrize(("now", "expected"), [("2027-01-12 11:00", False), ("2027-01-12 11:01", True)])
+async def test_queue_marks_a_slot_that_ended_without_a_collection(
+    staff_client, staff, session, driver, clock, now, expected
+):
+    await driver.advance_to("collector_assigned")
+    clock.now = parse_ist(now)
+    await sign_in_staff(staff_client, session, staff=staff, now=clock.now)
+
+    assert ("missed" in await read_page(staff_client, LIST_PATH, queue="to_collect")) == expected
+
+
+async def test_booking_page_links_back_to_the_queue_that_opened_it(staff_client, driver):
+    response = await staff_client.get(driver.path, params={"queue": "to_collect"})
+
+    assert f'href="{LIST_PATH}?queue=to_collect"' in response.text
 
 
 @pytest.mark.parametrize("query", ["K-{number}", " k {number}", "{number}", "98220 00010", "+91 98220-00010"])

@@ -59,6 +59,7 @@ async def list_bookings(
         page=await fetch_page(session, statement.options(LOAD_LISTED_COLUMNS), page_number=page_number),
         selected_queue=None if q else queue,
         counts=await queues.count_queues(session, now=context.now),
+        is_slot_missed=queues.is_slot_missed,
     )
 
 

@@ -23,7 +23,7 @@ a.stat:hover { text-decoration: none; box-shadow: 0 0 0 1px var(--outline); }
 a.stat[aria-current] { box-shadow: 0 0 0 2px var(--primary); }
 
 .table-card { position: relative; padding: 0; overflow-x: auto; }
-table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+table { width: 100%; min-width: 720px; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 th, td { padding: 12px; text-align: left; }
 th { font-size: 12px; font-weight: 500; color: var(--secondary-text); white-space: nowrap; }
 td { border-top: 1px solid var(--divider); }

@@ -40,6 +40,9 @@
   .shell > main { padding: 16px; }
   .sidebar { position: static; flex-flow: row wrap; justify-content: space-between; height: auto; padding: 12px 16px; border-right: 0; }
   .sidebar nav { display: flex; flex-basis: 100%; order: 1; }
+  .sidebar nav a { gap: 8px; padding: 11px 8px; }
+  nav.grid { display: flex; gap: 8px; margin: -8px -16px; padding: 8px 16px; overflow-x: auto; }
+  nav.grid > * { flex: none; }
   .nav-heading, .account div { display: none; }
   .account { padding: 0; border: 0; }
 }

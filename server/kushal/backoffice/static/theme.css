@@ -41,5 +41,6 @@ a:hover, p a { text-decoration: underline; }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 
 .secondary { color: var(--secondary-text); }
+.overdue { font-weight: 500; color: var(--red); }
 .nowrap { white-space: nowrap; }
 .visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }

@@ -15,7 +15,7 @@
   {{ forms.input(form, "password", "Password", type="password", autocomplete="current-password", maxlength=200) }}
   {{ forms.submit("Sign in") }}
   {% endcall %}
-  <small>Forgot your password? Ask your administrator to set a new one.</small>
+  <small>Forgot your password? Your administrator can reset it.</small>
   {% endcall %}
 </main>
 {% endblock %}

@@ -1,7 +1,11 @@
 {% call ui.card("Tests") %}
 <ul class="list">
   {% for item in booking.items %}
-  <li><span>{{ item.name }}</span> <span>{{ item.offer_price_paise|rupees }}</span></li>
+  <li>
+    {% if item.package_id %}<a href="/backoffice/packages/{{ item.package_id }}">{{ item.name }}</a>
+    {% else %}<span>{{ item.name }}</span>{% endif %}
+    <span>{{ item.offer_price_paise|rupees }}</span>
+  </li>
   {% else %}
   <li>{{ booking.custom_tests|join(", ") }}</li>
   {% endfor %}

@@ -5,7 +5,7 @@
 
 {% block title %}Booking {{ booking.code }}{% endblock %}
 {% block subtitle %}{{ booking.patient_name }} · {{ booking.slot_start|date_time }}{% endblock %}
-{% block back_link %}{{ ui.back_link("/backoffice/bookings", "Bookings") }}{% endblock %}
+{% block back_link %}{{ ui.back_link("/backoffice/bookings?" ~ request.url.query, "Bookings") }}{% endblock %}
 {% block actions %}{{ status_badge(booking, now) }}{% endblock %}
 
 {% block content %}

@@ -6,6 +6,7 @@
 {% block actions %}{{ ui.search("Search by phone or booking code") }}{% endblock %}
 
 {% block content %}
+{% set list_query = request.url.query %}
 <nav class="grid" aria-label="Queues">
   {% for queue, label, tone, icon_name in [
     ("needs_quote", "Needs a quote", "blue", "indian-rupee"),
@@ -26,11 +27,18 @@
 {% endif %}
 {% call(booking) ui.paged_table(page, ["Booking", "Patient", "Slot", "Address", "Status"], "Nothing is waiting in this queue.", "circle-check") %}
 <td class="nowrap">
-  <a href="/backoffice/bookings/{{ booking.id }}">{{ booking.code }}</a>
+  <a href="/backoffice/bookings/{{ booking.id }}?{{ list_query }}">{{ booking.code }}</a>
   <small>{{ booking.amount_paise|rupees if booking.amount_paise else "Not priced" }}</small>
 </td>
 <td><strong>{{ booking.patient_name }}</strong> <small>{{ booking.contact_phone|phone }}</small></td>
-<td class="nowrap">{{ booking.slot_start|date }} <small>{{ booking.slot_start|time }}</small></td>
+<td class="nowrap">
+  {{ booking.slot_start|date }}
+  {% if is_slot_missed(booking, now=now) %}
+  <small class="overdue">{{ booking.slot_start|time }}, missed</small>
+  {% else %}
+  <small>{{ booking.slot_start|time }}</small>
+  {% endif %}
+</td>
 <td>{{ booking.pincode }} <small>{{ booking.address_line|truncate(48) }}</small></td>
 <td>
   {{ status_badge(booking, now) }}

@@ -12,8 +12,8 @@
 <td>
   {{ challenge.title }}
   <small>
-    {{ "{:,}".format(challenge.target) }}
-    {{ "steps" if challenge.metric == "steps" else "days with {:,} steps".format(step_goal) }}
+    {{ challenge.target|number }}
+    {{ "steps" if challenge.metric == "steps" else "days with %s steps"|format(step_goal|number) }}
     {{ "· Weekly" if challenge.is_weekly }}
   </small>
 </td>

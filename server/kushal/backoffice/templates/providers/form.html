@@ -14,7 +14,7 @@
 <h2>Where</h2>
 {{ forms.input(form, "address", "Address", provider.address) }}
 <div class="grid">
-  {{ forms.input(form, "phone", "Phone", provider.phone, type="tel") }}
+  {{ forms.input(form, "phone", "Phone", provider.phone and provider.phone|phone, type="tel") }}
   {{ forms.input(form, "lat", "Latitude", provider.lat, inputmode="decimal") }}
   {{ forms.input(form, "lng", "Longitude", provider.lng, inputmode="decimal") }}
 </div>
