@@ -12,7 +12,7 @@ from kushal.auth.models import SignInCode
 from kushal.auth.users import lock_user
 from kushal.bookings.models import Booking, CancelReason
 from kushal.bookings.service import cancel_bookings
-from kushal.bookings.states import UNPAID_STATES, USER_CANCELLABLE_STATES
+from kushal.bookings.states import UNCOLLECTED_STATES, UNPAID_STATES
 from kushal.core.sms_outbox import QueuedSms
 from kushal.files.service import erase_user_files
 from kushal.members.errors import SelfMemberRequiredError
@@ -47,7 +47,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     # Deleting the user updates their payments, which checkout.py requires to be locked before their bookings.
     await lock_user_payments(session, user_id=user_id)
     bookings = await _lock_bookings(session, Booking.user_id == user_id)
-    uncollected_bookings = [booking for booking in bookings if booking.state in USER_CANCELLABLE_STATES]
+    uncollected_bookings = [booking for booking in bookings if booking.state in UNCOLLECTED_STATES]
     await cancel_bookings(session, bookings=uncollected_bookings, reason=CancelReason.USER_REQUEST, now=now)
     await erase_user_files(session, user_id=user_id, now=now)
     # These two tables are keyed by phone number, so no foreign key reaches them.

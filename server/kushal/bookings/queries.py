@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 from kushal.bookings.models import Booking, BookingState
 from kushal.bookings.schemas import BookingDefaultResponse, BookingResponse, BookingScope, StoredBookingFields
 from kushal.bookings.service import can_reschedule, get_min_lead_hours, needs_new_slot
-from kushal.bookings.states import FINAL_STATES, USER_CANCELLABLE_STATES
+from kushal.bookings.states import FINAL_STATES, UNCOLLECTED_STATES
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Page, paginate_by_time, split_page
 from kushal.payments.models import Payment
@@ -37,7 +37,7 @@ def _build_response(booking: Booking, *, now: datetime) -> BookingResponse:
         payment_ref=latest_payment.order_id if latest_payment else None,
         refund=next((payment.refund for payment in payments if payment.refund is not None), None),
         is_delayed=booking.is_report_delayed(now),
-        can_cancel=booking.state in USER_CANCELLABLE_STATES,
+        can_cancel=booking.state in UNCOLLECTED_STATES,
         can_reschedule=can_reschedule(booking, now=now),
         needs_new_slot=needs_new_slot(booking, now=now),
         min_lead_hours=get_min_lead_hours(booking),

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.auth.models import User
 from kushal.bookings.models import Booking, BookingState
 from kushal.bookings.slots import SLOT_DURATION
-from kushal.bookings.states import USER_CANCELLABLE_STATES
+from kushal.bookings.states import UNCOLLECTED_STATES
 from kushal.core.phone import normalize_phone
 from kushal.payments.models import Payment, Refund, RefundState
 
@@ -35,7 +35,7 @@ IS_REFUND_PENDING = Refund.state == RefundState.INITIATED
 
 
 def is_slot_missed(booking: Booking, *, now: datetime) -> bool:
-    return booking.state in USER_CANCELLABLE_STATES and now > booking.slot_start + SLOT_DURATION
+    return booking.state in UNCOLLECTED_STATES and now > booking.slot_start + SLOT_DURATION
 
 
 def build_delay_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:

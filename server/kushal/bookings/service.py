@@ -12,8 +12,8 @@ from kushal.bookings.models import Booking, BookingState, CancelReason
 from kushal.bookings.slots import MIN_LEAD_HOURS, has_lead_time, reserve_slot
 from kushal.bookings.states import (
     AWAITING_COLLECTION_STATES,
+    UNCOLLECTED_STATES,
     UNPAID_STATES,
-    USER_CANCELLABLE_STATES,
     apply_transition,
     publish_booking_change,
     transition_booking,
@@ -48,7 +48,7 @@ async def cancel_booking_as_user(session: AsyncSession, *, booking: Booking, now
     """Cancel the locked `booking` before collection. Repeating the request changes nothing."""
     if booking.state is BookingState.CANCELLED:
         return
-    if booking.state not in USER_CANCELLABLE_STATES:
+    if booking.state not in UNCOLLECTED_STATES:
         raise InvalidBookingTransitionError
     await cancel_bookings(session, bookings=[booking], reason=CancelReason.USER_REQUEST, now=now)
 
@@ -71,7 +71,7 @@ def can_reschedule(booking: Booking, *, now: datetime) -> bool:
 
 async def reschedule_booking(session: AsyncSession, *, booking: Booking, slot_start: datetime, now: datetime) -> None:
     """Move the locked `booking` to `slot_start` and release its collector."""
-    if booking.state not in USER_CANCELLABLE_STATES:
+    if booking.state not in UNCOLLECTED_STATES:
         raise InvalidBookingTransitionError
     if slot_start == booking.slot_start:
         return
