@@ -53,6 +53,13 @@ test('back office import', async ({ app }) => {
   }
 })
 
+test('back office challenges', async ({ app }) => {
+  const page = await openBackOffice(app.page, 'challenges')
+  await captureScreen(page, 'backoffice-challenges')
+  await page.getByRole('link', { name: 'Add challenge' }).click()
+  await captureScreen(page, 'backoffice-challenge')
+})
+
 test('back office states', async ({ app }) => {
   const page = await openBackOffice(app.page, 'bookings?q=K-999999')
   await captureScreen(page, 'backoffice-no-results')

@@ -1,4 +1,4 @@
-import { createPendingBooking } from '../support/bookings'
+import { createPendingBooking, startCheckout, submitTestCard } from '../support/bookings'
 import { pickPrescription, renderDocument, StaffBookingPage } from '../support/fulfillment'
 import { captureScreen } from '../support/screenshots'
 import {
@@ -82,6 +82,38 @@ test('a quote that needs a new slot and then expires', async ({ app, page }) => 
   await advanceClock({ hours: 24 })
   await expect(app.getText('Booking expired')).toBeVisible()
   await captureScreen(page, 'booking-expired')
+})
+
+test('a corrected quote', async ({ app, page }) => {
+  await setClockToTomorrow('09:41')
+  const account = await createAccount()
+  const booking = await createPendingBooking(account, { customTests: ['Serum ferritin'] })
+  const staff = await StaffBookingPage.open(page, account.phone)
+  await staff.sendQuote({ fastingHours: 0 })
+  const outdatedCheckoutUrl = await startCheckout(account, booking.id)
+  await app.open(account)
+  await app.pressButton(/Payment pending/)
+  await app.pressButton('Pay ₹2,548')
+  await app.pressButton('Pay ₹2,548 by card')
+  await staff.correctFirstPrice('400')
+  await staff.page.getByText('Correct this quote').click()
+  await captureScreen(staff.page, 'backoffice-booking-correction')
+  await expect(app.getText('Our team has corrected the price')).toBeVisible()
+  await captureScreen(page, 'payment-price-changed')
+  await submitTestCard(outdatedCheckoutUrl)
+  await advanceClock({ minutes: 1 })
+  await expect(app.getText('Refund of ₹2,548')).toBeVisible()
+  await captureScreen(page, 'payment-earlier-price-refund')
+})
+
+test('a booking that is never priced', async ({ app, page }) => {
+  const account = await createAccount()
+  await createPendingBooking(account, { packageIds: [], customTests: ['Serum ferritin'] })
+  await app.open(account)
+  await app.pressButton(/Being priced/)
+  await advanceClock({ days: 3 })
+  await expect(app.getText('Booking expired')).toBeVisible()
+  await captureScreen(page, 'booking-not-priced')
 })
 
 test('reports', async ({ app, page }) => {

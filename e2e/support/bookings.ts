@@ -16,13 +16,18 @@ export async function createPendingBooking(
   return booking.data!
 }
 
+export async function startCheckout({ api }: Account, bookingId: string) {
+  const checkout = await api.POST('/bookings/{booking_id}/payment', { params: { path: { booking_id: bookingId } } })
+  return checkout.data!.checkoutUrl
+}
+
+export async function submitTestCard(checkoutUrl: string) {
+  await fetch(checkoutUrl, { method: 'POST', body: new URLSearchParams({ cardNumber: TEST_CARD_NUMBER }) })
+}
+
 export async function createConfirmedBooking(account: Account) {
-  const params = { path: { booking_id: (await createPendingBooking(account)).id } }
-  const checkout = await account.api.POST('/bookings/{booking_id}/payment', { params })
-  await fetch(checkout.data!.checkoutUrl, {
-    method: 'POST',
-    body: new URLSearchParams({ cardNumber: TEST_CARD_NUMBER }),
-  })
-  const booking = await account.api.POST('/bookings/{booking_id}/payment/verify', { params })
-  return booking.data!
+  const { id } = await createPendingBooking(account)
+  await submitTestCard(await startCheckout(account, id))
+  const params = { path: { booking_id: id } }
+  return (await account.api.POST('/bookings/{booking_id}/payment/verify', { params })).data!
 }
