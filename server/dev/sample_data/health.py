@@ -9,8 +9,8 @@ from dev.sample_data.family import SampleFamily
 from kushal.core.clock import combine_ist, get_ist_date
 from kushal.health.models import HealthSource
 from kushal.health.schemas import HealthBatchInput, HealthSampleInput, SampleMetric
-from kushal.health.service import store_samples
 from kushal.health.units import HealthUnit
+from kushal.health.uploads import store_samples
 
 HISTORY_DAYS = 90
 MORNING = time(7, 45)

@@ -13,12 +13,6 @@ class SyncRequiresSelfError(RefusalError):
     message_template = "Only your own readings sync from this phone. Add your family's by hand."
 
 
-class SyncedReadingDeletionError(RefusalError):
-    status_code = 409
-    error_code = "synced_reading_not_deletable"
-    message_template = "Only readings that you added yourself can be deleted."
-
-
 class ReadingOutOfRangeError(RefusalError):
     status_code = 422
     error_code = "reading_out_of_range"

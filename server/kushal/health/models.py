@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kushal.core.database import Base
+from kushal.core.database import Base, Record
 
 
 class HealthMetric(StrEnum):
@@ -55,3 +55,16 @@ class HealthSample(Base):
     source: Mapped[HealthSource]
     # True for the health store's step total of a day, whose `at` is that day's IST midnight.
     is_daily_total: Mapped[bool]
+
+
+class HealthSampleTombstone(Record):
+    """A deleted health-store reading, which the store may still hold and upload again."""
+
+    __tablename__ = "health_sample_tombstones"
+    __table_args__ = (Index(None, "member_id", "at"),)
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
+    metric: Mapped[HealthMetric]
+    value: Mapped[float]
+    diastolic: Mapped[float | None]
+    at: Mapped[datetime]

@@ -5,7 +5,8 @@ from fastapi import APIRouter, Query
 from kushal.auth.dependencies import UserIdDep
 from kushal.core.dependencies import NowDep, SessionDep
 from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
-from kushal.health import service, summaries, timeline
+from kushal.core.schemas import CalendarDate
+from kushal.health import deletion, summaries, timeline, uploads
 from kushal.health.models import HealthMetric, HealthSource
 from kushal.health.schemas import (
     HealthBatchInput,
@@ -27,7 +28,7 @@ MAX_BATCH_BODY_BYTES = 2 * 1024 * 1024
 async def store_health_samples(
     body: HealthBatchInput, session: SessionDep, user_id: UserIdDep, now: NowDep
 ) -> HealthBatchResponse:
-    return await service.store_samples(session, user_id=user_id, batch=body, now=now)
+    return await uploads.store_samples(session, user_id=user_id, batch=body, now=now)
 
 
 @router.get("/health-samples")
@@ -36,17 +37,18 @@ async def list_health_readings(
     member: QueriedMemberDep,
     metric: HealthMetric | None = None,
     source: HealthSource | None = None,
+    day: CalendarDate | None = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
     cursor: CursorQuery = None,
 ) -> Page[HealthReadingResponse]:
     return await timeline.list_readings(
-        session, member_id=member.id, metric=metric, source=source, limit=limit, cursor=cursor
+        session, member_id=member.id, metric=metric, source=source, day=day, limit=limit, cursor=cursor
     )
 
 
 @router.delete("/health-samples/{sample_id}", status_code=204)
 async def delete_health_reading(sample_id: SampleId, session: SessionDep, user_id: UserIdDep, now: NowDep) -> None:
-    await service.delete_reading(session, user_id=user_id, sample_id=sample_id, now=now)
+    await deletion.delete_reading(session, user_id=user_id, sample_id=sample_id, now=now)
 
 
 @router.get("/health-summary")

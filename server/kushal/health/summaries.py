@@ -6,40 +6,18 @@ from functools import cache
 from statistics import fmean
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, Executable, bindparam, cast, func, select, true
+from sqlalchemy import DateTime, Executable, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.community.points import DAILY_STEP_GOAL
-from kushal.core.clock import IST, combine_ist, get_ist_date
+from kushal.core.clock import combine_ist, get_ist_date
 from kushal.health.models import HealthMetric, HealthSample
 from kushal.health.schemas import HealthDayResponse, HealthStatistics, HealthSummaryResponse, MetricSummaryResponse
+from kushal.health.steps import get_steps_by_day
 from kushal.health.units import SCALE_BY_METRIC
 
-ONE_DAY = timedelta(days=1)
 # Unlike the interval '1 day', this one does not depend on the database session's time zone.
 INTERVAL_24_HOURS = func.make_interval(0, 0, 0, 0, 24)
-
-
-async def get_steps_by_day(
-    session: AsyncSession, *, member_id: UUID, start_date: date, end_date: date
-) -> dict[date, int]:
-    """Return each day's steps, oldest first: the greater of the health store's total and the sum of manual entries."""
-    day = cast(func.timezone(IST.utcoffset(None), HealthSample.at), Date).label("day")
-    steps = func.sum(HealthSample.value)
-    rows = await session.execute(
-        select(
-            day, func.greatest(steps.filter(HealthSample.is_daily_total), steps.filter(~HealthSample.is_daily_total))
-        )
-        .where(
-            HealthSample.member_id == member_id,
-            HealthSample.metric == HealthMetric.STEPS,
-            HealthSample.at >= combine_ist(start_date),
-            HealthSample.at < combine_ist(end_date + ONE_DAY),
-        )
-        .group_by("day")
-        .order_by("day")
-    )
-    return {row_day: int(row_steps) for row_day, row_steps in rows}
 
 
 async def _summarize_steps(

@@ -1,9 +1,11 @@
+from datetime import date, timedelta
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kushal.core.clock import combine_ist
 from kushal.core.pagination import Page, SortKeyAdapter, paginate_by_time, split_page
 from kushal.core.schemas import Instant
 from kushal.health.models import HealthMetric, HealthSample, HealthSource
@@ -32,6 +34,7 @@ async def list_readings(
     member_id: UUID,
     metric: HealthMetric | None,
     source: HealthSource | None,
+    day: date | None,
     limit: int,
     cursor: str | None,
 ) -> Page[HealthReadingResponse]:
@@ -42,6 +45,9 @@ async def list_readings(
     if source is not None:
         # A prepared statement can use the partial index on manual readings only if `source` is inlined.
         statement = statement.where(HealthSample.source == literal(source.value, literal_execute=True))
+    if day is not None:
+        day_start = combine_ist(day)
+        statement = statement.where(HealthSample.at >= day_start, HealthSample.at < day_start + timedelta(days=1))
     result = await session.scalars(
         paginate_by_time(
             statement,

@@ -6,7 +6,7 @@ import pytest
 
 from kushal.community.awards import award_dose_plan
 from tests.support.community import get_community_profile, get_total_points, insert_points, list_standings
-from tests.support.health import build_sample, list_readings, store_samples, store_steps
+from tests.support.health import build_sample, delete_only_reading, store_samples, store_steps
 from tests.support.members import create_member
 from tests.support.responses import list_all_pages
 from tests.support.time import parse_ist
@@ -76,9 +76,8 @@ async def test_steps_of_another_member_earn_nothing(account):
 
 async def test_deleting_steps_keeps_their_points(account):
     await store_steps(account, 9_000, source="manual")
-    [reading] = await list_readings(account)
 
-    await account.client.delete(f"/health-samples/{reading['id']}")
+    await delete_only_reading(account)
 
     assert await get_total_points(account) == 20
 

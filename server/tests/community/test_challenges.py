@@ -5,7 +5,7 @@ import pytest
 
 from kushal.community.jobs import ensure_weekly_challenge
 from tests.support.community import get_total_points, insert_challenge
-from tests.support.health import list_readings, store_steps
+from tests.support.health import delete_only_reading, store_steps
 from tests.support.responses import get_refusal, list_items
 from tests.support.time import parse_ist
 
@@ -108,11 +108,11 @@ async def test_steps_after_the_last_day_do_not_count(participant, clock):
     assert await get_progress(participant) == (0, False)
 
 
-async def test_deleting_manual_steps_lowers_progress(participant):
-    await store_steps(participant, 5_000, source="manual")
-    [reading] = await list_readings(participant)
+@pytest.mark.parametrize("source", ["healthStore", "manual"])
+async def test_deleting_steps_lowers_progress(participant, source):
+    await store_steps(participant, 5_000, source=source)
 
-    await participant.client.delete(f"/health-samples/{reading['id']}")
+    await delete_only_reading(participant)
 
     assert await get_progress(participant) == (0, False)
 

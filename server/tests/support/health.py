@@ -45,6 +45,12 @@ async def list_readings(account, **params):
     return await list_all_pages(account.client, "/health-samples", memberId=account.self_member_id, **params)
 
 
+async def delete_only_reading(account):
+    [reading] = await list_readings(account)
+    response = await account.client.delete(f"/health-samples/{reading['id']}")
+    response.raise_for_status()
+
+
 async def get_metric_summary(account, metric, day_count=7):
     params = {"memberId": account.self_member_id, "metric": metric, "days": day_count}
     response = await account.client.get("/health-summary", params=params)

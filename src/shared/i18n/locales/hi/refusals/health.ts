@@ -1,7 +1,6 @@
 export const healthRefusals = {
   sample_batch_too_large: 'एक बार में ज़्यादा से ज़्यादा {{limit}} रीडिंग भेजें।',
   sync_requires_self: 'इस फ़ोन से सिर्फ़ आपकी रीडिंग सिंक होती हैं। परिवार की रीडिंग खुद जोड़ें।',
-  synced_reading_not_deletable: 'सिर्फ़ आपकी खुद जोड़ी हुई रीडिंग हटाई जा सकती हैं।',
   reading_out_of_range: '{{min}} से {{max}} {{unit}} के बीच की संख्या लिखें।',
   reading_unit_unsupported: 'यह रीडिंग {{unit}} में लिखें।',
   future_reading: 'रीडिंग का समय आगे का नहीं हो सकता।',

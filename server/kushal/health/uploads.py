@@ -1,7 +1,7 @@
-"""Stores and deletes readings."""
+"""Stores a batch of samples."""
 
 from collections import defaultdict
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
@@ -9,16 +9,14 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.users import lock_user
-from kushal.community.steps import record_step_totals
 from kushal.core.clock import get_ist_date
-from kushal.core.errors import NotFoundError
 from kushal.core.rate_limits import enforce_account_rate_limit
-from kushal.health.errors import SampleBatchTooLargeError, SyncedReadingDeletionError, SyncRequiresSelfError
+from kushal.health.deletion import exclude_deleted_readings
+from kushal.health.errors import SampleBatchTooLargeError, SyncRequiresSelfError
 from kushal.health.models import HealthMetric, HealthSample, HealthSource
 from kushal.health.readings import Reading, build_readings
 from kushal.health.schemas import MAX_BATCH_SIZE, HealthBatchInput, HealthBatchResponse
-from kushal.health.summaries import get_steps_by_day
-from kushal.members.models import Member
+from kushal.health.steps import report_step_totals
 from kushal.members.service import get_member
 
 # A first sync of 90 days with a heart rate every minute takes about 70 batches.
@@ -78,14 +76,6 @@ async def _insert_readings(session: AsyncSession, *, member_id: UUID, readings: 
     return sum([await _insert_series(session, member_id=member_id, series=series) for series in series_by_key.values()])
 
 
-async def _report_step_totals(session: AsyncSession, *, member: Member, days: set[date], now: datetime) -> None:
-    if not member.is_self or not days:
-        return
-    stored_steps = await get_steps_by_day(session, member_id=member.id, start_date=min(days), end_date=max(days))
-    steps_by_day = {day: stored_steps.get(day, 0) for day in days}
-    await record_step_totals(session, user_id=member.user_id, steps_by_day=steps_by_day, now=now)
-
-
 async def store_samples(
     session: AsyncSession, *, user_id: UUID, batch: HealthBatchInput, now: datetime
 ) -> HealthBatchResponse:
@@ -101,23 +91,10 @@ async def store_samples(
     )
 
     readings, invalid_count = build_readings(samples, now=now)
+    readings = await exclude_deleted_readings(session, member_id=member.id, readings=readings)
     stored_count = await _insert_readings(session, member_id=member.id, readings=readings)
     step_days = {get_ist_date(reading.at) for reading in readings if reading.metric is HealthMetric.STEPS}
-    await _report_step_totals(session, member=member, days=step_days, now=now)
+    await report_step_totals(session, member=member, days=step_days, now=now)
 
     malformed_count = len(batch.samples) - len(samples)
     return HealthBatchResponse(stored_count=stored_count, rejected_count=malformed_count + invalid_count)
-
-
-async def delete_reading(session: AsyncSession, *, user_id: UUID, sample_id: int, now: datetime) -> None:
-    await lock_user(session, user_id=user_id)
-    sample = await session.get(HealthSample, sample_id)
-    if sample is None:
-        raise NotFoundError
-    member = await get_member(session, user_id=user_id, member_id=sample.member_id)
-    if sample.source is not HealthSource.MANUAL:
-        raise SyncedReadingDeletionError
-
-    await session.delete(sample)
-    if sample.metric is HealthMetric.STEPS:
-        await _report_step_totals(session, member=member, days={get_ist_date(sample.at)}, now=now)
