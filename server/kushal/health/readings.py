@@ -17,6 +17,8 @@ from kushal.health.units import SCALE_BY_METRIC, convert_to_stored_unit
 MAX_CLOCK_SKEW = timedelta(minutes=2)
 
 PRESSURE_METRICS = {SampleMetric.BP_SYS, SampleMetric.BP_DIA}
+# A lookup is several times faster than calling HealthMetric for each sample.
+METRIC_BY_NAME = {metric.value: metric for metric in HealthMetric}
 
 
 class Reading(NamedTuple):
@@ -63,7 +65,7 @@ def _build_reading(samples: list[HealthSampleInput], *, latest_allowed_at: datet
     if sample.metric in PRESSURE_METRICS:
         return _build_pressure_reading(samples)
 
-    metric = HealthMetric(sample.metric)
+    metric = METRIC_BY_NAME[sample.metric]
     value = convert_to_stored_unit(metric, value=sample.value, unit=sample.unit)
     is_daily_total = metric is HealthMetric.STEPS and sample.source is HealthSource.HEALTH_STORE
     at = combine_ist(get_ist_date(sample.at)) if is_daily_total else sample.at

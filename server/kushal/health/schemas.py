@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
@@ -26,7 +27,9 @@ class SampleMetric(StrEnum):
     WEIGHT = "weight"
 
 
-class HealthSampleInput(ApiModel):
+# Not an ApiModel, whose instances are three objects each: a batch of those keeps the garbage collector busy.
+@dataclass(slots=True)
+class HealthSampleInput:
     metric: SampleMetric
     value: float
     unit: HealthUnit

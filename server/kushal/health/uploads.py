@@ -59,7 +59,8 @@ async def _insert_series(session: AsyncSession, *, member_id: UUID, series: list
         "source": series[0].source,
         "is_daily_total": is_daily_total,
         "value": [reading.value for reading in series],
-        "diastolic": [reading.diastolic for reading in series],
+        # unnest pads an empty array with NULL.
+        "diastolic": [reading.diastolic for reading in series if reading.diastolic is not None],
         "at": [reading.at for reading in series],
     }
     connection = await session.connection()
