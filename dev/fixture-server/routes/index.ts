@@ -4,12 +4,12 @@ import { createBookingRoutes } from './booking'
 import { createCommunityRoutes } from './community'
 import { createHealthRoutes } from './health'
 import { createMedicineRoutes } from './medicine'
-import { nearbyRoutes } from './nearby'
+import { createNearbyRoutes } from './nearby'
 
 export function createDefaultRoutes(baseUrl: string): FixtureRoutes {
   return {
     ...accountRoutes,
-    ...nearbyRoutes,
+    ...createNearbyRoutes(),
     ...createBookingRoutes(baseUrl),
     ...createMedicineRoutes(),
     ...createHealthRoutes(),

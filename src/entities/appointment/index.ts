@@ -1,2 +1,3 @@
 export * from './AppointmentCard'
 export * from './queries'
+export * from './status'

@@ -22,16 +22,18 @@ import { useRequestAppointmentMutation } from './useRequestAppointmentMutation'
 
 interface AppointmentFormProps {
   providerId: string
+  initialMemberId: string | undefined
+  /** The patient while no member is chosen, or if the chosen one was deleted. */
   defaultMember: Member
   /** The provider's details, shown above the form. */
   children: ReactNode
 }
 
-export function AppointmentForm({ providerId, defaultMember, children }: AppointmentFormProps) {
+export function AppointmentForm({ providerId, initialMemberId, defaultMember, children }: AppointmentFormProps) {
   const { t } = useTranslation()
   const now = useNow()
   const memberSheet = useDisclosure()
-  const [memberId, setMemberId] = useState(defaultMember.id)
+  const [memberId, setMemberId] = useState(initialMemberId)
   const [chosenSlotStart, setChosenSlotStart] = useState<string>()
   const slotStartsQuery = useFreeSlotStartsQuery(providerId)
   const requestAppointment = useRequestAppointmentMutation()
@@ -63,7 +65,7 @@ export function AppointmentForm({ providerId, defaultMember, children }: Appoint
   return (
     <Screen header={<StackHeader />} footer={footer}>
       {children}
-      <Section title={t('appointment.pickTime')}>
+      <Section title={t('appointment.formTitle')}>
         <ListCard>
           <MemberRow
             member={member}

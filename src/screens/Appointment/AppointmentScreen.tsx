@@ -1,7 +1,12 @@
 import UserRound from 'lucide-react-native/icons/user-round'
 import { useTranslation } from 'react-i18next'
 
-import { type Appointment, APPOINTMENT_STATE_APPEARANCES, useAppointmentQuery } from '@/entities/appointment'
+import {
+  type Appointment,
+  APPOINTMENT_STATUS_APPEARANCES,
+  getAppointmentStatus,
+  useAppointmentQuery,
+} from '@/entities/appointment'
 import { describeProvider, PROVIDER_APPEARANCES, ProviderFacts } from '@/entities/provider'
 import { CancelAppointmentButton } from '@/features/cancel-appointment'
 import { formatDayAndTime } from '@/shared/lib'
@@ -25,15 +30,16 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation()
   const navigation = useRootNavigation()
   const now = useNow()
-  const { provider, state } = appointment
-  const isActive = state === 'requested' || state === 'confirmed'
+  const { provider, memberId } = appointment
+  const status = getAppointmentStatus(appointment, now)
+  const isUpcoming = status === 'requested' || status === 'confirmed'
 
   return (
     <>
       <Notice
-        {...APPOINTMENT_STATE_APPEARANCES[state]}
-        title={t(`appointment.states.${state}`)}
-        message={t(`appointment.stateMessages.${state}`)}
+        {...APPOINTMENT_STATUS_APPEARANCES[status]}
+        title={t(`appointment.statuses.${status}`)}
+        message={t(`appointment.statusMessages.${status}`)}
       />
       <GradientPanel>
         <Text variant="heading" color="onGradient">
@@ -54,11 +60,11 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }) {
         />
       </Card>
       <ProviderFacts provider={provider} />
-      {isActive && <CancelAppointmentButton appointment={appointment} />}
-      {!isActive && provider.verified && (
+      {isUpcoming && <CancelAppointmentButton appointment={appointment} />}
+      {!isUpcoming && provider.verified && memberId !== null && (
         <Button
           label={t('booking.bookAgain')}
-          onPress={() => navigation.replace('ProviderDetail', { providerId: provider.id })}
+          onPress={() => navigation.replace('ProviderDetail', { providerId: provider.id, memberId })}
         />
       )}
     </>

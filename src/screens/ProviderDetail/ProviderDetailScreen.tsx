@@ -52,7 +52,7 @@ export function ProviderDetailScreen({ route }: RootStackScreenProps<'ProviderDe
             <ProviderOverview provider={provider} />
           </MemberPharmacyForm>
         ) : (
-          <AppointmentForm providerId={provider.id} defaultMember={member}>
+          <AppointmentForm providerId={provider.id} initialMemberId={route.params.memberId} defaultMember={member}>
             <ProviderOverview provider={provider} />
           </AppointmentForm>
         )

@@ -4,7 +4,8 @@ export type NearbyRoutes = {
   /** Without `center`, the search is around the phone. */
   Nearby: { center?: Schemas['LocationResponse'] } | undefined
   SearchCenter: undefined
-  ProviderDetail: { providerId: string }
+  /** Without `memberId`, an appointment is for the selected member. */
+  ProviderDetail: { providerId: string; memberId?: string }
   Appointment: { appointmentId: string }
   Appointments: undefined
 }

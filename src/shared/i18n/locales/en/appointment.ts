@@ -3,20 +3,24 @@ export const appointment = {
   listTitle: 'Appointments',
   all: 'All appointments',
   patientTitle: 'Who is the appointment for?',
-  pickTime: 'Pick a time',
+  formTitle: 'Book an appointment',
   request: 'Request appointment',
   requestAt: 'Request {{time}}',
   noSlotsTitle: 'No free times',
   noSlotsMessage: 'The next two weeks are full. You can still call them.',
-  states: {
+  statuses: {
     requested: 'Requested',
+    expired: 'Not confirmed',
     confirmed: 'Confirmed',
+    started: 'Confirmed',
     cancelled: 'Cancelled',
     done: 'Done',
   },
-  stateMessages: {
+  statusMessages: {
     requested: "We're checking with them, and will text you once it is confirmed.",
+    expired: "We couldn't confirm this in time. Please book another visit.",
     confirmed: "They're expecting you. Please arrive a few minutes early.",
+    started: 'The time of this appointment has passed.',
     cancelled: "This appointment won't take place.",
     done: 'This visit is complete.',
   },

@@ -5,20 +5,24 @@ export const appointment: Translation['appointment'] = {
   listTitle: 'अपॉइंटमेंट',
   all: 'सभी अपॉइंटमेंट',
   patientTitle: 'अपॉइंटमेंट किसके लिए है?',
-  pickTime: 'समय चुनें',
+  formTitle: 'अपॉइंटमेंट बुक करें',
   request: 'अपॉइंटमेंट का अनुरोध करें',
   requestAt: '{{time}} का अनुरोध करें',
   noSlotsTitle: 'कोई समय खाली नहीं',
   noSlotsMessage: 'अगले दो हफ़्ते भरे हैं। आप उन्हें कॉल कर सकते हैं।',
-  states: {
+  statuses: {
     requested: 'अनुरोध भेजा',
+    expired: 'पक्का नहीं हुआ',
     confirmed: 'पक्का',
+    started: 'पक्का',
     cancelled: 'रद्द',
     done: 'पूरा हुआ',
   },
-  stateMessages: {
+  statusMessages: {
     requested: 'हम उनसे बात कर रहे हैं। पक्का होते ही आपको SMS भेजेंगे।',
+    expired: 'हम इसे समय पर पक्का नहीं कर पाए। कृपया दूसरा समय बुक करें।',
     confirmed: 'वे आपका इंतज़ार करेंगे। कृपया कुछ मिनट पहले पहुँचें।',
+    started: 'इस अपॉइंटमेंट का समय निकल चुका है।',
     cancelled: 'यह अपॉइंटमेंट अब नहीं होगा।',
     done: 'यह विज़िट पूरी हो चुकी है।',
   },
