@@ -15,7 +15,7 @@ import {
   type SheetProps,
 } from '@/shared/ui'
 
-import { PROVIDER_APPEARANCES } from './provider'
+import { PROVIDER_APPEARANCES } from './appearance'
 import { MAX_RADIUS_KM, useProvidersQuery } from './queries'
 
 type SavedLocation = Schemas['LocationResponse']

@@ -1,25 +1,15 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check'
-import Star from 'lucide-react-native/icons/star'
 import { useTranslation } from 'react-i18next'
 
 import { createStylesHook, spacing } from '@/shared/theme'
-import { Badge, Button, Card, Column, Icon, IconTile, Row, Text, Touchable } from '@/shared/ui'
+import { Button, Card, Column, Icon, IconTile, Row, Text, Touchable } from '@/shared/ui'
 
-import { describeProvider, formatDistance, PROVIDER_APPEARANCES } from './provider'
-import type { NearbyProvider, Provider } from './queries'
+import { PROVIDER_APPEARANCES } from './appearance'
+import { describeProvider, formatDistance } from './format'
+import { ProviderRating } from './ProviderRating'
+import type { NearbyProvider } from './queries'
 
-export function ProviderRating({ provider: { rating, ratingCount } }: { provider: Provider }) {
-  const { t } = useTranslation()
-
-  return (
-    <Row wrap>
-      {rating !== null && <Badge tone="amber" icon={Star} label={rating.toFixed(1)} />}
-      <Text variant="caption" color="secondaryText">
-        {rating === null ? t('nearby.noRatings') : t('nearby.ratingCount', { count: ratingCount })}
-      </Text>
-    </Row>
-  )
-}
+const ICON_TILE_WIDTH = 44
 
 interface ProviderCardProps {
   provider: NearbyProvider
@@ -47,7 +37,7 @@ export function ProviderCard({ provider, isSelected, onPress, onOpen }: Provider
           </Column>
         </Row>
       </Touchable>
-      <Row>
+      <Row style={styles.footer}>
         <Column flex={1}>
           <ProviderRating provider={provider} />
         </Column>
@@ -65,5 +55,6 @@ export function ProviderCard({ provider, isSelected, onPress, onOpen }: Provider
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
+  footer: { marginLeft: ICON_TILE_WIDTH + spacing.md },
   selectedCard: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
 }))

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 import { formatClockTime, formatPhone, formatRupees } from '@/shared/lib'
 import { CallButton, IconTile, ListCard, ListRow } from '@/shared/ui'
 
-import { formatOpenWeekdays } from './provider'
+import { formatOpenWeekdays } from './format'
 import type { Provider } from './queries'
 
 export function ProviderFacts({ provider }: { provider: Provider }) {

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { type NearbyProvider, PROVIDER_APPEARANCES, type ProviderFilter } from '@/entities/provider'
 import { useServices } from '@/shared/services'
-import { createStylesHook, radius } from '@/shared/theme'
+import { createStylesHook, radius, spacing } from '@/shared/theme'
 import { Icon } from '@/shared/ui'
 
 interface ProviderMapProps {
@@ -39,7 +39,7 @@ export function ProviderMap({ filter, providers, selectedId, onSelect }: Provide
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  map: { height: '27%', backgroundColor: colors.divider },
+  map: { height: '27%', marginBottom: spacing.sm, backgroundColor: colors.divider },
   pin: {
     padding: 6,
     borderWidth: 1,

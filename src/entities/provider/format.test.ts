@@ -1,4 +1,4 @@
-import { formatOpenWeekdays } from './provider'
+import { formatOpenWeekdays } from './format'
 
 it.each([
   [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
