@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { formatDayAndTime } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { Avatar, Card, type IconComponent, IconLabel, Row, RowContent, Text } from '@/shared/ui'
 
+import { formatTier } from './format'
 import type { Neighbor } from './queries'
 
 interface NeighborCardProps {
@@ -17,7 +17,6 @@ interface NeighborCardProps {
 }
 
 export function NeighborCard({ neighbor, icon, activity, at, action }: NeighborCardProps) {
-  const { t } = useTranslation()
   const now = useNow()
 
   return (
@@ -25,7 +24,7 @@ export function NeighborCard({ neighbor, icon, activity, at, action }: NeighborC
       <RowContent
         leading={<Avatar name={neighbor.displayName} />}
         title={neighbor.displayName}
-        subtitle={t(`community.tiers.${neighbor.tier}`)}
+        subtitle={formatTier(neighbor.tier)}
         trailing={action}
       />
       <Row wrap justify="space-between">

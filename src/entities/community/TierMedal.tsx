@@ -4,11 +4,10 @@ import Sprout from 'lucide-react-native/icons/sprout'
 import Star from 'lucide-react-native/icons/star'
 import Trophy from 'lucide-react-native/icons/trophy'
 
-import type { Schemas } from '@/shared/api'
 import { radius, useTheme } from '@/shared/theme'
 import { Column, Icon, type IconComponent } from '@/shared/ui'
 
-export type Tier = Schemas['Tier']
+import type { Tier } from './queries'
 
 const TIER_ICONS: Record<Tier, IconComponent> = {
   Starter: Sprout,

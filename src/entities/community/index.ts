@@ -1,5 +1,5 @@
 export * from './appearance'
-export * from './challenge'
+export * from './format'
 export * from './NeighborCard'
 export * from './queries'
 export * from './TierMedal'

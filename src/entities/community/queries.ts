@@ -4,6 +4,8 @@ import { cursorPagination, flattenPages, readBody, type Schemas } from '@/shared
 import { useServices } from '@/shared/services'
 
 export type CommunityProfile = Schemas['CommunityProfileResponse']
+export type Challenge = Schemas['ChallengeResponse']
+export type Tier = Schemas['Tier']
 export type Neighbor = Schemas['NeighborResponse']
 export type LeaderboardScope = Schemas['LeaderboardScope']
 

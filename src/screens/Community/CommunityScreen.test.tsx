@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 
 import { buildCommunityProfile, buildLeaderboardRow } from '../../../dev/fixture-server/builders/community'
 import { pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
@@ -53,6 +54,18 @@ it('fills the cheer button in the feed after a cheer on the leaderboard', async 
   await pressRadio('Feed')
 
   expect(await screen.findByRole('button', { name: 'Cheered Farah K.' })).toBeOnTheScreen()
+})
+
+it('reloads the points card on a pull to refresh in the feed', async () => {
+  const profile = buildCommunityProfile({ totalPoints: 100 })
+  await renderWithProfile(profile)
+  await pressRadio('Feed')
+  await screen.findByText('Met the step goal')
+  profile.totalPoints = 120
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+
+  expect(await screen.findByText('380 points to Active')).toBeOnTheScreen()
 })
 
 it('asks a user to join before cheering', async () => {

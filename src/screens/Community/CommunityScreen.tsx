@@ -74,6 +74,7 @@ export function CommunityScreen() {
   const profileQuery = useCommunityProfileQuery()
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('leaderboard')
   const profile = profileQuery.data
+  const refetchCommunity = () => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })
   const header = <CommunityHeader profile={profile} />
 
   if (profile === undefined) {
@@ -107,12 +108,12 @@ export function CommunityScreen() {
   if (section === 'feed') {
     return (
       <ScreenFrame header={header}>
-        <Feed header={overview} />
+        <Feed header={overview} onRefresh={refetchCommunity} />
       </ScreenFrame>
     )
   }
   return (
-    <Screen header={header} onRefresh={() => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })}>
+    <Screen header={header} onRefresh={refetchCommunity}>
       {overview}
       {section === 'leaderboard' ? <Leaderboard /> : <Challenges stepGoal={profile.stepGoal} />}
     </Screen>

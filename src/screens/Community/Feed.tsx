@@ -20,13 +20,18 @@ function describeEntry({ tier, challenge }: Schemas['FeedEntryResponse']): { ico
   return { icon: Footprints, activity: i18n.t('community.feed.stepGoal') }
 }
 
-export function Feed({ header }: { header: ReactNode }) {
+export function Feed({ header, onRefresh }: { header: ReactNode; onRefresh(): Promise<void> }) {
   const { t } = useTranslation()
   const feedQuery = useFeedQuery()
 
+  async function refetch() {
+    await onRefresh()
+    return feedQuery
+  }
+
   return (
     <PagedList
-      query={feedQuery}
+      query={{ ...feedQuery, refetch }}
       header={header}
       renderItem={entry => (
         <NeighborCard

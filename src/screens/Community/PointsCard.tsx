@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useTranslation } from 'react-i18next'
 
-import { type CommunityProfile, TierMedal } from '@/entities/community'
+import { type CommunityProfile, formatTier, TierMedal } from '@/entities/community'
 import { formatNumber } from '@/shared/lib'
 import { Column, GradientPanel, Icon, ProgressBar, Row, Text, Touchable } from '@/shared/ui'
 
@@ -17,7 +17,7 @@ export function PointsCard({ profile, onPress }: { profile: CommunityProfile; on
         <Column gap="md">
           <Row justify="space-between">
             <Column flex={1}>
-              <Text color="onGradient">{t('community.tierName', { tier: t(`community.tiers.${tier}`) })}</Text>
+              <Text color="onGradient">{formatTier(tier)}</Text>
               <Row wrap gap="xs" align="baseline">
                 <Text variant="display" color="onGradient">
                   {formatNumber(totalPoints)}

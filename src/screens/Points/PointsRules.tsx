@@ -1,19 +1,18 @@
 import Info from 'lucide-react-native/icons/info'
 import { useTranslation } from 'react-i18next'
 
-import { type CommunityProfile, REASON_APPEARANCES, TierMedal } from '@/entities/community'
+import { type CommunityProfile, formatTier, REASON_APPEARANCES, TierMedal } from '@/entities/community'
 import { formatNumber } from '@/shared/lib'
 import { Badge, Card, Column, IconLabel, IconTile, ListCard, ListRow, Row, Section, Text } from '@/shared/ui'
 
 export function PointsRules({ profile }: { profile: CommunityProfile }) {
   const { t } = useTranslation()
-  const tierName = t('community.tierName', { tier: t(`community.tiers.${profile.tier}`) })
 
   return (
     <>
       <Card>
         <Text variant="label">
-          {`${tierName} · ${t('community.points.count', { points: formatNumber(profile.totalPoints) })}`}
+          {`${formatTier(profile.tier)} · ${t('community.points.count', { points: formatNumber(profile.totalPoints) })}`}
         </Text>
         <Row wrap gap="xs" justify="space-between">
           {profile.tiers.map(({ tier, minPoints }) => (
