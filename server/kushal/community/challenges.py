@@ -1,18 +1,18 @@
-"""A user's challenges: listing, joining and progress."""
+"""Lists and joins a user's challenges."""
 
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import case, func, select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.users import lock_user
-from kushal.community.awards import MAX_AWARD_AGE, award_points
+from kushal.community.awards import MAX_AWARD_AGE
+from kushal.community.challenge_progress import update_challenge_progress
 from kushal.community.errors import ChallengeEndedError
-from kushal.community.feed import post_feed_entry
-from kushal.community.models import Challenge, ChallengeEntry, ChallengeMetric, FeedEntryKind, PointsReason, StepTotal
-from kushal.community.points import DAILY_STEP_GOAL, POINTS_BY_REASON
+from kushal.community.models import Challenge, ChallengeEntry, PointsReason
+from kushal.community.points import POINTS_BY_REASON
 from kushal.community.schemas import ChallengeResponse
 from kushal.core.clock import combine_ist, get_ist_date
 from kushal.core.errors import NotFoundError
@@ -65,40 +65,3 @@ async def join_challenge(session: AsyncSession, *, user_id: UUID, challenge_id: 
         .on_conflict_do_nothing()
     )
     await update_challenge_progress(session, user_id=user_id, now=now)
-
-
-async def update_challenge_progress(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    """Recount the user's entries from their step totals, and complete those that reach their target.
-
-    An ended challenge is recounted for MAX_AWARD_AGE more, because its last steps may be synced late.
-    """
-    today = get_ist_date(now)
-    progress = select(
-        case(
-            (Challenge.metric == ChallengeMetric.STEPS, func.coalesce(func.sum(StepTotal.steps), 0)),
-            else_=func.count().filter(StepTotal.steps >= DAILY_STEP_GOAL),
-        )
-    ).where(StepTotal.user_id == user_id, StepTotal.day.between(Challenge.start_date, Challenge.end_date))
-    update_entries = (
-        update(ChallengeEntry)
-        .where(
-            ChallengeEntry.user_id == user_id,
-            ChallengeEntry.challenge_id == Challenge.id,
-            Challenge.end_date >= today - MAX_AWARD_AGE,
-        )
-        .execution_options(synchronize_session=False)
-    )
-    await session.execute(update_entries.values(progress=progress.correlate(Challenge).scalar_subquery()))
-    result = await session.execute(
-        update_entries.where(~ChallengeEntry.is_completed, ChallengeEntry.progress >= Challenge.target)
-        .values(is_completed=True)
-        .returning(ChallengeEntry.challenge_id, Challenge.end_date)
-    )
-
-    for challenge_id, end_date in result.all():
-        await post_feed_entry(
-            session, user_id=user_id, kind=FeedEntryKind.CHALLENGE, challenge_id=challenge_id, now=now
-        )
-        await award_points(
-            session, user_id=user_id, reason=PointsReason.CHALLENGE, days=[min(end_date, today)], now=now
-        )

@@ -56,11 +56,12 @@ async def list_leaderboard_rows(
     if own_profile in top_profiles:
         return rows
 
-    higher_count = await session.execute(
+    result = await session.execute(
         select(func.count()).where(
             is_in_scope,
             CommunityProfile.week_start == week_start,
             CommunityProfile.week_points > get_week_points(own_profile),
         )
     )
-    return [*rows, build_row(own_profile, rank=higher_count.scalar_one() + 1)]
+    higher_count = result.scalar_one()
+    return [*rows, build_row(own_profile, rank=higher_count + 1)]

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.community.awards import award_points
-from kushal.community.challenges import update_challenge_progress
+from kushal.community.challenge_progress import update_challenge_progress
 from kushal.community.feed import post_feed_entry
 from kushal.community.models import FeedEntryKind, PointsReason, StepTotal
 from kushal.community.points import DAILY_STEP_GOAL

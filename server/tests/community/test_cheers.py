@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.support.community import get_community_profile, join_community, post_cheer
 from tests.support.responses import get_refusal, list_items
 from tests.support.time import parse_ist
@@ -49,13 +51,13 @@ async def test_rejoining_does_not_allow_a_second_cheer(joined_account, neighbor)
     assert get_refusal(await post_cheer(joined_account, neighbor)) == (409, "duplicate_cheer")
 
 
-async def test_cheer_is_marked_until_ist_midnight(joined_account, neighbor, clock):
+@pytest.mark.parametrize(("now", "expected_names"), [("2027-01-11 23:59", ["Farah K."]), ("2027-01-12 00:00", [])])
+async def test_cheer_is_marked_until_ist_midnight(joined_account, neighbor, clock, now, expected_names):
     await post_cheer(joined_account, neighbor)
-    assert await list_cheered_names(joined_account) == ["Farah K."]
 
-    clock.now = parse_ist("2027-01-12 00:00")
+    clock.now = parse_ist(now)
 
-    assert await list_cheered_names(joined_account) == []
+    assert await list_cheered_names(joined_account) == expected_names
 
 
 async def test_cheering_oneself_is_refused(joined_account):

@@ -1,7 +1,4 @@
-from uuid import UUID
-
 from kushal.community.leaderboards import LEADERBOARD_SIZE
-from kushal.community.profiles import update_community_location
 from tests.support.community import get_community_profile, list_standings
 from tests.support.health import store_steps
 from tests.support.members import build_profile
@@ -80,10 +77,9 @@ async def test_sunday_steps_synced_on_monday_count_only_for_the_tier(account, cl
     assert (profile["totalPoints"], profile["weekPoints"]) == (20, 0)
 
 
-async def test_location_update_moves_the_user_to_the_new_neighborhood(joined_account, create_neighbor, session):
+async def test_changing_the_pincode_moves_the_user_to_the_new_neighborhood(joined_account, create_neighbor):
     await create_neighbor("Farah", week_points=10, city="Nashik", pincode="422005")
-    await joined_account.client.put("/me/profile", json=build_profile(city="Nashik", pincode="422005"))
 
-    await update_community_location(session, user_id=UUID(joined_account.user_id))
+    await joined_account.client.put("/me/profile", json=build_profile(city="Nashik", pincode="422005"))
 
     assert await list_standings(joined_account) == [(1, "Farah", 10), (2, "Asha K.", 0)]
