@@ -1,7 +1,8 @@
-from datetime import time
+from datetime import datetime, time
 from uuid import uuid4
 
 from kushal.providers.models import Provider
+from tests.support.responses import list_items
 from tests.support.time import parse_ist
 
 CENTER = {"lat": 18.52, "lng": 73.857}
@@ -38,3 +39,8 @@ def build_appointment_request(member_id, provider, slot_start=APPOINTMENT_SLOT_S
 async def create_appointment(client, member_id, provider, slot_start=APPOINTMENT_SLOT_START):
     response = await client.post("/appointments", json=build_appointment_request(member_id, provider, slot_start))
     return response.raise_for_status().json()
+
+
+async def list_slot_starts(client, provider, *, is_available=True):
+    slots = await list_items(client, f"/providers/{provider.id}/slots")
+    return [datetime.fromisoformat(slot["slotStart"]) for slot in slots if slot["isAvailable"] is is_available]
