@@ -9,12 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.appointments.errors import InvalidAppointmentTransitionError
 from kushal.appointments.models import ACTIVE_STATES, Appointment, AppointmentState
+from kushal.appointments.notices import enqueue_state_sms
 from kushal.appointments.queries import build_upcoming_condition
-from kushal.auth.models import User
-from kushal.core.clock import IST
 from kushal.core.errors import NotFoundError
 from kushal.core.events import PushTopic, publish_events
-from kushal.core.sms_outbox import enqueue_sms
 
 ALLOWED_TRANSITIONS: dict[AppointmentState, set[AppointmentState]] = {
     AppointmentState.REQUESTED: {AppointmentState.CONFIRMED, AppointmentState.CANCELLED},
@@ -48,19 +46,6 @@ async def _transition_appointments(
     await publish_events(session, topic=PushTopic.APPOINTMENTS, user_id_by_record_id=user_id_by_appointment_id)
 
 
-async def _enqueue_state_sms(session: AsyncSession, *, appointments: Sequence[Appointment], now: datetime) -> None:
-    """Queue an SMS with the state of each of `appointments` that has not started."""
-    user_ids = [appointment.user_id for appointment in appointments]
-    phone_by_user_id = {
-        user.id: user.phone for user in await session.scalars(select(User).where(User.id.in_(user_ids)))
-    }
-    for appointment in appointments:
-        if appointment.slot_start > now:
-            start_text = f"{appointment.slot_start.astimezone(IST):%d %b at %I:%M %p}"
-            text = f"Your Kushal appointment on {start_text} is {appointment.state}."
-            enqueue_sms(session, phone=phone_by_user_id[appointment.user_id], text=text, now=now)
-
-
 async def cancel_appointment_as_user(session: AsyncSession, *, user_id: UUID, appointment_id: UUID) -> None:
     """Cancel `appointment_id`. Repeating the request changes nothing."""
     appointment = await _lock_appointment(session, Appointment.id == appointment_id, Appointment.user_id == user_id)
@@ -75,7 +60,7 @@ async def transition_appointment_as_staff(
     appointment = await _lock_appointment(session, Appointment.id == appointment_id)
     await _transition_appointments(session, appointments=[appointment], target_state=target_state)
     if target_state is not AppointmentState.DONE:
-        await _enqueue_state_sms(session, appointments=[appointment], now=now)
+        await enqueue_state_sms(session, appointments=[appointment], now=now)
     return appointment
 
 
@@ -91,4 +76,4 @@ async def cancel_provider_appointments(session: AsyncSession, *, provider_id: UU
         session, Appointment.provider_id == provider_id, build_upcoming_condition(now)
     )
     await _transition_appointments(session, appointments=appointments, target_state=AppointmentState.CANCELLED)
-    await _enqueue_state_sms(session, appointments=appointments, now=now)
+    await enqueue_state_sms(session, appointments=appointments, now=now)

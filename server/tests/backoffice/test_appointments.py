@@ -30,7 +30,7 @@ async def test_confirmation_is_sent_by_sms(set_state, run_jobs, sms_inbox, accou
     await run_jobs()
 
     [sms] = sms_inbox.list_messages(account.phone)
-    assert sms.text == "Your Kushal appointment on 12 Jan at 10:30 AM is confirmed."
+    assert sms.text == "Your Kushal appointment on 12 Jan 2027, 10:30 am is confirmed."
 
 
 async def test_confirmed_appointment_can_be_marked_done(set_state, client, appointment):
