@@ -1,8 +1,10 @@
 import { addManualSamples, NEAR_ACTIVE_TIER_PHONE } from './support/health'
-import { createAccount, signInThroughApi } from './support/server'
+import { advanceClock, createAccount, signInThroughApi } from './support/server'
 import { expect, test } from './support/test'
 
 test('acceptance 10: a steps award at 490 points changes the tier from Starter to Active', async ({ app }) => {
+  // The login must work on any day, not only on the one when it was seeded.
+  await advanceClock({ days: -10 })
   await app.open(await signInThroughApi(NEAR_ACTIVE_TIER_PHONE))
   await app.openTab('Community')
   await expect(app.getButton(/^Starter tier 490 points/)).toBeVisible()

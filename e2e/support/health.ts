@@ -7,7 +7,7 @@ import type { AppPage } from './AppPage'
 import { type Account, getServerNow } from './server'
 import { expect } from './test'
 
-/** The sample account at 490 points. Only one test of a run can earn its steps award. */
+/** The sample account that the development server returns to 490 points at each sign-in. */
 export const NEAR_ACTIVE_TIER_PHONE = '9876500490'
 export const DISCLAIMER = 'For information only. Kushal gives no medical advice, diagnosis or treatment.'
 

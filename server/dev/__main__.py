@@ -11,6 +11,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.clock import AdjustableClock
 from dev.databases import get_database_url, prepare_database
 from dev.router import create_dev_router
+from dev.sample_data.near_active_tier import restore_points_on_sign_in
 from dev.sample_data.seed import seed_if_empty
 from dev.sample_values import list_sample_values
 from dev.settings import build_settings
@@ -45,6 +46,7 @@ def run_server(
     app = create_app(settings, payment_provider, clock)
     app.include_router(payment_provider.create_router())
     app.include_router(create_dev_router(sms_inbox=sms_inbox, clock=clock, jobs=list_jobs(payment_provider)))
+    app.middleware("http")(restore_points_on_sign_in)
     app_with_cors = CORSMiddleware(
         app, allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+", allow_methods=["*"], allow_headers=["*"]
     )

@@ -16,7 +16,7 @@ def list_sample_values(base_url: str) -> list[SampleValue]:
     descriptions = {
         NEW_USER_PHONE.removeprefix("+91"): "New account; any other mobile number works too",
         FAMILY_PHONE.removeprefix("+91"): "Asha, with a family and history",
-        NEAR_ACTIVE_TIER_PHONE.removeprefix("+91"): "490 points, one steps award from the Active tier",
+        NEAR_ACTIVE_TIER_PHONE.removeprefix("+91"): "490 points at each sign-in; Connect in Health reaches Active",
         f"{base_url}/backoffice": "Back office",
         STAFF_EMAIL: "Staff email",
         STAFF_PASSWORD: "Staff password",

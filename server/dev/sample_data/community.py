@@ -1,26 +1,24 @@
 """Fictional neighbors in every sample city, and the points of the test logins."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from itertools import count
 from random import Random
 
-from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.sample_data.cities import CITIES
 from dev.sample_data.family import SampleFamily
-from dev.sample_data.logins import NEAR_ACTIVE_TIER_PHONE
+from dev.sample_data.near_active_tier import seed_near_active_tier_login
+from dev.sample_data.points import insert_points
 from kushal.auth.models import User
 from kushal.community.challenge_admin import create_challenge, create_weekly_challenge
 from kushal.community.challenges import join_challenge, list_challenges
 from kushal.community.cheers import send_cheer
-from kushal.community.models import ChallengeMetric, FeedEntry, FeedEntryKind, PointsEvent, PointsReason
-from kushal.community.points import POINTS_BY_REASON
+from kushal.community.models import ChallengeMetric, FeedEntry, FeedEntryKind, PointsReason
 from kushal.community.profiles import build_profile, join_community
 from kushal.community.schemas import ChallengeInput
 from kushal.community.tiers import Tier, get_tier
 from kushal.core.clock import get_ist_date
-from kushal.members.models import Member, Relation, Sex
 
 DISPLAY_NAMES = [
     *("Vikram S.", "Farah K.", "Joseph D.", "Gurpreet B.", "Lakshmi N.", "Tenzin W.", "Ananya R.", "Imran Q."),
@@ -28,18 +26,6 @@ DISPLAY_NAMES = [
 ]
 NEIGHBORHOOD_SIZE = 5
 USERS_PER_OTHER_CITY = 3
-
-
-async def _insert_points(
-    session: AsyncSession, *, user: User, ages_by_reason: dict[PointsReason, list[int]], now: datetime
-) -> None:
-    """Insert one award of each reason for each of its ages, in days before `now`."""
-    events = [
-        {"user_id": user.id, "reason": reason, "points": POINTS_BY_REASON[reason], "day": get_ist_date(at), "at": at}
-        for reason, ages in ages_by_reason.items()
-        for at in (now - timedelta(days=age) for age in ages)
-    ]
-    await session.execute(insert(PointsEvent), events)
 
 
 async def _seed_neighbor(session: AsyncSession, *, user: User, display_name: str, now: datetime) -> None:
@@ -51,7 +37,7 @@ async def _seed_neighbor(session: AsyncSession, *, user: User, display_name: str
         PointsReason.DOSE_PLAN: [age for age in range(history_days) if random.random() < activity_rate],
         PointsReason.CHALLENGE: list(range(random.randint(1, 12), history_days, 14)),
     }
-    await _insert_points(session, user=user, ages_by_reason=ages_by_reason, now=now)
+    await insert_points(session, user=user, ages_by_reason=ages_by_reason, now=now)
     profile = await build_profile(session, user_id=user.id, display_name=display_name, now=now)
     session.add(profile)
     await session.flush()
@@ -87,30 +73,6 @@ async def _seed_neighbors(session: AsyncSession, *, family: SampleFamily, now: d
     return users
 
 
-async def _seed_near_active_tier_login(session: AsyncSession, *, now: datetime) -> None:
-    user = User(phone=NEAR_ACTIVE_TIER_PHONE, city="Pune", pincode="411038", created_at=now - timedelta(days=30))
-    session.add(user)
-    await session.flush()
-    session.add(
-        Member(
-            user_id=user.id,
-            name="Rohan Mehta",
-            dob=date(1991, 6, 21),
-            sex=Sex.MALE,
-            relation=Relation.SELF,
-            created_at=user.created_at,
-        )
-    )
-    # 19 × 20 + 100 + 10 = 490. Every past day that could still earn a step award has one, so only today can.
-    ages_by_reason = {
-        PointsReason.STEP_GOAL: list(range(1, 20)),
-        PointsReason.CHALLENGE: [9],
-        PointsReason.DOSE_PLAN: [20],
-    }
-    await _insert_points(session, user=user, ages_by_reason=ages_by_reason, now=now)
-    await join_community(session, user_id=user.id, display_name="Rohan M.", now=now)
-
-
 async def _seed_challenges(session: AsyncSession, *, family: SampleFamily, now: datetime) -> None:
     await create_weekly_challenge(session, now=now)
     [weekly_challenge] = await list_challenges(session, user_id=family.user.id, now=now)
@@ -129,7 +91,7 @@ async def _seed_challenges(session: AsyncSession, *, family: SampleFamily, now: 
 
 async def seed_community(session: AsyncSession, *, family: SampleFamily, now: datetime) -> None:
     neighbors = await _seed_neighbors(session, family=family, now=now)
-    await _seed_near_active_tier_login(session, now=now)
+    await seed_near_active_tier_login(session, now=now)
     await _seed_challenges(session, family=family, now=now)
 
     # The family's sample steps earn the step awards of the last 7 days.
@@ -138,7 +100,7 @@ async def seed_community(session: AsyncSession, *, family: SampleFamily, now: da
         PointsReason.DOSE_PLAN: list(range(1, 41)),
         PointsReason.CHALLENGE: [13, 27, 41],
     }
-    await _insert_points(session, user=family.user, ages_by_reason=ages_by_reason, now=now)
+    await insert_points(session, user=family.user, ages_by_reason=ages_by_reason, now=now)
     await join_community(session, user_id=family.user.id, display_name="Asha K.", now=now)
     for index, neighbor in enumerate(neighbors[:3]):
         sent_at = now - timedelta(hours=1 + 11 * index)

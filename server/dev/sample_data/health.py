@@ -21,13 +21,13 @@ async def seed_health_samples(session: AsyncSession, *, family: SampleFamily, no
     random = Random(1)
 
     def build_series(
-        metric: SampleMetric, unit: HealthUnit, *, low: float, high: float, interval_days: int
+        metric: SampleMetric, unit: HealthUnit, *, value_range: tuple[float, float], interval_days: int
     ) -> list[HealthSampleInput]:
         clock_time = EVENING if metric is SampleMetric.STEPS else MORNING
         return [
             HealthSampleInput(
                 metric=metric,
-                value=random.uniform(low, high),
+                value=random.uniform(*value_range),
                 unit=unit,
                 at=min(now, combine_ist(get_ist_date(now) - timedelta(days=age), clock_time)),
                 source=HealthSource.MANUAL,
@@ -36,14 +36,16 @@ async def seed_health_samples(session: AsyncSession, *, family: SampleFamily, no
         ]
 
     samples_by_member = {
-        family.self_member: build_series(SampleMetric.STEPS, HealthUnit.STEPS, low=3_800, high=9_600, interval_days=1),
+        family.self_member: build_series(
+            SampleMetric.STEPS, HealthUnit.STEPS, value_range=(3_800, 9_600), interval_days=1
+        ),
         family.parent: [
-            *build_series(SampleMetric.BP_SYS, HealthUnit.MMHG, low=124, high=142, interval_days=1),
-            *build_series(SampleMetric.BP_DIA, HealthUnit.MMHG, low=78, high=88, interval_days=1),
-            *build_series(SampleMetric.GLUCOSE, HealthUnit.MG_PER_DL, low=108, high=146, interval_days=3),
-            *build_series(SampleMetric.WEIGHT, HealthUnit.KG, low=71.4, high=72.8, interval_days=7),
+            *build_series(SampleMetric.BP_SYS, HealthUnit.MMHG, value_range=(124, 142), interval_days=1),
+            *build_series(SampleMetric.BP_DIA, HealthUnit.MMHG, value_range=(78, 88), interval_days=1),
+            *build_series(SampleMetric.GLUCOSE, HealthUnit.MG_PER_DL, value_range=(108, 146), interval_days=3),
+            *build_series(SampleMetric.WEIGHT, HealthUnit.KG, value_range=(71.4, 72.8), interval_days=7),
         ],
-        family.child: build_series(SampleMetric.WEIGHT, HealthUnit.KG, low=24.6, high=25.2, interval_days=30),
+        family.child: build_series(SampleMetric.WEIGHT, HealthUnit.KG, value_range=(24.6, 25.2), interval_days=30),
     }
     for member, samples in samples_by_member.items():
         batch = HealthBatchInput(member_id=member.id, samples=samples)
