@@ -1,17 +1,20 @@
 .area-map {
-  --grid-line: color-mix(in srgb, currentColor 7%, transparent) 1px, transparent 1px;
   position: absolute;
   inset: 0;
   display: grid;
   place-items: center;
   overflow: hidden;
   container-type: size;
-  background-image: linear-gradient(var(--grid-line)), linear-gradient(90deg, var(--grid-line));
-  background-position: center;
-  background-size: 32px 32px;
 }
 
-.area-map > * {
+.area-map > svg {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+
+.area-map > :not(svg) {
+  position: relative;
   grid-area: 1 / 1;
   aspect-ratio: 1;
   border-radius: 50%;
