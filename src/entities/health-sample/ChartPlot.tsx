@@ -1,23 +1,31 @@
 import { memo } from 'react'
-import Svg, { G, Line, Path, type PathProps, Text } from 'react-native-svg'
+import Svg, { G } from 'react-native-svg'
+import { VictoryAxis } from 'victory-native/lib/components/victory-axis'
 import { VictoryBar } from 'victory-native/lib/components/victory-bar'
+import { VictoryLabel } from 'victory-native/lib/components/victory-label'
 import { VictoryLine } from 'victory-native/lib/components/victory-line'
 import { Bar } from 'victory-native/lib/components/victory-primitives/bar'
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve'
 import { Point } from 'victory-native/lib/components/victory-primitives/point'
 import { VictoryScatter } from 'victory-native/lib/components/victory-scatter'
 
-import { typography, useTheme } from '@/shared/theme'
+import { spacing, typography, useTheme } from '@/shared/theme'
 
-import { type ChartFrame, type ChartModel, createChartScale, listMarkedPoints } from './chartModel'
+import type { ChartAxis } from './chartAxes'
+import { type ChartModel, listMarkedPoints } from './chartModel'
+import { AxisLine, LabelText, SeriesPath } from './chartPrimitives'
+import { type ChartFrame, createChartScale } from './chartScale'
 
 const BAR_WIDTH_RATIO = 0.6
 
-/** Victory's own path also forwards props that react-native-svg does not support, such as accessibilityHint. */
-function SeriesPath({ d, style }: { d?: string; style?: PathProps }) {
-  return (
-    <Path d={d} fill={style?.fill} stroke={style?.stroke} strokeWidth={style?.strokeWidth} strokeLinejoin="round" />
-  )
+function getAxisProps({ ticks }: ChartAxis) {
+  return {
+    tickValues: ticks.map(tick => tick.value),
+    tickFormat: ticks.map(tick => tick.label),
+    axisComponent: <AxisLine />,
+    gridComponent: <AxisLine />,
+    tickLabelComponent: <VictoryLabel textComponent={<LabelText />} />,
+  }
 }
 
 interface ChartPlotProps {
@@ -25,51 +33,44 @@ interface ChartPlotProps {
   frame: ChartFrame
 }
 
-function Axes({ model, frame }: ChartPlotProps) {
-  const { colors } = useTheme()
-  const { scaleX, scaleY } = createChartScale(model, frame)
-  const { fontSize, fontFamily } = typography.caption
-  const labelProps = { fontSize, fontFamily, fill: colors.secondaryText }
-  const getRuleProps = (value: number) => ({
-    x1: frame.padding.left,
-    x2: frame.width,
-    y1: scaleY(value),
-    y2: scaleY(value),
-  })
-
-  return (
-    <G>
-      {model.xTicks.map(({ value, label }) => (
-        <Text key={value} {...labelProps} x={[scaleX(value)]} y={[frame.height - 6]} textAnchor="middle">
-          {label}
-        </Text>
-      ))}
-      {model.yTicks.map(({ value, label }) => (
-        <G key={value}>
-          <Line {...getRuleProps(value)} stroke={colors.divider} />
-          <Text {...labelProps} y={[scaleY(value) + fontSize / 3]}>
-            {label}
-          </Text>
-        </G>
-      ))}
-      {model.goal !== null && (
-        <Line {...getRuleProps(model.goal)} stroke={colors.secondaryText} strokeDasharray={[4, 4]} />
-      )}
-    </G>
-  )
-}
-
-// The series are drawn in a plain Svg, because VictoryChart's container captures the drags that should scroll the list.
+// The parts are drawn in a plain Svg, because VictoryChart's container captures the drags that should scroll the list.
 export const ChartPlot = memo(function ChartPlotContent({ model, frame }: ChartPlotProps) {
   const { colors } = useTheme()
-  const seriesProps = { ...frame, domain: model.domain, standalone: false, groupComponent: <G /> }
+  const domain = { x: model.xAxis.domain, y: model.yAxis.domain }
+  const plotProps = { ...frame, domain, standalone: false, groupComponent: <G /> }
+  const { fontSize, fontFamily } = typography.caption
+  const labelStyle = { fontSize, fontFamily, fill: colors.secondaryText }
   const barWidth = createChartScale(model, frame).dayWidth * BAR_WIDTH_RATIO
 
   return (
     <Svg width={frame.width} height={frame.height}>
-      <Axes model={model} frame={frame} />
+      <VictoryAxis
+        {...plotProps}
+        {...getAxisProps(model.xAxis)}
+        style={{ axis: { stroke: 'none' }, tickLabels: { ...labelStyle, padding: spacing.sm } }}
+      />
+      <VictoryAxis
+        {...plotProps}
+        {...getAxisProps(model.yAxis)}
+        dependentAxis
+        // By default the axis crosses at x = 0, which is the center of the first day.
+        offsetX={frame.padding.left}
+        style={{
+          axis: { stroke: 'none' },
+          grid: { stroke: colors.divider },
+          tickLabels: { ...labelStyle, padding: frame.padding.left, textAnchor: 'start' },
+        }}
+      />
+      {model.goal !== null && (
+        <VictoryLine
+          {...plotProps}
+          data={domain.x.map(x => ({ x, y: model.goal }))}
+          dataComponent={<Curve pathComponent={<SeriesPath />} />}
+          style={{ data: { stroke: colors.secondaryText, strokeWidth: 1, strokeDasharray: '4 4' } }}
+        />
+      )}
       <VictoryBar
-        {...seriesProps}
+        {...plotProps}
         data={model.bars.map(bar => ({ ...bar, fill: colors[bar.color] }))}
         dataComponent={<Bar pathComponent={<SeriesPath />} />}
         barWidth={barWidth}
@@ -79,14 +80,14 @@ export const ChartPlot = memo(function ChartPlotContent({ model, frame }: ChartP
       {model.lines.map(line => (
         <G key={line.name}>
           <VictoryLine
-            {...seriesProps}
+            {...plotProps}
             // Victory breaks a line at a null value.
             data={line.segments.flatMap(segment => [...segment, { ...segment.at(-1), y: null }])}
             dataComponent={<Curve pathComponent={<SeriesPath />} />}
             style={{ data: { stroke: colors[line.color], strokeWidth: 2 } }}
           />
           <VictoryScatter
-            {...seriesProps}
+            {...plotProps}
             data={listMarkedPoints(model, line)}
             dataComponent={<Point pathComponent={<SeriesPath />} />}
             size={3}

@@ -6,8 +6,9 @@ import { countDaysBetween } from '@/shared/lib'
 import { createStylesHook, radius, useTheme } from '@/shared/theme'
 import { Column, Row, Text } from '@/shared/ui'
 
-import { buildChartModel, type ChartLine, createChartScale } from './chartModel'
+import { buildChartModel, type ChartLine } from './chartModel'
 import { ChartPlot } from './ChartPlot'
+import { createChartScale } from './chartScale'
 import { formatStatistic, formatUnit } from './format'
 import type { HealthSummary, MetricSummary } from './metrics'
 

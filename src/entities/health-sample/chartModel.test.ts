@@ -18,24 +18,35 @@ it('breaks a line at a day without readings', () => {
 })
 
 it('keeps zero and the goal on a step chart', () => {
-  expect(buildModel('steps', { '2027-01-11': 300 }).domain.y).toEqual([0, 8000])
+  expect(buildModel('steps', { '2027-01-11': 300 }).yAxis.domain).toEqual([0, 8000])
 })
 
 it('ends the blood oxygen axis at 100%', () => {
-  expect(buildModel('spo2', { '2027-01-11': 100 }).domain.y[1]).toBe(100)
+  expect(buildModel('spo2', { '2027-01-11': 100 }).yAxis.domain[1]).toBe(100)
 })
 
-it('fits any values inside at most five distinct ticks', () => {
-  const weight = fc.integer({ min: 10, max: 5000 }).map(tenths => tenths / 10)
+describe('the value axis of any two weights', () => {
+  function assertForAnyWeights(checkAxis) {
+    const weight = fc.integer({ min: 10, max: 5000 }).map(tenths => tenths / 10)
+    fc.assert(
+      fc.property(weight, weight, (first, second) => {
+        checkAxis(buildModel('weight', { '2027-01-10': first, '2027-01-11': second }).yAxis, [first, second])
+      }),
+    )
+  }
 
-  fc.assert(
-    fc.property(weight, weight, (first, second) => {
-      const { domain, yTicks } = buildModel('weight', { '2027-01-10': first, '2027-01-11': second })
+  it('extends past both', () => {
+    assertForAnyWeights(({ domain }, weights) => {
+      expect(domain[0]).toBeLessThan(Math.min(...weights))
+      expect(domain[1]).toBeGreaterThan(Math.max(...weights))
+    })
+  })
 
-      expect(domain.y[0]).toBeLessThan(Math.min(first, second))
-      expect(domain.y[1]).toBeGreaterThan(Math.max(first, second))
-      expect(yTicks.length).toBeLessThanOrEqual(5)
-      expect(new Set(yTicks.map(tick => tick.label)).size).toBe(yTicks.length)
-    }),
-  )
+  it('has at most five ticks', () => {
+    assertForAnyWeights(({ ticks }) => expect(ticks.length).toBeLessThanOrEqual(5))
+  })
+
+  it('repeats no label', () => {
+    assertForAnyWeights(({ ticks }) => expect(new Set(ticks.map(tick => tick.label)).size).toBe(ticks.length))
+  })
 })

@@ -17,6 +17,11 @@ export function formatUnit(unit: HealthUnit): string {
   return unit === 'steps' ? i18n.t('health.stepsUnit') : unit
 }
 
+/** "7,891 steps", or "97%" with no space. */
+export function appendUnit(valueText: string, unit: HealthUnit): string {
+  return unit === '%' ? `${valueText}%` : `${valueText} ${formatUnit(unit)}`
+}
+
 /** "5 January 2027 – 11 January 2027" */
 export function formatPeriod({ startDate, endDate }: Pick<HealthSummary, 'startDate' | 'endDate'>): string {
   return `${formatFullDate(startDate)} – ${formatFullDate(endDate)}`

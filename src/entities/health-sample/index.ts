@@ -1,5 +1,7 @@
 export * from './chartModel'
+export * from './chartScale'
 export * from './format'
+export type { ReadingGroup } from './groupReadings'
 export * from './MetricChart'
 export * from './metrics'
 export * from './queries'

@@ -26,11 +26,11 @@ export function buildChartSvg(model: ChartModel): Html {
     return [...polylines, ...dots]
   }
 
-  const yAxis = model.yTicks.map(({ value, label }) => [
+  const yAxis = model.yAxis.ticks.map(({ value, label }) => [
     html`<path d="${getRulePath(value)}" stroke="${colors.divider}" />`,
     html`<text x="${FRAME.padding.left - 8}" y="${scaleY(value) + 4}" text-anchor="end">${label}</text>`,
   ])
-  const xAxis = model.xTicks.map(
+  const xAxis = model.xAxis.ticks.map(
     ({ value, label }) => html`<text x="${scaleX(value)}" y="${FRAME.height - 6}" text-anchor="middle">${label}</text>`,
   )
   const bars = model.bars.map(({ x, y, color }) => {

@@ -33,7 +33,7 @@ function ProblemNotice({ problem }: { problem: ConnectionProblem }) {
       {!isAccessProblem && installUrl !== null && (
         <Button
           variant="tonal"
-          label={t('health.installStore', { store })}
+          label={t(`health.installStore.${problem}`, { store })}
           onPress={() => Linking.openURL(installUrl).catch(showErrorToast)}
         />
       )}

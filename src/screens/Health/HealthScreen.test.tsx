@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 
 import { FIXTURE_NOW } from '../../../dev/fixture-server/builders/account'
+import { buildReading } from '../../../dev/fixture-server/builders/health'
+import { buildPage } from '../../../dev/fixture-server/createFixtureApp'
 import { buildHealthStore } from '../../../test/device/health'
 import { fillField, pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
 
@@ -21,6 +23,12 @@ async function renderConnected(healthStore = buildGrantedStore()) {
   await screen.findByText('Synced 9:00 am')
   healthStore.readMetric.mockClear()
   return services
+}
+
+async function touchChartStart() {
+  const chart = await screen.findByRole('img')
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } })
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } })
 }
 
 it.each([
@@ -125,11 +133,31 @@ it('describes the chart to a screen reader', async () => {
 
 it('replaces the average with the nearest day that has a value on a touch', async () => {
   await renderTab('Health', { routes: { 'GET /health-samples': () => new Promise(() => {}) } })
-  const chart = await screen.findByRole('img')
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } })
 
-  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } })
+  await touchChartStart()
 
   expect(screen.getByText('Wed, 6 Jan')).toBeOnTheScreen()
   expect(screen.queryByText('7,670')).toBeNull()
+})
+
+it('narrows the timeline to the day that is selected in the chart', async () => {
+  await renderTab('Health')
+  await screen.findByRole('button', { name: 'Delete 6,240 steps' })
+  await touchChartStart()
+
+  await pressButton('See readings')
+
+  expect(await screen.findByRole('button', { name: /^Delete/ })).toHaveAccessibleName('Delete 9,100 steps')
+})
+
+it.each([
+  [{ isDailyTotal: false }, /won't sync again\. Nothing changes in Health Connect/],
+  [{ isDailyTotal: true }, /syncs again only if you lower its total in Health Connect/],
+])('explains what deleting a synced reading with %j does', async (overrides, expectedMessage) => {
+  const reading = buildReading({ source: 'healthStore', ...overrides })
+  await renderTab('Health', { routes: { 'GET /health-samples': () => buildPage([reading]) } })
+
+  await pressButton('Delete 6,240 steps')
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
 })

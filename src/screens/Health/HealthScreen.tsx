@@ -40,7 +40,15 @@ export function HealthScreen() {
             key={member.id}
             memberId={member.id}
             metric={metric}
-            header={<Overview member={member} metric={metric} dayCount={dayCount} onDayCountChange={setDayCount} />}
+            renderHeader={showDay => (
+              <Overview
+                member={member}
+                metric={metric}
+                dayCount={dayCount}
+                onDayCountChange={setDayCount}
+                onShowReadings={showDay}
+              />
+            )}
           />
         )}
       </QueryBoundary>

@@ -15,6 +15,7 @@ interface OverviewProps {
   metric: HealthMetric
   dayCount: number
   onDayCountChange(dayCount: number): void
+  onShowReadings(day: string): void
 }
 
 function TrendSkeleton() {
@@ -29,7 +30,7 @@ function TrendSkeleton() {
   )
 }
 
-export function Overview({ member, metric, dayCount, onDayCountChange }: OverviewProps) {
+export function Overview({ member, metric, dayCount, onDayCountChange, onShowReadings }: OverviewProps) {
   const { t } = useTranslation()
   const { isConnected } = useHealthConnection()
   const summaryQuery = useHealthSummaryQuery({ memberId: member.id, days: dayCount, metric })
@@ -54,7 +55,13 @@ export function Overview({ member, metric, dayCount, onDayCountChange }: Overvie
         <QueryBoundary query={summaryQuery} skeleton={<TrendSkeleton />}>
           {period =>
             period.metrics[0] ? (
-              <Trend key={`${metric}-${dayCount}`} period={period} summary={period.metrics[0]} status={syncLabel} />
+              <Trend
+                key={`${metric}-${dayCount}`}
+                period={period}
+                summary={period.metrics[0]}
+                status={syncLabel}
+                onShowReadings={onShowReadings}
+              />
             ) : (
               <Column align="center" gap="sm" style={styles.emptyChart}>
                 <IconTile {...METRIC_APPEARANCES[metric]} size="large" />

@@ -33,11 +33,9 @@ function ReadingRow({ reading }: { reading: HealthReading }) {
         </Row>
         <Text color="secondaryText">{`${time} · ${t(`health.sources.${reading.source}`)}`}</Text>
       </Column>
-      {reading.source === 'manual' && (
-        <View style={styles.deleteButton}>
-          <DeleteReadingButton reading={reading} />
-        </View>
-      )}
+      <View style={styles.deleteButton}>
+        <DeleteReadingButton reading={reading} />
+      </View>
     </Row>
   )
 }

@@ -1,43 +1,45 @@
+import type { FlashListRef } from '@shopify/flash-list'
 import Pencil from 'lucide-react-native/icons/pencil'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { HEALTH_QUERY_KEY, type TimelineFilter, useTimelineQuery } from '@/entities/health-sample'
+import { HEALTH_QUERY_KEY, type ReadingGroup, useTimelineQuery } from '@/entities/health-sample'
 import { HEALTH_SYNC_QUERY_KEY } from '@/features/sync-health'
 import type { HealthMetric } from '@/shared/device'
 import { useRootNavigation } from '@/shared/navigation'
 import { useServices } from '@/shared/services'
-import { ChipSelect, EmptyCard, PagedList, Section, type SelectOption, TextButton } from '@/shared/ui'
+import { ChipSelect, Column, EmptyCard, PagedList, Section, TextButton } from '@/shared/ui'
 
 import { ReadingGroupCard } from './ReadingGroupCard'
-
-type FilterName = 'all' | 'metric' | 'manual'
+import { useTimelineFilter } from './useTimelineFilter'
 
 interface ReadingTimelineProps {
   memberId: string
   /** The charted metric, which a filter and the new reading form start from. */
   metric: HealthMetric
-  header: ReactNode
+  /** `showDay` scrolls to the timeline and narrows it to that day's readings of `metric`. */
+  renderHeader(showDay: (day: string) => void): ReactNode
 }
 
-export function ReadingTimeline({ memberId, metric, header }: ReadingTimelineProps) {
+export function ReadingTimeline({ memberId, metric, renderHeader }: ReadingTimelineProps) {
   const { t } = useTranslation()
   const { queryClient } = useServices()
   const { navigate } = useRootNavigation()
-  const [filterName, setFilterName] = useState<FilterName>('all')
-  const filters: Record<FilterName, TimelineFilter> = { all: {}, metric: { metric }, manual: { source: 'manual' } }
-  const timelineQuery = useTimelineQuery(memberId, filters[filterName])
+  const listRef = useRef<FlashListRef<ReadingGroup>>(null)
+  const headerHeight = useRef(0)
+  const { filter, selectProps, filterByDay } = useTimelineFilter(metric)
+  const timelineQuery = useTimelineQuery(memberId, filter)
   const isEmpty = timelineQuery.data?.length === 0
 
-  const filterOptions: SelectOption<FilterName>[] = [
-    { value: 'all', label: t('common.all') },
-    { value: 'metric', label: t('health.onlyMetric', { metric: t(`health.metrics.${metric}`) }) },
-    { value: 'manual', label: t('health.sources.manual') },
-  ]
   const addAction = {
     label: t('health.addReading'),
     requiresNetwork: true,
     onPress: () => navigate('ReadingForm', { metric }),
+  }
+
+  function showDay(day: string) {
+    filterByDay(day)
+    listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: true })
   }
 
   async function syncAndRefetch() {
@@ -48,14 +50,15 @@ export function ReadingTimeline({ memberId, metric, header }: ReadingTimelinePro
 
   return (
     <PagedList
+      ref={listRef}
       query={{ ...timelineQuery, refetch: syncAndRefetch }}
       header={
         <>
-          {header}
+          <Column gap="md" onLayout={event => (headerHeight.current = event.nativeEvent.layout.height)}>
+            {renderHeader(showDay)}
+          </Column>
           <Section title={t('health.timeline')} action={!isEmpty && <TextButton {...addAction} />}>
-            {(!isEmpty || filterName !== 'all') && (
-              <ChipSelect options={filterOptions} value={filterName} onChange={setFilterName} />
-            )}
+            {(!isEmpty || selectProps.value !== 'all') && <ChipSelect {...selectProps} />}
           </Section>
         </>
       }

@@ -10,37 +10,28 @@ import {
   MetricChart,
   type MetricSummary,
 } from '@/entities/health-sample'
-import { countDaysBetween, formatDay, formatNumber } from '@/shared/lib'
+import { formatDay, formatNumber } from '@/shared/lib'
 import { useNow } from '@/shared/services'
-import { Column, Row, Text, TextButton } from '@/shared/ui'
+import { Button, Column, Row, Text, TextButton } from '@/shared/ui'
 
-const FOOTER_STATISTICS = ['latest', 'min', 'max'] as const
+import { PeriodStatistics } from './PeriodStatistics'
 
 interface TrendProps {
   period: HealthSummary
   summary: MetricSummary
   /** Shown beside the headline while no day is selected. */
   status: ReactNode
+  onShowReadings(day: string): void
 }
 
-function Statistic({ label, value }: { label: string; value: string }) {
-  return (
-    <Column accessible>
-      <Text variant="caption" color="secondaryText">
-        {label}
-      </Text>
-      <Text variant="label">{value}</Text>
-    </Column>
-  )
-}
-
-export function Trend({ period, summary, status }: TrendProps) {
+export function Trend({ period, summary, status, onShowReadings }: TrendProps) {
   const { t } = useTranslation()
   const now = useNow()
   const [selectedDate, setSelectedDate] = useState<string>()
   const selectedDay = summary.days.find(({ day }) => day === selectedDate)
   const isSteps = summary.metric === 'steps'
-  const meanLabel = isSteps ? t('health.dailyAverage') : t('health.statistics.mean')
+  const metricName = t(`health.metrics.${summary.metric}`)
+  const meanLabel = isSteps ? t('health.dailyAverage') : t('health.metricAverage', { metric: metricName.toLowerCase() })
 
   function describeDay({ day, readingCount }: HealthDay): string {
     const dayName = formatDay(day, now)
@@ -55,7 +46,7 @@ export function Trend({ period, summary, status }: TrendProps) {
         <Row wrap justify="space-between">
           <Text color="secondaryText">{selectedDay ? describeDay(selectedDay) : meanLabel}</Text>
           {selectedDay ? (
-            <TextButton label={t('health.clearDay')} onPress={() => setSelectedDate(undefined)} />
+            <TextButton label={t('health.showAverage')} onPress={() => setSelectedDate(undefined)} />
           ) : (
             status
           )}
@@ -68,20 +59,16 @@ export function Trend({ period, summary, status }: TrendProps) {
         </Row>
       </Column>
       <MetricChart period={period} summary={summary} selectedDate={selectedDay?.day} onSelectDate={setSelectedDate} />
-      <Row wrap justify="space-between">
-        {FOOTER_STATISTICS.map(name => (
-          <Statistic key={name} label={t(`health.statistics.${name}`)} value={formatStatistic(summary, name)} />
-        ))}
-        {isSteps && (
-          <Statistic
-            label={t('health.goalMet', { goal: formatNumber(period.stepGoal) })}
-            value={t('health.goalDays', {
-              goalDayCount: summary.days.filter(({ value }) => value >= period.stepGoal).length,
-              dayCount: countDaysBetween(period.startDate, period.endDate) + 1,
-            })}
-          />
-        )}
-      </Row>
+      {selectedDay ? (
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('health.showReadings')}
+          onPress={() => onShowReadings(selectedDay.day)}
+        />
+      ) : (
+        <PeriodStatistics period={period} summary={summary} />
+      )}
     </>
   )
 }

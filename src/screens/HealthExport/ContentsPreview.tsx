@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text'
 import Pill from 'lucide-react-native/icons/pill'
 import { useTranslation } from 'react-i18next'
 
-import { formatPeriod, formatStatistic, formatUnit, METRIC_APPEARANCES } from '@/entities/health-sample'
+import { appendUnit, formatPeriod, formatStatistic, METRIC_APPEARANCES } from '@/entities/health-sample'
 import { getMedicineTitle } from '@/entities/medicine'
 import { describeAdherence, type ExportContents } from '@/features/export-health-summary'
 import { Card, IconTile, ListCard, ListRow, RowContent, Section } from '@/shared/ui'
@@ -37,8 +37,7 @@ export function ContentsPreview({ member, summary, currentMedicines, adherence }
               title={t(`health.metrics.${metricSummary.metric}`)}
               subtitle={t('healthExport.metricPreview', {
                 days: t('health.dayCount', { count: metricSummary.days.length }),
-                mean: formatStatistic(metricSummary, 'mean'),
-                unit: formatUnit(metricSummary.unit),
+                mean: appendUnit(formatStatistic(metricSummary, 'mean'), metricSummary.unit),
               })}
             />
           ))}

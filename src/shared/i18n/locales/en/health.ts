@@ -18,7 +18,9 @@ export const health = {
   dailyAverage: 'Daily average',
   dailyTotal: 'Day total',
   dayMean: '{{day}} · average of {{readingCount}}',
-  clearDay: 'Clear',
+  metricAverage: 'Average {{metric}}',
+  showAverage: 'Show average',
+  showReadings: 'See readings',
   goalMet: '{{goal}} goal met',
   goalDays: '{{goalDayCount}} of {{dayCount}} days',
   chartDescription:
@@ -30,13 +32,19 @@ export const health = {
   addReading: 'Add a reading',
   emptyTitle: 'No readings yet',
   emptyMessage: 'You can always enter them yourself.',
-  deleteMessage: 'It will be removed from the timeline, charts and new summaries.',
+  deleteMessages: {
+    manual: 'It will be removed from the timeline, charts and new summaries.',
+    healthStore:
+      "It will be removed from the timeline, charts and new summaries, and won't sync again. Nothing changes in {{store}}.",
+    dailyTotal:
+      "This day's synced steps will be removed from the timeline, charts and challenges. The day syncs again only if you lower its total in {{store}}. You keep your points.",
+  },
   connect: 'Connect',
   connectTitle: 'See your trends in one place',
   connectMessage:
     'Bring in steps, heart rate, blood oxygen, blood pressure, glucose and weight from {{store}}. Your data is never sold.',
   connectHint: 'Sync your readings',
-  installStore: 'Get {{store}}',
+  installStore: { missing: 'Get {{store}}', outdated: 'Update {{store}}' },
   problems: {
     denied: {
       title: "Access wasn't allowed",

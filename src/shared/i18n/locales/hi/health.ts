@@ -20,7 +20,9 @@ export const health: Translation['health'] = {
   dailyAverage: 'रोज़ का औसत',
   dailyTotal: 'दिन भर',
   dayMean: '{{day}} · {{readingCount}} का औसत',
-  clearDay: 'हटाएँ',
+  metricAverage: 'औसत {{metric}}',
+  showAverage: 'औसत दिखाएँ',
+  showReadings: 'रीडिंग देखें',
   goalMet: '{{goal}} का लक्ष्य पूरा',
   goalDays: '{{dayCount}} में से {{goalDayCount}} दिन',
   chartDescription:
@@ -32,12 +34,17 @@ export const health: Translation['health'] = {
   addReading: 'रीडिंग जोड़ें',
   emptyTitle: 'अभी कोई रीडिंग नहीं',
   emptyMessage: 'आप इन्हें कभी भी खुद लिख सकते हैं।',
-  deleteMessage: 'यह टाइमलाइन, चार्ट और नए सारांश से हट जाएगी।',
+  deleteMessages: {
+    manual: 'यह टाइमलाइन, चार्ट और नए सारांश से हट जाएगी।',
+    healthStore: 'यह टाइमलाइन, चार्ट और नए सारांश से हट जाएगी और दोबारा सिंक नहीं होगी। {{store}} में कुछ नहीं बदलेगा।',
+    dailyTotal:
+      'इस दिन के सिंक हुए कदम टाइमलाइन, चार्ट और चुनौतियों से हट जाएँगे। यह दिन तभी दोबारा सिंक होगा जब आप {{store}} में इसके कदम घटाएँ। आपके पॉइंट बने रहेंगे।',
+  },
   connect: 'कनेक्ट करें',
   connectTitle: 'अपनी सेहत का रुझान एक जगह देखें',
   connectMessage: '{{store}} से कदम, धड़कन, ऑक्सीजन, ब्लड प्रेशर, शुगर और वज़न लाएँ। आपका डेटा कभी बेचा नहीं जाता।',
   connectHint: 'रीडिंग सिंक करें',
-  installStore: '{{store}} डाउनलोड करें',
+  installStore: { missing: '{{store}} डाउनलोड करें', outdated: '{{store}} अपडेट करें' },
   problems: {
     denied: {
       title: 'अनुमति नहीं मिली',
