@@ -1,4 +1,5 @@
 import { openBackOffice } from './support/backoffice'
+import { openFirstChemist, openFirstDoctor, requestFirstSlot } from './support/nearby'
 import { createAccount } from './support/server'
 import { expect, test } from './support/test'
 
@@ -55,29 +56,25 @@ test('another city can be the center of the search', async ({ app, page }) => {
   await page.getByRole('searchbox').fill('nash')
   await app.pressButton('Nashik')
 
-  await app
-    .getButton(/^Book Dr/)
-    .first()
-    .click()
+  await openFirstDoctor(app)
 
   await expect(app.getText(/, Nashik$/)).toBeVisible()
 })
 
-test('a requested appointment shows on Home and can be cancelled', async ({ app }) => {
-  await app
-    .getButton(/^Book Dr/)
-    .first()
-    .click()
-  await app
-    .getRadio(/^\d+:\d\d [ap]m$/)
-    .first()
-    .click()
-  await app.pressButton(/^Request /)
-  await expect(app.getText('Requested')).toBeVisible()
+test('a requested appointment shows on Home', async ({ app }) => {
+  await openFirstDoctor(app)
+  await requestFirstSlot(app)
+
   await app.pressButton('Back')
   await app.pressButton('Back')
 
-  await app.pressButton(/^Dr .*Requested/)
+  await expect(app.getButton(/^Dr .*Requested/)).toBeVisible()
+})
+
+test('a requested appointment can be cancelled', async ({ app }) => {
+  await openFirstDoctor(app)
+  await requestFirstSlot(app)
+
   await app.pressButton('Cancel appointment')
   await app.pressButton('Yes, cancel it')
 
@@ -85,11 +82,7 @@ test('a requested appointment shows on Home and can be cancelled', async ({ app 
 })
 
 test('a chemist can be set as the pharmacy', async ({ app }) => {
-  await app.pressRadio('Chemists')
-  await app
-    .getButton(/^View /)
-    .first()
-    .click()
+  await openFirstChemist(app)
 
   await app.pressButton('Set as pharmacy')
 
@@ -99,12 +92,7 @@ test('a chemist can be set as the pharmacy', async ({ app }) => {
 test('an open appointment shows the confirmation of staff without a reload', async ({ app, page }) => {
   await app.pressRadio('Physio')
   await app.pressButton(`Book ${VERIFIED_AT_4_9_KM}`)
-  await app
-    .getRadio(/^\d+:\d\d [ap]m$/)
-    .first()
-    .click()
-  await app.pressButton(/^Request /)
-  await expect(app.getText('Requested')).toBeVisible()
+  await requestFirstSlot(app)
 
   const staffPage = await openBackOffice(page, 'appointments')
   await staffPage.getByRole('row', { name: VERIFIED_AT_4_9_KM }).getByRole('button', { name: 'Confirm' }).click()

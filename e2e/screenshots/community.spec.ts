@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses'
 import { NEAR_ACTIVE_TIER_PHONE } from '../support/health'
 import { captureScreen } from '../support/screenshots'
 import { createAccount, FAMILY_PHONE, signInThroughApi } from '../support/server'
@@ -34,6 +35,25 @@ test('community of a new user in an empty neighborhood', async ({ app, page }) =
   await app.pressButton('Join')
   await app.pressButton('0 cheers this week')
   await captureScreen(page, 'community-cheers-empty')
+  await app.pressButton('Back')
+  await app.pressButton(/ tier /)
+  await expect(app.getText('No points yet')).toBeVisible()
+  await captureScreen(page, 'community-points-empty')
+})
+
+test('community with nothing to show, then offline', async ({ app, page }) => {
+  for (const path of ['challenges', 'community/feed']) {
+    await page.route(`${API_URL}/${path}`, route => route.fulfill({ json: { items: [], nextCursor: null } }))
+  }
+  await app.open(await signInThroughApi(FAMILY_PHONE))
+  await app.openTab('Community')
+  await app.pressRadio('Challenges')
+  await captureScreen(page, 'community-challenges-empty')
+  await app.pressRadio('Feed')
+  await captureScreen(page, 'community-feed-empty')
+  await app.setPhoneSettings({ isAirplaneMode: true })
+  await app.pressRadio('Leaderboard')
+  await captureScreen(page, 'community-offline')
 })
 
 test('tier celebration', async ({ app, page }) => {

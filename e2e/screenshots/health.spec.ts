@@ -51,6 +51,12 @@ test('synced charts and their export', async ({ app, page }) => {
   await app.pressRadio('Blood pressure')
   await page.getByRole('img', { name: 'Blood pressure chart' }).click()
   await captureScreen(page, 'health-selected-day')
+  await app.pressButton('See readings')
+  await captureScreen(page, 'health-day-readings')
+  await app.pressButton(/^Delete /)
+  await captureScreen(page, 'health-delete-synced')
+  await app.pressButton('Not now')
+  await app.pressRadio('All')
   await app.pressRadio('90 days')
   await captureEveryChart(app, '90-days')
   await page.mouse.move(200, 600)
@@ -59,6 +65,16 @@ test('synced charts and their export', async ({ app, page }) => {
   await app.pressButton('Export')
   await (await sharePdf(app)).saveAs('screenshots/health-summary.pdf')
   await captureScreen(page, 'health-export')
+})
+
+test('an export with no readings that fails', async ({ app, page }) => {
+  await page.route('**/print-pdf', route => route.abort())
+  await app.open(await createAccount())
+  await app.openTab('Health')
+  await app.pressButton('Export')
+  await app.pressButton('Share PDF')
+  await expect(app.getText(/^We couldn't make the PDF/)).toBeVisible()
+  await captureScreen(page, 'health-export-failed')
 })
 
 test('charts of one reading', async ({ app }) => {

@@ -1,6 +1,8 @@
+import { API_URL } from '../support/addresses'
 import { openBackOffice } from '../support/backoffice'
+import { openFirstChemist, openFirstDoctor, requestFirstSlot, selectFirstSlot } from '../support/nearby'
 import { captureScreen } from '../support/screenshots'
-import { createAccount } from '../support/server'
+import { advanceClock, createAccount } from '../support/server'
 import { expect, test } from '../support/test'
 
 test('from the map to an appointment', async ({ app, page }) => {
@@ -12,27 +14,20 @@ test('from the map to an appointment', async ({ app, page }) => {
   await app.pressButton('Any specialty')
   await captureScreen(page, 'nearby-specialties')
   await app.pressRadio('Any specialty')
-  await app
-    .getButton(/^Book Dr/)
-    .first()
-    .click()
-  await app
-    .getRadio(/^\d+:\d\d [ap]m$/)
-    .first()
-    .click()
+  await openFirstDoctor(app)
+  await selectFirstSlot(app)
   await captureScreen(page, 'nearby-provider')
   await app.pressButton(/^Request /)
   await expect(app.getText('Requested')).toBeVisible()
   await captureScreen(page, 'nearby-appointment')
+  await app.pressButton('Cancel appointment')
+  await captureScreen(page, 'nearby-appointment-cancel')
+  await app.pressButton('Keep appointment')
   await app.pressButton('Back')
   await app.pressButton('Appointments')
   await captureScreen(page, 'nearby-appointments')
   await app.pressButton('Back')
-  await app.pressRadio('Chemists')
-  await app
-    .getButton(/^View /)
-    .first()
-    .click()
+  await openFirstChemist(app)
   await captureScreen(page, 'nearby-chemist')
 })
 
@@ -44,6 +39,9 @@ test('nearby states', async ({ app, page }) => {
   await captureScreen(page, 'nearby-denied')
   await app.pressButton('Change')
   await captureScreen(page, 'nearby-center')
+  await page.getByRole('searchbox').fill('Zzyzx')
+  await expect(app.getText('No such city yet')).toBeVisible()
+  await captureScreen(page, 'nearby-center-no-results')
   await app.pressButton('Back')
   await app.pressButton('Back')
   await app.setPhoneSettings({ deniedPermissions: [], positionName: 'Leh' })
@@ -53,6 +51,47 @@ test('nearby states', async ({ app, page }) => {
   await app.setPhoneSettings({ isAirplaneMode: true })
   await app.pressRadio('Doctors')
   await captureScreen(page, 'nearby-offline')
+})
+
+test('an appointment that was never confirmed', async ({ app, page }) => {
+  await advanceClock({ days: -3 })
+  await app.open(await createAccount())
+  await app.pressButton('Nearby')
+  await openFirstDoctor(app)
+  await requestFirstSlot(app)
+  await advanceClock({ days: 3 })
+  await expect(app.getText('Not confirmed')).toBeVisible()
+  await captureScreen(page, 'nearby-appointment-expired')
+  await app.pressButton('Back')
+  await app.pressButton('Appointments')
+  await expect(app.getText('No appointments')).toBeVisible()
+  await captureScreen(page, 'nearby-appointments-empty')
+})
+
+test('providers and slots that do not load', async ({ app, page }) => {
+  await page.route(`${API_URL}/providers?*`, () => {}, { times: 1 })
+  await page.route(`${API_URL}/providers/*/slots`, route => route.abort())
+  await app.open(await createAccount())
+  await app.pressButton('Nearby')
+  await expect(app.getText('Verified nearby')).toBeVisible()
+  await captureScreen(page, 'nearby-loading')
+  await app.pressRadio('Doctors')
+  await openFirstDoctor(app)
+  await expect(app.getButton('Retry')).toBeVisible()
+  await captureScreen(page, 'nearby-slots-error')
+  await page.route(`${API_URL}/providers/*/slots`, route => route.fulfill({ json: { items: [] } }))
+  await app.pressButton('Retry')
+  await expect(app.getText('No free times')).toBeVisible()
+  await captureScreen(page, 'nearby-slots-empty')
+})
+
+test('no location and no served address', async ({ app, page }) => {
+  await app.open(await createAccount())
+  await page.route(`${API_URL}/saved-locations`, route => route.fulfill({ json: { items: [] } }))
+  await app.setPhoneSettings({ deniedPermissions: ['location'] })
+  await app.pressButton('Nearby')
+  await expect(app.getText('Where should we look?')).toBeVisible()
+  await captureScreen(page, 'nearby-no-center')
 })
 
 test('staff pages for providers and appointments', async ({ app }) => {
