@@ -7,7 +7,7 @@ from kushal.core.sms_outbox import enqueue_sms
 from tests.support.bookings import create_booking, pay_booking, prepare_booking_request, start_checkout, submit_card
 from tests.support.community import insert_challenge, join_community, post_cheer
 from tests.support.files import is_in_storage, upload_prescription
-from tests.support.health import store_steps
+from tests.support.health import delete_only_reading, store_steps
 from tests.support.medicines import create_medicine, log_dose
 from tests.support.providers import create_appointment, create_provider
 from tests.support.refills import create_refill
@@ -60,6 +60,8 @@ async def filled_account(session, clock, create_account, other_account, rows_of_
     medicine = await create_medicine(account, name="Shelcal")
     await join_community(account)
     await client.post(f"/challenges/{(await insert_challenge(session)).id}/join")
+    await store_steps(account, 90_000)
+    await delete_only_reading(account)
     await store_steps(account, 9000)
     await post_cheer(account, other_account)
     await post_cheer(other_account, account)
