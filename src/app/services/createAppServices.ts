@@ -2,12 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
 import { createSelectedMemberStore } from '@/entities/member'
-import { createApiClient } from '@/shared/api'
-import { createAuthSession } from '@/shared/auth'
+import { type ApiError, createApiClient } from '@/shared/api'
+import { type AuthSession, createAuthSession } from '@/shared/auth'
 import type { Device } from '@/shared/device'
 import { i18n } from '@/shared/i18n'
 import { createPreferencesStore } from '@/shared/preferences'
 import type { Services, Stores } from '@/shared/services'
+import { showErrorToast } from '@/shared/ui'
 
 import { createBookingStores, startBookingEffects } from '../booking'
 import { createHealthStores, startHealthEffects } from '../health'
@@ -25,14 +26,19 @@ function createStores(): Stores {
   }
 }
 
+function endSession(auth: AuthSession, error: ApiError): void {
+  if (error.refusal?.errorCode === 'token_revoked') {
+    showErrorToast(error)
+    auth.signOut()
+  } else {
+    auth.expire()
+  }
+}
+
 /** Creates the services that the React tree and the background notification handler share. */
 export function createAppServices({ device, apiUrl }: { device: Device; apiUrl: string }): Services {
   const auth = createAuthSession(device.tokenStorage)
-  const api = createApiClient({
-    apiUrl,
-    getToken: auth.getToken,
-    onTokenRejected: error => (error.refusal?.errorCode === 'token_revoked' ? auth.signOut() : auth.expire()),
-  })
+  const api = createApiClient({ apiUrl, getToken: auth.getToken, onTokenRejected: error => endSession(auth, error) })
   const queryClient = createQueryClient()
   const stores = createStores()
 
