@@ -56,6 +56,11 @@ body {
   outline: none;
 }
 
+/* A phone keeps a switch's thumbColor when it is on; react-native-web turns it teal. */
+#phone div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
 .web-view {
   flex: 1;
   border: 0;

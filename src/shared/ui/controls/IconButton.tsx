@@ -32,9 +32,9 @@ export function IconButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, tone && { backgroundColor: tints[tone] }]}
+      style={[styles.button, tone && { backgroundColor: tints[tone] }, isDisabled && styles.disabled]}
     >
-      <Icon icon={icon} color={isDisabled ? 'outline' : (tone ?? color)} size={iconSize} />
+      <Icon icon={icon} color={tone ?? color} size={iconSize} />
     </Touchable>
   )
 }
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  disabled: { opacity: 0.38 },
 })

@@ -33,6 +33,11 @@ export function ToastHost() {
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  toast: { borderRadius: radius.control, backgroundColor: colors.text, boxShadow: shadows.floating },
-  message: { ...typography.body, fontFamily: fontFamily.medium, color: colors.background },
+  toast: {
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  message: { ...typography.body, marginBottom: 0, fontFamily: fontFamily.medium, color: colors.background },
 }))
