@@ -111,6 +111,21 @@ test('refill queue and a ready order', async ({ app, page }) => {
   await captureScreen(page, 'medicines-finished')
 })
 
+test('a declined order', async ({ app, page }) => {
+  const account = await createAccount()
+  const medicine = await createMedicine(account, { pillsLeft: 4 })
+  await account.api.POST('/refills', { body: { medicineId: medicine.id } })
+  const backOffice = await openBackOffice(page, `refills?q=${account.phone}`)
+  await backOffice.getByRole('button', { name: 'Decline' }).click()
+  await backOffice.getByRole('dialog').getByRole('button', { name: 'Decline' }).click()
+  await app.open(account)
+  await app.openTab('Medicines')
+  await expect(app.getButton(/couldn't fill/)).toBeVisible()
+  await captureScreen(page, 'medicines-declined')
+  await app.pressButton(/couldn't fill/)
+  await captureScreen(page, 'refill-declined')
+})
+
 test('a when-needed medicine', async ({ app, page }) => {
   await setClockToTomorrow('14:00')
   const account = await createAccount()

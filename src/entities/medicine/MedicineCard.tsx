@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import Pause from 'lucide-react-native/icons/pause'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { formatClockTime, formatDayInSentence } from '@/shared/lib'
 import { useNow } from '@/shared/services'
@@ -62,10 +63,10 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
         <IconTile {...getMedicineAppearance(medicine)} />
         <Column flex={1} gap="sm">
           <Column>
-            <Row>
-              <Column flex={1}>
-                <Text variant="label">{getMedicineTitle(medicine)}</Text>
-              </Column>
+            <Row wrap justify="space-between" gap="xs">
+              <Text variant="label" style={styles.title}>
+                {getMedicineTitle(medicine)}
+              </Text>
               <StatusLabel medicine={medicine} />
             </Row>
             <Text color="secondaryText">{describeDosage(medicine)}</Text>
@@ -76,3 +77,7 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  title: { maxWidth: '100%' },
+})

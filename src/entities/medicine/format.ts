@@ -3,6 +3,7 @@ import { i18n } from '@/shared/i18n'
 import type { Dose } from './doses'
 import { ALL_WEEKDAYS, type FoodTiming, getCurrentSchedules, type Medicine } from './medicine'
 import { formatQuantity } from './quantity'
+import { sortByTime } from './time'
 
 /** "a, b and c" */
 export function formatList(items: string[]): string {
@@ -31,9 +32,9 @@ export function describeDose({ quantity, unit, foodTiming }: Dose): string {
 
 /** Returns the current schedules' doses of one day, earliest first. */
 export function listDailyDoses(medicine: Medicine): { time: string; quantity: number }[] {
-  return getCurrentSchedules(medicine)
-    .flatMap(({ times, dose }) => times.map(time => ({ time, quantity: dose })))
-    .sort((first, second) => first.time.localeCompare(second.time))
+  return sortByTime(
+    getCurrentSchedules(medicine).flatMap(({ times, dose }) => times.map(time => ({ time, quantity: dose }))),
+  )
 }
 
 /** "1 tablet, after food · Daily", or "When needed". */

@@ -18,3 +18,8 @@ export function getDayRange(firstDate: string, lastDate = firstDate): TimeRange 
 export function parseClockTime(clockTime: string): Date {
   return combineIst('2000-01-01', clockTime)
 }
+
+/** Returns a copy of `items` in ascending order of `time` (HH:mm). */
+export function sortByTime<Item extends { time: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => first.time.localeCompare(second.time))
+}

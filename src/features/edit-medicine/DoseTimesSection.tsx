@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import type { FoodTiming } from '@/entities/medicine'
+import { type FoodTiming, sortByTime } from '@/entities/medicine'
 import { Card, FieldError, ListCard, Section, SegmentedControl, Text, TextButton } from '@/shared/ui'
 
 import { DoseTimeRow } from './DoseTimeRow'
@@ -17,16 +17,17 @@ export function DoseTimesSection() {
   const unit = useFormField('unit').value
   const nextTime = SUGGESTED_HOURS.map(hour => `${hour}:00`).find(time => !doses.some(dose => dose.time === time))
 
+  function addDose(time: string) {
+    setDoses(sortByTime([...doses, { time, quantity: doses.at(-1)?.quantity ?? '' }]))
+  }
+
   return (
     <Section
       title={t('schedule.timesAndDoses')}
       action={
         nextTime !== undefined &&
         doses.length < SUGGESTED_HOURS.length && (
-          <TextButton
-            label={t('schedule.addTime')}
-            onPress={() => setDoses([...doses, { time: nextTime, quantity: doses.at(-1)?.quantity ?? '' }])}
-          />
+          <TextButton label={t('schedule.addTime')} onPress={() => addDose(nextTime)} />
         )
       }
     >

@@ -9,6 +9,7 @@ import {
   type MedicineDraft,
   type MedicineForm,
   parseQuantity,
+  sortByTime,
 } from '@/entities/medicine'
 import type { Schemas } from '@/shared/api'
 import { addDays } from '@/shared/lib'
@@ -88,7 +89,7 @@ export function getSavedValues(medicine: Medicine, today: string): MedicineFormV
 /** Returns one schedule for each distinct quantity. Rows without a valid quantity are left out. */
 export function buildSchedules(values: MedicineFormValues): ScheduleInput[] {
   const { unit, weekdays, startDate, endDate } = values
-  const doses = values.isScheduled ? [...values.doses].sort((a, b) => a.time.localeCompare(b.time)) : []
+  const doses = values.isScheduled ? sortByTime(values.doses) : []
   const timesByDose = new Map<number, string[]>()
   for (const { time, quantity } of doses) {
     const dose = parseQuantity(quantity)

@@ -42,6 +42,18 @@ it('shows when a snoozed dose rings again', async () => {
   expect(await screen.findByText('Snoozed until 9:10 am')).toBeOnTheScreen()
 })
 
+it("names the day of last night's dose after midnight", async () => {
+  const recentLogs = [buildDoseLog({ dueAt: '2027-01-11T23:30:00+05:30' })]
+  const medicine = buildMedicine({ schedules: [buildSchedule({ times: ['23:30'] })], recentLogs })
+
+  await renderTab('Home', {
+    routes: createMedicineRoutes([medicine]),
+    device: { clock: { getNow: () => new Date('2027-01-12T00:15+05:30') } },
+  })
+
+  expect(await screen.findByText('Yesterday, 11:30 pm · 1 tablet')).toBeOnTheScreen()
+})
+
 it('flags a dose that is due for another member', async () => {
   await renderDueDose({ memberId: 'member-parent' })
 

@@ -16,7 +16,7 @@ import { AddMedicineSheet } from '@/features/edit-medicine'
 import { DoseList, RefusedDoseNotices, WhenNeededSection } from '@/features/log-dose'
 import { RefillNotice } from '@/features/order-refill'
 import { ReminderWarning } from '@/features/sync-reminders'
-import { formatDayInSentence, formatTime, useDisclosure } from '@/shared/lib'
+import { formatDayInSentence, formatTime, getIstDate, useDisclosure } from '@/shared/lib'
 import { useNow } from '@/shared/services'
 import { EmptyCard, QueryBoundary, Section, Text } from '@/shared/ui'
 
@@ -54,7 +54,8 @@ function NoDosesCard({ medicines }: { medicines: Medicine[] }) {
 export function TodayDosesSection({ member }: { member: Member }) {
   const { t } = useTranslation()
   const medicinesQuery = useMedicinesQuery(member.id)
-  const doses = useDoses(medicinesQuery.data, getCurrentDoseRange(useNow()))
+  const now = useNow()
+  const doses = useDoses(medicinesQuery.data, getCurrentDoseRange(now))
   const scheduledDoses = doses.filter(isDoseScheduled)
 
   return (
@@ -73,7 +74,8 @@ export function TodayDosesSection({ member }: { member: Member }) {
       <QueryBoundary isCompact query={medicinesQuery}>
         {medicines => {
           if (medicines.length === 0) return <NoMedicinesCard member={member} />
-          return doses.length === 0 ? <NoDosesCard medicines={medicines} /> : <DoseList doses={doses} />
+          if (doses.length === 0) return <NoDosesCard medicines={medicines} />
+          return <DoseList doses={doses} listDate={getIstDate(now)} />
         }}
       </QueryBoundary>
       {medicinesQuery.data?.map(medicine => (

@@ -70,6 +70,15 @@ it('reads back 14 units in the morning and 10 at night', async () => {
   expect(await screen.findByText('14 units at 8:00 am and 10 units at 8:00 pm, daily')).toBeOnTheScreen()
 })
 
+it('lists an added time in clock order', async () => {
+  await renderEditor({ drafts: [DRAFT] })
+
+  await pressButton('Add a time')
+  await pressButton('Add a time')
+
+  expect(screen.getAllByRole('button', { name: /^Change time/ })[1]).toHaveTextContent('2:00 pm')
+})
+
 it('clears the default dose when the form changes to syrup', async () => {
   await renderEditor({})
   await fillField('Medicine name', 'Ascoril')
