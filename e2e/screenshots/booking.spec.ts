@@ -1,7 +1,14 @@
 import { API_URL } from '../support/addresses'
-import { createPendingBooking } from '../support/bookings'
+import { createConfirmedBooking, createPendingBooking } from '../support/bookings'
 import { captureScreen } from '../support/screenshots'
-import { createAccount, FAMILY_PHONE, setClockToTomorrow, signInThroughApi, TEST_CARD_NUMBER } from '../support/server'
+import {
+  advanceClock,
+  createAccount,
+  FAMILY_PHONE,
+  setClockToTomorrow,
+  signInThroughApi,
+  TEST_CARD_NUMBER,
+} from '../support/server'
 import { expect, test } from '../support/test'
 
 test('from the catalog to a cancelled booking', async ({ app, page }) => {
@@ -133,6 +140,15 @@ test('booking list states and an unpaid booking', async ({ app, page }) => {
   await app.pressButton('Pay ₹1,499')
   await app.setPhoneSettings({ isAirplaneMode: true })
   await captureScreen(page, 'payment-offline')
+})
+
+test('a slot that passed with no collection', async ({ app, page }) => {
+  const account = await createAccount()
+  await createConfirmedBooking(account)
+  await advanceClock({ days: 2 })
+  await app.open(account)
+  await app.pressButton(/Confirmed/)
+  await captureScreen(page, 'booking-slot-passed')
 })
 
 test('editing and deleting an address', async ({ app, page }) => {

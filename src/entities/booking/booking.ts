@@ -65,3 +65,7 @@ export function formatSlot(slotStart: string, now: Date): string {
 export function getFastingStart({ slotStart, fastingHours }: Pick<Booking, 'slotStart' | 'fastingHours'>): Date {
   return toIst(slotStart).subtract(fastingHours, 'hours').toDate()
 }
+
+export function hasSlotEnded(booking: Booking, now: Date): boolean {
+  return toIst(booking.slotStart).add(1, 'hour').isBefore(now)
+}

@@ -57,6 +57,16 @@ export function BookingForm({
   const needsQuote = customTests.length > 0 || packages.length === 0
   const hasTests = cart.itemCount > 0 || customTests.length > 0
   const isComplete = address !== undefined && slotStart !== undefined && hasTests && !upload.isUploading
+  const formValues = {
+    memberId: member.id,
+    addressId: address?.id,
+    slotStart: slotSelection.chosenSlot?.slotStart,
+    packageIds: packages.map(({ id }) => id),
+    customTests,
+    prescriptionFileId,
+  }
+  const refusal = getRefusal(createBooking.error)
+  const isRefusalOutdated = Boolean(refusal) && JSON.stringify(formValues) !== JSON.stringify(createBooking.variables)
 
   function openAddressForm() {
     navigation.navigate('AddressForm', { returnTo: 'Booking' })
@@ -66,14 +76,7 @@ export function BookingForm({
     if (isComplete) {
       // Pins a preselected slot, so that a retry sends the same one even if availability has changed.
       slotSelection.selectSlot(slotStart)
-      createBooking.mutate({
-        memberId: member.id,
-        addressId: address.id,
-        slotStart,
-        packageIds: packages.map(({ id }) => id),
-        customTests,
-        prescriptionFileId,
-      })
+      createBooking.mutate({ ...formValues, addressId: address.id, slotStart })
     }
   }
 
@@ -91,7 +94,7 @@ export function BookingForm({
   const footer = (
     <>
       <UploadFailureNotice upload={upload} />
-      <ErrorNotice error={createBooking.error} onRetry={retryBooking} />
+      <ErrorNotice error={isRefusalOutdated ? null : createBooking.error} onRetry={retryBooking} />
       <Row gap="xxl">
         {!needsQuote && <TotalPrice packages={packages} />}
         <Column flex={1}>
@@ -125,7 +128,7 @@ export function BookingForm({
       </Section>
       {slotStart !== undefined && <FastingNotice slotStart={slotStart} fastingHours={fastingHours} />}
       <CartSection
-        unavailablePackageId={getRefusal(createBooking.error)?.params.packageId?.toString()}
+        unavailablePackageId={refusal?.params.packageId?.toString()}
         needsQuote={needsQuote}
         isUploading={upload.isUploading}
         onAddPrescription={prescriptionSheet.open}

@@ -47,7 +47,9 @@ export function RescheduleForm({ booking, onSaved }: { booking: Booking; onSaved
 
   const footer = (
     <>
-      <ErrorNotice error={rescheduleBooking.error} onRetry={submitSlot} />
+      {rescheduleBooking.variables === slotStart && (
+        <ErrorNotice error={rescheduleBooking.error} onRetry={submitSlot} />
+      )}
       <Button
         label={isCurrentSlot ? t('booking.currentSlot') : t('booking.confirmSlot')}
         requiresNetwork

@@ -45,6 +45,16 @@ it('shows a refusal in the words of the server and keeps the chosen slot', async
   expect(screen.getByRole('radio', { name: '10–11 am' })).toBeChecked()
 })
 
+it('hides a refusal once the form is changed', async () => {
+  await renderBooking({ 'POST /bookings': () => buildRefusal(422, 'slot_below_min_lead_time', 'Pick a later slot') })
+  await pressButton('Continue to pay')
+  await screen.findByText('Pick a later slot')
+
+  await pressRadio('10–11 am')
+
+  expect(screen.queryByText('Pick a later slot')).toBeNull()
+})
+
 it('retries a 5xx with the same idempotency key', async () => {
   await renderBooking({ 'POST /bookings': () => new Response('Bad Gateway', { status: 502 }) })
   await pressButton('Continue to pay')

@@ -87,3 +87,9 @@ it('explains the refund of a price that was corrected before it was paid', async
 
   expect(await screen.findByText(/The price had changed by the time you paid/)).toBeOnTheScreen()
 })
+
+it('says what to do once a slot has ended with no collection', async () => {
+  await renderStatus(buildConfirmedBooking({ slotStart: '2027-01-11T01:30:00Z' }))
+
+  expect(await screen.findByText(/If no sample was taken, cancel for a full refund/)).toBeOnTheScreen()
+})

@@ -1,8 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
 
-import { type Booking, FastingNotice, isAwaitingCollection, isPayable } from '@/entities/booking'
+import { type Booking, FastingNotice, hasSlotEnded, isAwaitingCollection, isPayable } from '@/entities/booking'
 import { PaymentDeadlineNotice } from '@/features/pay-booking'
+import { useNow } from '@/shared/services'
 import { Avatar, CallButton, ListCard, ListRow, Notice } from '@/shared/ui'
 
 import { QuoteRequest } from './QuoteRequest'
@@ -25,6 +26,7 @@ function CollectorCard({ name, phone }: { name: string; phone: string }) {
 /** What the user needs to know or do in the booking's current state. */
 export function CurrentStep({ booking }: { booking: Booking }) {
   const { t } = useTranslation()
+  const now = useNow()
   const { collectorName, collectorPhone } = booking
 
   if (booking.state === 'awaiting_quote') {
@@ -33,16 +35,28 @@ export function CurrentStep({ booking }: { booking: Booking }) {
   if (booking.isDelayed) {
     return <Notice tone="amber" icon={Clock} title={t('report.delayedTitle')} message={t('report.delayedMessage')} />
   }
-  if (!isPayable(booking) && !isAwaitingCollection(booking)) {
+  const fastingNotice = <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />
+  if (isPayable(booking)) {
+    return (
+      <>
+        <PaymentDeadlineNotice booking={booking} />
+        {!booking.needsNewSlot && fastingNotice}
+      </>
+    )
+  }
+  if (!isAwaitingCollection(booking)) {
     return null
   }
   return (
     <>
-      {isPayable(booking) && <PaymentDeadlineNotice booking={booking} />}
       {collectorName !== null && collectorPhone !== null && (
         <CollectorCard name={collectorName} phone={collectorPhone} />
       )}
-      {!booking.needsNewSlot && <FastingNotice slotStart={booking.slotStart} fastingHours={booking.fastingHours} />}
+      {hasSlotEnded(booking, now) ? (
+        <Notice tone="amber" icon={Clock} title={t('booking.slotEndedTitle')} message={t('booking.slotEndedMessage')} />
+      ) : (
+        fastingNotice
+      )}
     </>
   )
 }

@@ -64,7 +64,7 @@ it('offers to book a search with no result as a typed test', async () => {
   const services = await renderTab('Tests', { routes: { 'GET /packages': () => buildPage([]) } })
   await fillField(SEARCH_LABEL, 'Serum copper')
 
-  await pressButton('Book “Serum copper”')
+  await pressButton('Book by this name')
 
   await screen.findByText('Book home collection')
   expect(services.stores.cart.getState().customTests).toEqual(['Serum copper'])

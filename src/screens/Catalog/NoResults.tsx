@@ -25,7 +25,7 @@ export function NoResults({ searchQuery, hasCategory, onClearCategory }: NoResul
     navigate('Booking')
   }
 
-  const bookLabel = searchQuery === '' ? t('prescription.typeTest') : t('catalog.bookNamed', { name: searchQuery })
+  const bookLabel = searchQuery === '' ? t('prescription.typeTest') : t('catalog.bookByName')
   return (
     <EmptyState
       icon={SearchX}

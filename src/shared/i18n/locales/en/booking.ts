@@ -53,6 +53,8 @@ export const booking = {
   pricingMessage: "We'll send an SMS when you can pay.",
   slotTooCloseTitle: 'Your slot is now too close',
   slotTooCloseMessage: 'Pick one at least {{hours}} hours from now, then pay.',
+  slotEndedTitle: 'Your slot has passed',
+  slotEndedMessage: 'If no sample was taken, cancel for a full refund and book again.',
   collector: 'Your sample collector',
   quotedStep: 'Price ready',
   afterReview: 'Once our team has checked the tests',

@@ -5,7 +5,7 @@ export const catalog = {
   noResultsTitle: 'No tests found',
   noResultsMessage: "Check the spelling, or book it by this name and we'll send you the price.",
   noCategoryResultsMessage: 'Nothing in this category matches.',
-  bookNamed: 'Book “{{name}}”',
+  bookByName: 'Book by this name',
   searchAll: 'Search all categories',
   notServedMessage: "We don't visit {{pincode}}, but you can book for another address.",
   testCount_one: '{{count}} test',

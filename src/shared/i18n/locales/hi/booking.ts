@@ -55,6 +55,8 @@ export const booking: Translation['booking'] = {
   pricingMessage: 'कीमत तय होते ही हम SMS भेजेंगे।',
   slotTooCloseTitle: 'आपका समय अब बहुत पास है',
   slotTooCloseMessage: 'कम से कम {{hours}} घंटे बाद का समय चुनें, फिर भुगतान करें।',
+  slotEndedTitle: 'आपका समय निकल चुका है',
+  slotEndedMessage: 'अगर सैंपल नहीं लिया गया, तो रद्द करके पूरा पैसा वापस पाएँ और फिर बुक करें।',
   collector: 'आपका सैंपल लेने आएँगे',
   quotedStep: 'कीमत तय',
   afterReview: 'हमारी टीम के टेस्ट देख लेने पर',

@@ -7,7 +7,7 @@ export const catalog: Translation['catalog'] = {
   noResultsTitle: 'कोई टेस्ट नहीं मिला',
   noResultsMessage: 'नाम अंग्रेज़ी में लिखें, या इसी नाम से बुक करें और कीमत हम भेज देंगे।',
   noCategoryResultsMessage: 'इस श्रेणी में ऐसा कुछ नहीं मिला।',
-  bookNamed: '“{{name}}” बुक करें',
+  bookByName: 'इसी नाम से बुक करें',
   searchAll: 'सभी श्रेणियों में खोजें',
   notServedMessage: 'हम {{pincode}} में नहीं आते, पर आप किसी और पते के लिए बुक कर सकते हैं।',
   testCount_one: '{{count}} टेस्ट',
