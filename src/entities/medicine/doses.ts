@@ -6,7 +6,7 @@ import type { DoseUnit, FoodTiming, Medicine, Schedule } from './medicine'
 import type { OutboxEntry } from './outbox'
 import { getDayRange, MINUTE_MS, type TimeRange } from './time'
 
-export const MISS_DELAY_MS = 120 * MINUTE_MS
+const MISS_DELAY_MS = 120 * MINUTE_MS
 export const CORRECTION_WINDOW_DAYS = 7
 
 export type DoseStatus = 'upcoming' | 'due' | 'missed' | 'taken' | 'skipped'

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import Check from 'lucide-react-native/icons/check'
+import { useEffect, useEffectEvent } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -19,6 +20,7 @@ import { useNow, useServices } from '@/shared/services'
 import {
   Button,
   Card,
+  DiscardGuard,
   FormTextField,
   IconTile,
   RowContent,
@@ -51,7 +53,7 @@ export function UnscheduledDoseForm({ medicine, onSaved }: { medicine: Medicine;
   const services = useServices()
   const now = useNow()
   const member = useMembersQuery().data?.find(({ id }) => id === medicine.memberId)
-  const { control, handleSubmit } = useForm<DoseFormValues>({
+  const { control, formState, handleSubmit } = useForm<DoseFormValues>({
     defaultValues: { quantity: useDefaultQuantity(medicine), takenAt: now },
   })
   const logDose = useMutation({
@@ -60,14 +62,19 @@ export function UnscheduledDoseForm({ medicine, onSaved }: { medicine: Medicine;
       const dose = { medicine, scheduleId: null, dueAtMs: values.takenAt.getTime(), quantity, actionAtMs: null }
       return logDoses(services, [dose], 'taken')
     },
-    onSuccess() {
-      showToast(t('dose.logged', { name: getMedicineTitle(medicine) }))
-      onSaved()
-    },
+    onSuccess: () => showToast(t('dose.logged', { name: getMedicineTitle(medicine) })),
     onError: showErrorToast,
   })
   const title =
     member?.isSelf === false ? t('dose.logTitleFor', { name: getFirstName(member.name) }) : t('dose.logTitle')
+
+  // Runs in an effect, because the discard guard turns off only with the next render.
+  const handleSaved = useEffectEvent(onSaved)
+  useEffect(() => {
+    if (logDose.isSuccess) {
+      handleSaved()
+    }
+  }, [logDose.isSuccess])
 
   return (
     <Screen
@@ -106,6 +113,7 @@ export function UnscheduledDoseForm({ medicine, onSaved }: { medicine: Medicine;
           <TakenAtFields value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
         )}
       />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && !logDose.isSuccess} />
     </Screen>
   )
 }

@@ -65,6 +65,15 @@ it('refuses a quantity of 0', async () => {
   expect(await screen.findByText(/^Enter a dose above 0/)).toBeOnTheScreen()
 })
 
+it('asks before discarding a typed quantity', async () => {
+  await renderForm()
+  await fillField('Tablets taken', '2')
+
+  await pressButton('Back')
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen()
+})
+
 it('says when the last dose was taken', async () => {
   await renderForm({ recentLogs: [LAST_NIGHT_LOG] })
 
