@@ -5,13 +5,18 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { COMMUNITY_QUERY_KEY } from '@/entities/community'
-import { readBody, type Schemas } from '@/shared/api'
+import { getRefusal, readBody, type Schemas } from '@/shared/api'
 import { useServices } from '@/shared/services'
 import { FormScreen, FormTextField, IconTile, ListCard, ListRow, showToast, StackHeader } from '@/shared/ui'
 
 import { LeaveCommunityButton } from './LeaveCommunityButton'
 
 const MAX_DISPLAY_NAME_LENGTH = 30
+
+/** The field limits the length, so the server refuses a name only if it has no letter. */
+function isNameRefusal(error: Error | null): boolean {
+  return getRefusal(error)?.errorCode === 'invalid_input'
+}
 
 interface CommunityProfileFormProps {
   /** Null if the user has not joined. */
@@ -33,6 +38,11 @@ export function CommunityProfileForm({ displayName, suggestedName, onDone }: Com
       showToast(hasJoined ? t('common.saved') : t('community.join.done'))
       queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })
     },
+    onError: error => {
+      if (isNameRefusal(error)) {
+        form.setError('displayName', { message: t('community.join.nameNeedsLetter') })
+      }
+    },
   })
 
   return (
@@ -40,7 +50,7 @@ export function CommunityProfileForm({ displayName, suggestedName, onDone }: Com
       header={<StackHeader title={hasJoined ? t('community.profile') : t('community.join.title')} />}
       submitLabel={hasJoined ? t('common.save') : t('community.join.action')}
       isDirty={form.formState.isDirty}
-      mutation={saveProfile}
+      mutation={{ ...saveProfile, error: isNameRefusal(saveProfile.error) ? null : saveProfile.error }}
       onSubmit={form.handleSubmit(values => saveProfile.mutate(values))}
       onSaved={onDone}
     >

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 
 import { buildCommunityProfile, buildLeaderboardRow } from '../../../dev/fixture-server/builders/community'
-import { pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
+import { buildRefusal } from '../../../dev/fixture-server/createFixtureApp'
+import { fillField, pressButton, pressRadio, renderTab } from '../../../test/renderScreen'
 
 function renderWithProfile(profile) {
   return renderTab('Community', { routes: { 'GET /community/profile': () => profile } })
@@ -82,6 +83,18 @@ it('suggests only the first name as a display name', async () => {
   await pressButton('Join the community')
 
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Asha')
+})
+
+it('explains a display name without a letter under its field', async () => {
+  await renderTab('Community', {
+    routes: { 'PUT /community/profile': () => buildRefusal(422, 'invalid_input', 'Please check the display name.') },
+  })
+  await pressButton('Community profile')
+  await fillField('Display name', '12345')
+
+  await pressButton('Save')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use a name with at least one letter.')
 })
 
 it('welcomes the only user of a neighborhood', async () => {

@@ -161,3 +161,15 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
 })
+
+it('lists every day again after a reading is added', async () => {
+  await renderTab('Health')
+  await touchChartStart()
+  await pressButton('See readings')
+  await pressButton('Add a reading')
+  await fillField('Number of steps', '500')
+
+  await pressButton('Save reading')
+
+  expect(await screen.findByRole('radio', { name: 'All' })).toBeChecked()
+})

@@ -61,5 +61,5 @@ export function ReadingGroupCard({ group }: { group: ReadingGroup }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  deleteButton: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+  deleteButton: { marginLeft: -spacing.md, marginVertical: -spacing.xs },
 })

@@ -34,7 +34,15 @@ export function ReadingTimeline({ memberId, metric, renderHeader }: ReadingTimel
   const addAction = {
     label: t('health.addReading'),
     requiresNetwork: true,
-    onPress: () => navigate('ReadingForm', { metric }),
+    onPress: openReadingForm,
+  }
+
+  function openReadingForm() {
+    // The filter of an earlier day would hide the new reading.
+    if (selectProps.value === 'day') {
+      selectProps.onChange('all')
+    }
+    navigate('ReadingForm', { metric })
   }
 
   function showDay(day: string) {

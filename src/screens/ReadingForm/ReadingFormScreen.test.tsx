@@ -53,14 +53,23 @@ it('does not save "8.000" as 8 steps', async () => {
   expect(await screen.findByText('Enter a whole number, with no decimal point.')).toBeOnTheScreen()
 })
 
-it('shows a refusal once and keeps the typed value', async () => {
+async function submitOutOfRangeValue() {
   const upload = await renderForm('spo2')
   upload.mockReturnValue(buildRefusal(422, 'reading_out_of_range', 'Enter a number from 30 to 100 %.'))
   await fillField('Blood oxygen (%)', '970')
-
   await pressButton('Save reading')
+}
 
-  expect(await screen.findByText('Enter a number from 30 to 100 %.')).toBeOnTheScreen()
+it('shows a refusal once', async () => {
+  await submitOutOfRangeValue()
+
+  expect(await screen.findAllByText('Enter a number from 30 to 100 %.')).toHaveLength(1)
+})
+
+it('keeps the typed value after a refusal', async () => {
+  await submitOutOfRangeValue()
+
+  await screen.findByRole('alert')
   expect(screen.getByDisplayValue('970')).toBeOnTheScreen()
 })
 

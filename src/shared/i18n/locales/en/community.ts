@@ -87,6 +87,7 @@ export const community = {
     inviteMessage: 'Your points already count. Nobody sees you until you join.',
     displayName: 'Display name',
     nameRequired: 'Enter the name that others will see.',
+    nameNeedsLetter: 'Use a name with at least one letter.',
     publicTitle: 'What others see',
     publicMessage:
       "This name, your tier and weekly points, and when you meet a step goal, finish a challenge or reach a tier. You're listed in your neighbourhood and city.",
