@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { useAccountQuery } from '@/entities/account'
 import { useServices } from '@/shared/services'
 
-import { syncHealthStore, type SyncResult } from './syncHealthStore'
+import { syncReadings, type SyncResult } from './syncReadings'
 
 export const HEALTH_SYNC_QUERY_KEY = ['healthSync']
 
@@ -18,7 +18,7 @@ export function useHealthSyncQuery() {
 
   return useQuery({
     queryKey: HEALTH_SYNC_QUERY_KEY,
-    queryFn: memberId === undefined ? skipToken : ({ signal }) => syncHealthStore({ services, memberId, signal }),
+    queryFn: memberId === undefined ? skipToken : ({ signal }) => syncReadings({ services, memberId, signal }),
     enabled: isAccessRequested,
     refetchOnWindowFocus: 'always',
     refetchOnMount: false,

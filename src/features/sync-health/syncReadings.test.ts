@@ -2,7 +2,7 @@ import { combineIst } from '@/shared/lib'
 
 import { createTestServices } from '../../../test/createTestServices'
 import { buildHealthStore } from '../../../test/device/health'
-import { syncHealthStore } from './syncHealthStore'
+import { syncReadings } from './syncReadings'
 
 const READING_TIME = combineIst('2027-01-11', '07:00')
 const FIRST_SYNC_START = combineIst('2026-10-14')
@@ -25,7 +25,7 @@ async function prepareSync({ metrics = ['heartRate'], readingCount = 1, beforeRe
     listBatches: () => upload.mock.calls.map(([{ body }]) => body.samples),
     runSync(signal = new AbortController().signal) {
       readMetric.mockClear()
-      return syncHealthStore({ services, memberId: 'member-self', signal })
+      return syncReadings({ services, memberId: 'member-self', signal })
     },
   }
 }

@@ -67,7 +67,7 @@ async function syncMetric(context: SyncContext, metric: HealthMetric, onProgress
 }
 
 /** Uploads every readable metric. If the store fails on one, the others still sync before this rejects. */
-export async function syncHealthStore(context: SyncContext): Promise<SyncResult> {
+export async function syncReadings(context: SyncContext): Promise<SyncResult> {
   const { device, queryClient, stores } = context.services
   stores.healthSync.setState({ progress: 0 })
   const storeStatus = await device.healthStore.getStatus()
