@@ -40,7 +40,7 @@ test('nearby states', async ({ app, page }) => {
   await app.pressButton('Change')
   await captureScreen(page, 'nearby-center')
   await page.getByRole('searchbox').fill('Zzyzx')
-  await expect(app.getText('No such city yet')).toBeVisible()
+  await expect(app.getText('No city found')).toBeVisible()
   await captureScreen(page, 'nearby-center-no-results')
   await app.pressButton('Back')
   await app.pressButton('Back')

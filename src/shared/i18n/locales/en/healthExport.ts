@@ -9,7 +9,7 @@ export const healthExport = {
   readings: 'Readings',
   noReadings: 'No readings in this period',
   recordedDays: 'Days recorded',
-  metricPreview: '{{days}} · average {{mean}}',
+  metricPreview: '{{days}} recorded · average {{mean}}',
   stepsCaption: 'Total of each day · the dashed line is {{goal}} steps',
   dailyMeanCaption: 'Average of each day',
   medicines: 'Current medicines',

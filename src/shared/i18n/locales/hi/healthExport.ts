@@ -11,7 +11,7 @@ export const healthExport: Translation['healthExport'] = {
   readings: 'रीडिंग',
   noReadings: 'इस अवधि में कोई रीडिंग नहीं',
   recordedDays: 'दर्ज दिन',
-  metricPreview: '{{days}} · औसत {{mean}}',
+  metricPreview: '{{days}} दर्ज · औसत {{mean}}',
   stepsCaption: 'हर दिन के कुल कदम · टूटी रेखा {{goal}} कदम पर है',
   dailyMeanCaption: 'हर दिन का औसत',
   medicines: 'चल रही दवाइयाँ',

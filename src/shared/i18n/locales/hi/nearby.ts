@@ -37,7 +37,7 @@ export const nearby: Translation['nearby'] = {
   deviceLocation: 'आपकी मौजूदा लोकेशन',
   cities: 'शहर',
   searchCities: 'शहर खोजें',
-  noCityTitle: 'यह शहर अभी नहीं है',
+  noCityTitle: 'कोई शहर नहीं मिला',
   noCityMessage: 'नाम अंग्रेज़ी में लिखें, या पास का कोई बड़ा शहर आज़माएँ।',
   locationDeniedTitle: 'लोकेशन की अनुमति नहीं है',
   locationDeniedMessage: 'अपने आस-पास खोजने के लिए अनुमति दें।',
