@@ -124,6 +124,11 @@ test('a declined order', async ({ app, page }) => {
   await captureScreen(page, 'medicines-declined')
   await app.pressButton(/couldn't fill/)
   await captureScreen(page, 'refill-declined')
+  await app.pressButton('Change quantity or pharmacy')
+  await app.fillField('Tablets to order', '90')
+  await captureScreen(page, 'refill-form')
+  await app.pressButton('Send order')
+  await expect(app.getText('90 tablets')).toBeVisible()
 })
 
 test('a when-needed medicine', async ({ app, page }) => {

@@ -4,6 +4,7 @@ import { LogDoseScreen } from '@/screens/LogDose'
 import { MedicineDetailScreen } from '@/screens/MedicineDetail'
 import { MedicineEditorScreen } from '@/screens/MedicineEditor'
 import { NotificationsScreen } from '@/screens/Notifications'
+import { RefillFormScreen } from '@/screens/RefillForm'
 import { RefillOrderScreen } from '@/screens/RefillOrder'
 import { ScanPrescriptionScreen } from '@/screens/ScanPrescription'
 
@@ -17,6 +18,7 @@ export const medicineScreens = (
     <Stack.Screen name="LogDose" component={LogDoseScreen} />
     <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
     <Stack.Screen name="DoseReminder" component={DoseReminderScreen} />
+    <Stack.Screen name="RefillForm" component={RefillFormScreen} />
     <Stack.Screen name="RefillOrder" component={RefillOrderScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
   </Stack.Group>

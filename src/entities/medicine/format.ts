@@ -47,3 +47,10 @@ export function describeDosage(medicine: Medicine): string {
   const quantities = formatList(schedules.map(({ dose, unit }) => formatQuantity(dose, unit)))
   return `${appendFoodTiming(quantities, firstSchedule.foodTiming)} · ${formatWeekdays(firstSchedule.weekdays)}`
 }
+
+/** "5 tablets left", or "Not counted" */
+export function describeStock({ pillsLeft, unit }: Medicine): string {
+  return pillsLeft === null
+    ? i18n.t('refill.stockNotCounted')
+    : i18n.t('medicine.stockLeft', { stock: formatQuantity(pillsLeft, unit) })
+}

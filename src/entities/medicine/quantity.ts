@@ -4,6 +4,7 @@ import { formatNumber, normalizeDigits } from '@/shared/lib'
 import type { DoseUnit } from './medicine'
 
 const MAX_DOSE = 5000
+export const MAX_STOCK = 100_000
 const FRACTION_GLYPHS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' }
 export const METRIC_UNITS: DoseUnit[] = ['ml', 'mg', 'unit']
 

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Schemas } from '@/shared/api'
+import { useRootNavigation } from '@/shared/navigation'
 import {
   Button,
   Column,
@@ -20,7 +21,7 @@ import { MAX_RADIUS_KM, useProvidersQuery } from './queries'
 
 type SavedLocation = Schemas['LocationResponse']
 
-interface PharmacySheetProps extends Pick<SheetProps, 'disclosure'> {
+export interface PharmacySheetProps extends Pick<SheetProps, 'disclosure'> {
   locationsQuery: QueryState<SavedLocation[]>
   value: string | undefined
   onChange(pharmacyId: string): void
@@ -52,6 +53,7 @@ function LocationList({
 
 function OpenPharmacySheet({ locationsQuery, ...sheetProps }: PharmacySheetProps) {
   const { t } = useTranslation()
+  const { navigate } = useRootNavigation()
   const [selectedLocation, setSelectedLocation] = useState<SavedLocation>()
   const locations = locationsQuery.data ?? []
   const hasLocationChoice = locations.length > 1
@@ -65,6 +67,11 @@ function OpenPharmacySheet({ locationsQuery, ...sheetProps }: PharmacySheetProps
     description: address,
     leading: <IconTile {...PROVIDER_APPEARANCES.chemist} />,
   }))
+
+  function openNearby() {
+    sheetProps.disclosure.close()
+    navigate('Nearby')
+  }
 
   // Both steps render a SelectSheet, so that the sheet stays open between them.
   if (hasLocationChoice && center === undefined) {
@@ -83,6 +90,7 @@ function OpenPharmacySheet({ locationsQuery, ...sheetProps }: PharmacySheetProps
               icon={PROVIDER_APPEARANCES.chemist.icon}
               title={t('refill.noPharmacyTitle')}
               message={t('refill.noPharmacyMessage')}
+              action={{ label: t('refill.searchNearby'), onPress: openNearby }}
             />
           )
         }

@@ -1,5 +1,6 @@
 export * from './appearance'
 export * from './format'
+export * from './PharmacyField'
 export * from './PharmacySheet'
 export * from './ProviderCard'
 export * from './ProviderFacts'

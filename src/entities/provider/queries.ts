@@ -42,11 +42,14 @@ export function useSpecialtiesQuery({ lat, lng, radius, type }: ProviderFilter) 
   })
 }
 
-export function useProviderQuery(providerId: string) {
+export function useProviderQuery(providerId: string | undefined) {
   const { api, queryClient } = useServices()
   return useQuery({
     queryKey: ['providers', 'detail', providerId],
-    queryFn: () => readBody(api.GET('/providers/{provider_id}', { params: { path: { provider_id: providerId } } })),
+    queryFn:
+      providerId === undefined
+        ? skipToken
+        : () => readBody(api.GET('/providers/{provider_id}', { params: { path: { provider_id: providerId } } })),
     placeholderData: () => findInCachedPages<NearbyProvider>(queryClient, PROVIDER_LISTS_QUERY_KEY, providerId),
   })
 }

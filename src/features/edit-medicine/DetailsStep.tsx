@@ -2,28 +2,18 @@ import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useSavedLocationsQuery } from '@/entities/address'
-import { PharmacySheet, useProviderQuery } from '@/entities/provider'
-import { useDisclosure } from '@/shared/lib'
-import { FormTextField, PickerField } from '@/shared/ui'
+import { PharmacyField } from '@/entities/provider'
+import { FormTextField } from '@/shared/ui'
 
 import { DosageFormPicker } from './DosageFormPicker'
 import type { MedicineFormValues } from './formValues'
 import { useFormField } from './useFormField'
-
-function SelectedPharmacyField({ pharmacyId, onPress }: { pharmacyId: string; onPress(): void }) {
-  const { t } = useTranslation()
-
-  return (
-    <PickerField label={t('refill.pharmacy')} valueText={useProviderQuery(pharmacyId).data?.name} onPress={onPress} />
-  )
-}
 
 export function DetailsStep({ defaultPharmacyId }: { defaultPharmacyId: string | null }) {
   const { t } = useTranslation()
   const { control, getValues, setFocus } = useFormContext<MedicineFormValues>()
   const pharmacyField = useFormField('pharmacyId')
   const pharmacyId = pharmacyField.value ?? defaultPharmacyId ?? undefined
-  const pharmacySheet = useDisclosure()
   const locationsQuery = useSavedLocationsQuery()
 
   return (
@@ -50,17 +40,7 @@ export function DetailsStep({ defaultPharmacyId }: { defaultPharmacyId: string |
         enterKeyHint="done"
       />
       <DosageFormPicker />
-      {pharmacyId === undefined ? (
-        <PickerField label={t('refill.pharmacy')} valueText={undefined} onPress={pharmacySheet.open} />
-      ) : (
-        <SelectedPharmacyField pharmacyId={pharmacyId} onPress={pharmacySheet.open} />
-      )}
-      <PharmacySheet
-        disclosure={pharmacySheet}
-        locationsQuery={locationsQuery}
-        value={pharmacyId}
-        onChange={pharmacyField.setValue}
-      />
+      <PharmacyField locationsQuery={locationsQuery} value={pharmacyId} onChange={pharmacyField.setValue} />
     </>
   )
 }

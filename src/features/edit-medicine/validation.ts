@@ -1,12 +1,10 @@
 import type { ResolverResult } from 'react-hook-form'
 
-import { parseQuantity, validateDose } from '@/entities/medicine'
+import { MAX_STOCK, parseQuantity, validateDose } from '@/entities/medicine'
 import { i18n } from '@/shared/i18n'
 import { formatNumber } from '@/shared/lib'
 
 import type { MedicineFormValues } from './formValues'
-
-const MAX_STOCK = 100_000
 
 function getDosesError(doses: MedicineFormValues['doses']): string | false {
   const quantityError = doses.map(({ quantity }) => validateDose(quantity)).find(Boolean)

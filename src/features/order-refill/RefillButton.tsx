@@ -9,13 +9,11 @@ import { Button, type ButtonProps, showErrorToast } from '@/shared/ui'
 import { useCreateRefillMutation } from './mutations'
 import { useRefillOffer } from './useRefillOffer'
 
-interface RefillButtonProps extends Partial<Pick<ButtonProps, 'size' | 'variant' | 'label'>> {
+interface RefillButtonProps extends Partial<Pick<ButtonProps, 'size' | 'label'>> {
   medicine: Medicine
-  /** Opens the pharmacy picker even if the medicine has a pharmacy. */
-  asksForPharmacy?: boolean
 }
 
-export function RefillButton({ medicine, asksForPharmacy, ...buttonProps }: RefillButtonProps) {
+export function RefillButton({ medicine, ...buttonProps }: RefillButtonProps) {
   const { t } = useTranslation()
   const offer = useRefillOffer(medicine)
   const pharmacySheet = useDisclosure()
@@ -35,7 +33,7 @@ export function RefillButton({ medicine, asksForPharmacy, ...buttonProps }: Refi
         {...buttonProps}
         requiresNetwork
         isPending={createRefill.isPending}
-        onPress={asksForPharmacy || offer?.needsPharmacy ? pharmacySheet.open : orderRefill}
+        onPress={offer?.pharmacyId === null ? pharmacySheet.open : orderRefill}
       />
       <PharmacySheet
         disclosure={pharmacySheet}

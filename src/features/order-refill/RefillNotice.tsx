@@ -4,7 +4,7 @@ import Store from 'lucide-react-native/icons/store'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
 
-import { formatQuantity, getMedicineTitle, isStockLow, type Medicine } from '@/entities/medicine'
+import { describeStock, formatQuantity, getMedicineTitle, isStockLow, type Medicine } from '@/entities/medicine'
 import { getRefillStatus, isOrderOpen, type RefillOrder, useRefillOrderQuery } from '@/entities/refill'
 import { useRootNavigation } from '@/shared/navigation'
 import { type IconAppearance, Notice } from '@/shared/ui'
@@ -22,13 +22,12 @@ const ORDER_APPEARANCES: Record<RefillOrder['state'], IconAppearance> = {
 function RefillPrompt({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
   const offer = useRefillOffer(medicine)
-  const stock = formatQuantity(medicine.pillsLeft ?? 0, medicine.unit)
 
   return (
     <Notice
       icon={TriangleAlert}
       tone="amber"
-      title={`${getMedicineTitle(medicine)}: ${t('medicine.stockLeft', { stock })}`}
+      title={`${getMedicineTitle(medicine)}: ${describeStock(medicine)}`}
       message={offer?.description}
       action={<RefillButton medicine={medicine} />}
     />

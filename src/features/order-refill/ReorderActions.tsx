@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
 
 import type { Medicine } from '@/entities/medicine'
-import { Text } from '@/shared/ui'
+import { useRootNavigation } from '@/shared/navigation'
+import { Button, Text } from '@/shared/ui'
 
 import { RefillButton } from './RefillButton'
 import { useRefillOffer } from './useRefillOffer'
 
 export function ReorderActions({ medicine }: { medicine: Medicine }) {
   const { t } = useTranslation()
+  const navigation = useRootNavigation()
   const offer = useRefillOffer(medicine)
 
   return (
@@ -18,12 +20,11 @@ export function ReorderActions({ medicine }: { medicine: Medicine }) {
         </Text>
       )}
       <RefillButton medicine={medicine} size="large" label={t('refill.orderAgain')} />
-      <RefillButton
-        medicine={medicine}
-        size="large"
+      <Button
         variant="tonal"
-        label={t('refill.orderElsewhere')}
-        asksForPharmacy
+        label={t('refill.customize')}
+        requiresNetwork
+        onPress={() => navigation.replace('RefillForm', { medicineId: medicine.id })}
       />
     </>
   )

@@ -1,4 +1,5 @@
 export * from './RefillButton'
+export * from './RefillForm'
 export * from './RefillNotice'
 export * from './RefillOrderActions'
 export * from './ReorderActions'

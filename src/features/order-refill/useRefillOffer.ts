@@ -5,7 +5,7 @@ import { useRefillDefaultsQuery } from '@/entities/refill'
 
 interface RefillOffer {
   qty: number
-  needsPharmacy: boolean
+  pharmacyId: string | null
   description: string
 }
 
@@ -23,5 +23,5 @@ export function useRefillOffer(medicine: Medicine): RefillOffer | undefined {
     pharmacy === null
       ? t('refill.offerWithoutPharmacy', { quantity })
       : t('refill.offer', { quantity, pharmacy: pharmacy.name })
-  return { qty, needsPharmacy: pharmacy === null, description }
+  return { qty, pharmacyId: pharmacy?.id ?? null, description }
 }

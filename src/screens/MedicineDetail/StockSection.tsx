@@ -1,8 +1,9 @@
 import Package from 'lucide-react-native/icons/package'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Store from 'lucide-react-native/icons/store'
 import { useTranslation } from 'react-i18next'
 
-import { formatQuantity, getMedicineStatus, isStockLow, type Medicine } from '@/entities/medicine'
+import { describeStock, getMedicineStatus, isStockLow, type Medicine } from '@/entities/medicine'
 import { getRefillStatus, isOrderOpen, useRefillOrderQuery } from '@/entities/refill'
 import { RefillButton, useRefillOffer } from '@/features/order-refill'
 import { formatDay } from '@/shared/lib'
@@ -22,15 +23,18 @@ export function StockSection({ medicine }: { medicine: Medicine }) {
     <Section title={t('refill.stock')}>
       <ListCard>
         <ListRow
-          title={
-            medicine.pillsLeft === null
-              ? t('refill.stockNotCounted')
-              : t('medicine.stockLeft', { stock: formatQuantity(medicine.pillsLeft, medicine.unit) })
-          }
+          title={describeStock(medicine)}
           subtitle={canOrder ? offer?.description : undefined}
           leading={<IconTile icon={Package} tone={isStockLow(medicine) ? 'amber' : 'green'} size="small" />}
           action={canOrder && <RefillButton medicine={medicine} />}
         />
+        {canOrder && (
+          <ListRow
+            title={t('refill.customize')}
+            leading={<IconTile icon={Pencil} tone="violet" size="small" />}
+            onPress={() => navigate('RefillForm', { medicineId: medicine.id })}
+          />
+        )}
         {order && (
           <ListRow
             title={t(`refill.statuses.${getRefillStatus(order)}`)}

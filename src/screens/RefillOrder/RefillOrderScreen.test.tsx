@@ -33,8 +33,10 @@ it('orders from another pharmacy after a declined order', async () => {
   })
   await pressButton(/couldn't fill this order/)
 
-  await pressButton('Order from another pharmacy')
+  await pressButton('Change quantity or pharmacy')
+  await pressButton(/^Pharmacy for refills/)
   await pressRadio(/Tulsi Pharmacy/)
+  await pressButton('Send order')
 
   expect(createRefill.mock.lastCall[0].body.pharmacyId).toBe('chemist-2')
 })

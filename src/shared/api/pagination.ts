@@ -23,7 +23,7 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function findInCachedPages<Item extends { id: string }>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  id: string,
+  id: string | undefined,
 ): Item | undefined {
   return queryClient
     .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })

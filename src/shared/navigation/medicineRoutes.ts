@@ -23,6 +23,7 @@ export type MedicineRoutes = {
   LogDose: { medicineId: string }
   DoseHistory: { date?: string } | undefined
   DoseReminder: { memberId: string; dueAtMs: number }
+  RefillForm: { medicineId: string }
   RefillOrder: { medicineId: string }
   Notifications: undefined
 }

@@ -30,5 +30,11 @@ export const refill = {
   keepOrder: 'Keep order',
   cancelledMessage: 'There is nothing to pay.',
   orderAgain: 'Order again',
-  orderElsewhere: 'Order from another pharmacy',
+  customize: 'Change quantity or pharmacy',
+  formTitle: 'Order a refill',
+  quantity: '{{unit}} to order',
+  quantityInvalid: 'Enter a whole number, such as 30.',
+  rememberedHint: "We'll remember these for your next refill.",
+  send: 'Send order',
+  searchNearby: 'Search nearby',
 }

@@ -32,5 +32,11 @@ export const refill: Translation['refill'] = {
   keepOrder: 'ऑर्डर रहने दें',
   cancelledMessage: 'कोई भुगतान नहीं करना है।',
   orderAgain: 'फिर ऑर्डर करें',
-  orderElsewhere: 'दूसरी दुकान से मँगाएँ',
+  customize: 'मात्रा या दुकान बदलें',
+  formTitle: 'रीफ़िल मँगाएँ',
+  quantity: 'कितनी मँगानी है: {{unit}}',
+  quantityInvalid: 'पूरी संख्या लिखें, जैसे 30।',
+  rememberedHint: 'अगले रीफ़िल के लिए हम इन्हें याद रखेंगे।',
+  send: 'ऑर्डर भेजें',
+  searchNearby: 'आस-पास खोजें',
 }

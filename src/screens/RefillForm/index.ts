@@ -1,0 +1,1 @@
+export { RefillFormScreen } from './RefillFormScreen'
