@@ -42,6 +42,7 @@ test('from the catalog to a cancelled booking', async ({ app, page }) => {
   await app.pressButton('Track booking')
   await captureScreen(page, 'booking-confirmed')
   await app.pressButton('Reschedule')
+  await app.pressRadio('9–10 am')
   await captureScreen(page, 'booking-reschedule')
   await app.pressButton('Back')
   await app.pressButton('Cancel booking')

@@ -113,6 +113,7 @@ test('a booking that is never priced', async ({ app, page }) => {
   await app.pressButton(/Being priced/)
   await advanceClock({ days: 3 })
   await expect(app.getText('Booking expired')).toBeVisible()
+  await expect(app.getText(/^Tomorrow/)).toBeHidden()
   await captureScreen(page, 'booking-not-priced')
 })
 

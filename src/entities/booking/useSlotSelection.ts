@@ -16,6 +16,8 @@ interface SlotSelectionOptions {
   pincode: string | undefined
   fastingHours: number
   minLeadHours?: number
+  /** Preselected in place of the first free slot, if it is free. */
+  initialSlotStart?: string
 }
 
 /** Holds the slot picker's state. Until the user chooses, the first free slot that leaves time to fast is selected. */
@@ -23,6 +25,7 @@ export function useSlotSelection({
   pincode,
   fastingHours,
   minLeadHours = DEFAULT_MIN_LEAD_HOURS,
+  initialSlotStart,
 }: SlotSelectionOptions) {
   const now = useNow()
   const slotsQuery = useSlotsQuery(pincode, minLeadHours)
@@ -30,11 +33,10 @@ export function useSlotSelection({
 
   const slots = slotsQuery.data ?? []
   const dates = [...new Set(slots.map(slot => getIstDate(slot.slotStart)))]
-  const firstAvailableSlot = slots.find(slot => slot.availability === 'available')
-  const defaultSlot = slots.find(
-    ({ availability, slotStart }) =>
-      availability === 'available' && getFastingStart({ slotStart, fastingHours }) >= now,
-  )
+  const availableSlots = slots.filter(slot => slot.availability === 'available')
+  const defaultSlot =
+    availableSlots.find(({ slotStart }) => slotStart === initialSlotStart) ??
+    availableSlots.find(({ slotStart }) => getFastingStart({ slotStart, fastingHours }) >= now)
   const chosenSlot = choice ? slots.find(slot => slot.slotStart === choice.slotStart) : defaultSlot
   const date = chosenSlot ? getIstDate(chosenSlot.slotStart) : (choice?.date ?? dates[0])
 
@@ -44,7 +46,7 @@ export function useSlotSelection({
     dates,
     date,
     daySlots: slots.filter(slot => getIstDate(slot.slotStart) === date),
-    firstAvailableSlot,
+    firstAvailableSlot: availableSlots[0],
     /** The slot that the user pressed, which may be unavailable. */
     chosenSlot,
     /** Defined only while the chosen slot can be booked. */

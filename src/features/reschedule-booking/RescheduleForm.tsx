@@ -17,7 +17,7 @@ import { Button, ErrorNotice, Screen, Section, showToast, StackHeader } from '@/
 export function RescheduleForm({ booking, onSaved }: { booking: Booking; onSaved(): void }) {
   const { t } = useTranslation()
   const { api, queryClient } = useServices()
-  const slotSelection = useSlotSelection(booking)
+  const slotSelection = useSlotSelection({ ...booking, initialSlotStart: booking.slotStart })
   const rescheduleBooking = useMutation({
     mutationFn: (slotStart: string) =>
       readBody(

@@ -67,7 +67,7 @@ it('closes the card page when staff correct the price', async () => {
 })
 
 it('offers a new slot in place of Pay when the slot is too close', async () => {
-  await renderPayment(buildBooking({ needsNewSlot: true }))
+  await renderPayment(buildBooking({ slotStart: '2027-01-11T04:30:00Z', needsNewSlot: true }))
 
   await pressButton('Pick a new slot')
 

@@ -11,12 +11,10 @@ function renderReschedule(routes = {}) {
   })
 }
 
-it('does not move a booking to the slot that it has', async () => {
+it('opens on the current slot, which cannot be submitted', async () => {
   await renderReschedule()
 
-  await pressRadio('7–8 am')
-
-  expect(screen.getByRole('button', { name: 'This is your current slot' })).toBeDisabled()
+  expect(await screen.findByRole('button', { name: 'This is your current slot' })).toBeDisabled()
 })
 
 it('marks a slot as full once the server has refused it', async () => {
