@@ -1,7 +1,7 @@
 import type { Tone } from '@/shared/theme'
 import { Avatar, type AvatarProps } from '@/shared/ui'
 
-import type { Member } from './member'
+import { getFirstName, type Member } from './member'
 import { useMembersQuery } from './queries'
 
 // Assigned by index, so that members with the same initial differ in color.
@@ -10,5 +10,11 @@ const MEMBER_TONES: Tone[] = ['green', 'blue', 'rose', 'violet', 'amber', 'teal'
 export function MemberAvatar({ member, size }: { member: Member; size?: AvatarProps['size'] }) {
   const { data: members = [] } = useMembersQuery()
 
-  return <Avatar name={member.name} size={size} tone={MEMBER_TONES[members.findIndex(({ id }) => id === member.id)]} />
+  return (
+    <Avatar
+      name={getFirstName(member.name)}
+      size={size}
+      tone={MEMBER_TONES[members.findIndex(({ id }) => id === member.id)]}
+    />
+  )
 }

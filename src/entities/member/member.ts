@@ -2,7 +2,12 @@ import type { Schemas } from '@/shared/api'
 import { i18n } from '@/shared/i18n'
 import { getIstDate, toIst } from '@/shared/lib'
 
-export type Member = Schemas['MemberResponse']
+type MemberResponse = Schemas['MemberResponse']
+
+export interface Member extends MemberResponse {
+  /** The first name, or the full name if another member has the same first name. */
+  shortName: string
+}
 
 export const MAX_MEMBERS = 8
 
@@ -13,9 +18,19 @@ export function getFirstName(fullName: string): string {
   return fullName.split(' ').find(word => !TITLE_OR_INITIALS_PATTERN.test(word)) ?? fullName
 }
 
-/** "Self", or the member's first name. */
+export function addShortNames(members: MemberResponse[]): Member[] {
+  return members.map(member => {
+    const firstName = getFirstName(member.name)
+    const isAmbiguous = members.some(
+      other => other !== member && getFirstName(other.name).toLowerCase() === firstName.toLowerCase(),
+    )
+    return { ...member, shortName: isAmbiguous ? member.name : firstName }
+  })
+}
+
+/** "Self", or the member's short name. */
 export function getMemberLabel(member: Member): string {
-  return member.isSelf ? i18n.t('member.relations.self') : getFirstName(member.name)
+  return member.isSelf ? i18n.t('member.relations.self') : member.shortName
 }
 
 /** "Self · 42 · Female" */

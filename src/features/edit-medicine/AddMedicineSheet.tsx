@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import { useTranslation } from 'react-i18next'
 
-import { getFirstName, type Member } from '@/entities/member'
+import type { Member } from '@/entities/member'
 import type { Disclosure } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
 import { Column, IconTile, ListRow, Sheet } from '@/shared/ui'
@@ -24,7 +24,7 @@ export function AddMedicineSheet({ member, disclosure }: { member: Member; discl
   return (
     <Sheet
       disclosure={disclosure}
-      title={member.isSelf ? t('medicine.add') : t('medicine.addFor', { name: getFirstName(member.name) })}
+      title={member.isSelf ? t('medicine.add') : t('medicine.addFor', { name: member.shortName })}
     >
       <Column>
         <ListRow

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 
 import { getMedicineAppearance, getMedicineTitle, type Medicine } from '@/entities/medicine'
-import { getFirstName, type Member } from '@/entities/member'
+import type { Member } from '@/entities/member'
 import { Column, FormTextField, IconTile, ListRow, Notice, SegmentedControl, Text } from '@/shared/ui'
 
 import { CourseDateFields } from './CourseDateFields'
@@ -39,7 +39,7 @@ export function ScheduleStep({ member, medicine, onEditDetails }: ScheduleStepPr
           title={getMedicineTitle(getValues())}
           subtitle={
             <Text color="secondaryText">
-              {t('medicine.forMember', { name: getFirstName(member.name) })} ·{' '}
+              {t('medicine.forMember', { name: member.shortName })} ·{' '}
               <Text weight="medium" color="primary">
                 {t('common.edit')}
               </Text>

@@ -26,7 +26,7 @@ function useSaveMemberMutation(memberId: string | undefined) {
 interface MemberFormProps {
   /** Undefined for a new member. */
   member: Member | undefined
-  onSaved(member: Member): void
+  onSaved(member: Pick<Member, 'id'>): void
 }
 
 export function MemberForm({ member, onSaved }: MemberFormProps) {

@@ -2,7 +2,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { HEALTH_METRICS, type HealthUnit } from '@/entities/health-sample'
-import { getFirstName, type Member } from '@/entities/member'
+import type { Member } from '@/entities/member'
 import { type ErrorCode, getRefusal } from '@/shared/api'
 import type { HealthMetric } from '@/shared/device'
 import { getErrorMessage } from '@/shared/i18n'
@@ -99,7 +99,7 @@ export function ReadingForm({ member, initialMetric, onSaved }: ReadingFormProps
     inputMode: allowsDecimals ? 'decimal' : 'numeric',
     maxLength: 10,
   } as const
-  const title = member.isSelf ? t('health.addReading') : t('health.form.titleFor', { name: getFirstName(member.name) })
+  const title = member.isSelf ? t('health.addReading') : t('health.form.titleFor', { name: member.shortName })
 
   return (
     <FormScreen

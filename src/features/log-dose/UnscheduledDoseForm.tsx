@@ -15,7 +15,7 @@ import {
   useRecentlyTakenDoses,
   validateDose,
 } from '@/entities/medicine'
-import { getFirstName, useMembersQuery } from '@/entities/member'
+import { useMembersQuery } from '@/entities/member'
 import { useNow, useServices } from '@/shared/services'
 import {
   Button,
@@ -65,8 +65,7 @@ export function UnscheduledDoseForm({ medicine, onSaved }: { medicine: Medicine;
     onSuccess: () => showToast(t('dose.logged', { name: getMedicineTitle(medicine) })),
     onError: showErrorToast,
   })
-  const title =
-    member?.isSelf === false ? t('dose.logTitleFor', { name: getFirstName(member.name) }) : t('dose.logTitle')
+  const title = member?.isSelf === false ? t('dose.logTitleFor', { name: member.shortName }) : t('dose.logTitle')
 
   // Runs in an effect, because the discard guard turns off only with the next render.
   const handleSaved = useEffectEvent(onSaved)

@@ -4,7 +4,7 @@ import Pill from 'lucide-react-native/icons/pill'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { getFirstName, MemberSheet, useMembersQuery } from '@/entities/member'
+import { MemberSheet, useMembersQuery } from '@/entities/member'
 import { useDisclosure } from '@/shared/lib'
 import { useServices } from '@/shared/services'
 import { Button, Notice, Screen, showErrorToast, StackHeader } from '@/shared/ui'
@@ -27,7 +27,7 @@ export function MemberPharmacyForm({ pharmacyId, children }: MemberPharmacyFormP
     onSuccess: () => queryClient.invalidateQueries(),
     onError: showErrorToast,
   })
-  const customerNames = members.filter(member => member.pharmacyId === pharmacyId).map(({ name }) => getFirstName(name))
+  const customerNames = members.filter(member => member.pharmacyId === pharmacyId).map(({ shortName }) => shortName)
 
   function chooseMember() {
     const [firstMember, ...otherMembers] = members

@@ -22,7 +22,7 @@ function getText(reminder: Reminder, { members, showsNames }: ContentOptions): {
         title:
           member === undefined || member.isSelf
             ? i18n.t('reminder.doseTitle', { time, date })
-            : i18n.t('reminder.memberDoseTitle', { time, date, name: getFirstName(member.name) }),
+            : i18n.t('reminder.memberDoseTitle', { time, date, name: member.shortName }),
         body: showsNames
           ? reminder.doses.map(dose => `${getMedicineTitle(dose.medicine)}: ${describeDose(dose)}`).join('; ')
           : i18n.t('reminder.doseBody', { count: reminder.doses.length }),

@@ -8,7 +8,7 @@ import {
   type Medicine,
   MedicineQueryScreen,
 } from '@/entities/medicine'
-import { getFirstName, useMembersQuery } from '@/entities/member'
+import { useMembersQuery } from '@/entities/member'
 import { useDeleteMedicineMutation } from '@/features/edit-medicine'
 import { type RootStackScreenProps, useRootNavigation } from '@/shared/navigation'
 import { Column, DeleteButton, Disclaimer, IconTile, Row, Screen, showToast, StackHeader, Text } from '@/shared/ui'
@@ -32,7 +32,7 @@ function MedicineDetail({ medicine }: { medicine: Medicine }) {
   return (
     <Screen
       header={
-        <StackHeader title={member ? t('medicine.forMember', { name: getFirstName(member.name) }) : ''}>
+        <StackHeader title={member ? t('medicine.forMember', { name: member.shortName }) : ''}>
           <DeleteButton name={title} message={t('medicine.deleteMessage')} mutation={deleteMedicine} />
         </StackHeader>
       }

@@ -9,7 +9,7 @@ export function MemberFormScreen({ route, navigation }: RootStackScreenProps<'Me
   const { t } = useTranslation()
   const membersQuery = useMembersQuery()
 
-  function handleSaved(member: Member) {
+  function handleSaved(member: Pick<Member, 'id'>) {
     if (route.params?.returnTo) {
       navigation.popTo(route.params.returnTo, { memberId: member.id }, { merge: true })
     } else {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useAccountQuery } from '@/entities/account'
+import { getFirstName } from '@/entities/member'
 import { formatPhone } from '@/shared/lib'
 import { useRootNavigation } from '@/shared/navigation'
 import { Avatar, Card, RowContent, Text } from '@/shared/ui'
@@ -16,7 +17,7 @@ export function ProfileCard() {
   return (
     <Card onPress={() => navigation.navigate('ProfileEdit')}>
       <RowContent
-        leading={<Avatar name={account.profile.name} tone="green" size="large" />}
+        leading={<Avatar name={getFirstName(account.profile.name)} tone="green" size="large" />}
         title={account.profile.name}
         subtitle={formatPhone(account.phone)}
         trailing={
