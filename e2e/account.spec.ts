@@ -84,3 +84,13 @@ test('deleting the account returns to sign-in', async ({ app }) => {
 
   await expect(app.getText('Sign in with your mobile number')).toBeVisible()
 })
+
+test('signing out on all phones signs an open app out at once', async ({ app }) => {
+  const account = await createAccount()
+  await app.open(account)
+  await app.waitForStoredCache('"appointments"')
+
+  await account.api.POST('/auth/sign-out-all')
+
+  await expect(app.getText('Sign in with your mobile number')).toBeVisible()
+})

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.appointments.states import cancel_member_appointments
 from kushal.auth.models import SignInCode
+from kushal.auth.tokens import revoke_all_tokens
 from kushal.auth.users import lock_user
 from kushal.bookings.models import Booking, CancelReason
 from kushal.bookings.service import cancel_bookings
@@ -16,7 +17,7 @@ from kushal.bookings.states import UNCOLLECTED_STATES, UNPAID_STATES
 from kushal.core.sms_outbox import QueuedSms
 from kushal.files.service import erase_user_files
 from kushal.members.errors import SelfMemberRequiredError
-from kushal.members.service import get_member
+from kushal.members.service import get_member, publish_member_change
 from kushal.payments.service import lock_user_payments
 
 
@@ -39,6 +40,7 @@ async def delete_member(session: AsyncSession, *, user_id: UUID, member_id: UUID
     await cancel_bookings(session, bookings=unpaid_bookings, reason=CancelReason.MEMBER_DELETED, now=now)
     await cancel_member_appointments(session, member_id=member_id)
     await session.delete(member)
+    await publish_member_change(session, member=member)
 
 
 async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
@@ -53,4 +55,5 @@ async def delete_account(session: AsyncSession, *, user_id: UUID, now: datetime)
     # These two tables are keyed by phone number, so no foreign key reaches them.
     await session.execute(delete(SignInCode).where(SignInCode.phone == user.phone))
     await session.execute(delete(QueuedSms).where(QueuedSms.phone == user.phone))
+    await revoke_all_tokens(session, user_id=user_id)
     await session.delete(user)

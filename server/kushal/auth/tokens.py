@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.auth.errors import TokenExpiredError, TokenInvalidError, TokenRevokedError
 from kushal.auth.models import AuthToken
+from kushal.core.events import PushTopic, publish_event
 from kushal.core.settings import Settings
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -71,3 +72,5 @@ async def revoke_token(session: AsyncSession, *, token_id: UUID) -> None:
 
 async def revoke_all_tokens(session: AsyncSession, *, user_id: UUID) -> None:
     await session.execute(delete(AuthToken).where(AuthToken.user_id == user_id))
+    # Any event makes the account's open sockets check their tokens, so those phones sign out at once.
+    await publish_event(session, user_id=user_id, topic=PushTopic.ACCOUNT, record_id=user_id)

@@ -15,6 +15,8 @@ NOTIFY_EVENTS = select(func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payl
 
 
 class PushTopic(StrEnum):
+    ACCOUNT = "account"
+    MEMBERS = "members"
     BOOKINGS = "bookings"
     APPOINTMENTS = "appointments"
     MEDICINES = "medicines"

@@ -43,7 +43,7 @@ async def update_member(
     member_id: UUID, body: MemberInput, session: SessionDep, user_id: UserIdDep, now: NowDep
 ) -> MemberResponse:
     member = await service.get_member(session, user_id=user_id, member_id=member_id)
-    service.update_member(member, member_input=body, now=now)
+    await service.update_member(session, member=member, member_input=body, now=now)
     return MemberResponse.model_validate(member)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kushal.auth.users import lock_user
 from kushal.core.clock import get_ist_date
 from kushal.core.errors import NotFoundError
+from kushal.core.events import PushTopic, publish_event
 from kushal.members.errors import FutureBirthDateError, MemberLimitError, SelfMemberRequiredError
 from kushal.members.models import Member, Relation
 from kushal.members.schemas import MemberInput, PersonInput
@@ -37,21 +38,26 @@ async def find_self_member(session: AsyncSession, *, user_id: UUID) -> Member | 
     return members.one_or_none()
 
 
-def _apply_person(member: Member, *, person: PersonInput, now: datetime) -> None:
+async def publish_member_change(session: AsyncSession, *, member: Member) -> None:
+    await publish_event(session, user_id=member.user_id, topic=PushTopic.MEMBERS, record_id=member.id)
+
+
+async def _save_member(session: AsyncSession, *, member: Member, person: PersonInput, now: datetime) -> None:
     if person.dob > get_ist_date(now):
         raise FutureBirthDateError
     member.name = person.name
     member.dob = person.dob
     member.sex = person.sex
+    session.add(member)
+    await session.flush()
+    await publish_member_change(session, member=member)
 
 
 async def save_self_member(session: AsyncSession, *, user_id: UUID, person: PersonInput, now: datetime) -> Member:
     member = await find_self_member(session, user_id=user_id)
     if member is None:
         member = Member(user_id=user_id, relation=Relation.SELF, created_at=now)
-    _apply_person(member, person=person, now=now)
-    session.add(member)
-    await session.flush()
+    await _save_member(session, member=member, person=person, now=now)
     return member
 
 
@@ -70,14 +76,12 @@ async def create_member(
             raise MemberLimitError(limit=MAX_MEMBERS)
         member = Member(user_id=user_id, idempotency_key=idempotency_key, created_at=now)
     member.relation = member_input.relation
-    _apply_person(member, person=member_input, now=now)
-    session.add(member)
-    await session.flush()
+    await _save_member(session, member=member, person=member_input, now=now)
     return member
 
 
-def update_member(member: Member, *, member_input: MemberInput, now: datetime) -> None:
+async def update_member(session: AsyncSession, *, member: Member, member_input: MemberInput, now: datetime) -> None:
     if member.is_self != (member_input.relation is Relation.SELF):
         raise SelfMemberRequiredError
     member.relation = member_input.relation
-    _apply_person(member, person=member_input, now=now)
+    await _save_member(session, member=member, person=member_input, now=now)

@@ -13,6 +13,7 @@ from kushal.main import create_app
 from kushal.push.hub import run_push_hub
 from kushal.push.router import MAX_SOCKETS_PER_ACCOUNT
 from tests.support.bookings import create_booking, pay_booking, prepare_booking_request
+from tests.support.members import build_member, create_member
 from tests.support.servers import serve_on_loopback
 
 TIMEOUT_SECONDS = 15
@@ -76,6 +77,17 @@ async def test_change_of_another_account_is_not_delivered(register_socket, sessi
     assert (await receive_message(websocket))["recordId"] == booking["id"]
 
 
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+async def test_member_change_is_announced(register_socket, account, method):
+    websocket = await register_socket(account.token)
+    member = await create_member(account.client)
+    await receive_message(websocket)
+
+    await account.client.request(method, f"/members/{member['id']}", json=build_member())
+
+    assert await receive_message(websocket) == {"topic": "members", "recordId": member["id"]}
+
+
 async def test_completed_refund_is_announced(register_socket, account, booking, clock, run_jobs):
     await pay_booking(account.client, booking)
     websocket = await register_socket(account.token)
@@ -110,6 +122,16 @@ async def test_revoked_token_receives_nothing_more(register_socket, account, boo
 
     clock.advance(minutes=30)
     await run_jobs()
+
+    with pytest.raises(ConnectionClosed, match="token_revoked"):
+        await receive_message(websocket)
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out-all"), ("DELETE", "/me")])
+async def test_revoking_every_token_closes_an_idle_socket(register_socket, account, method, path):
+    websocket = await register_socket(account.token)
+
+    await account.client.request(method, path)
 
     with pytest.raises(ConnectionClosed, match="token_revoked"):
         await receive_message(websocket)

@@ -6,6 +6,8 @@ import type { Services } from '@/shared/services'
 
 // A topic is the first element of the query keys that it invalidates. The Record makes a missing one a type error.
 const TOPICS: Record<Schemas['PushTopic'], true> = {
+  account: true,
+  members: true,
   bookings: true,
   appointments: true,
   medicines: true,
