@@ -7,7 +7,7 @@ import { pressButton, renderTab } from '../../test/renderScreen'
 
 it('recovers from a render error by starting again on Home', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {})
-  await renderTab('Home', { routes: { 'GET /packages': () => buildPage([buildPackage({ tests: null })]) } })
+  await renderTab('Home', { routes: { 'GET /packages': () => buildPage([buildPackage({ name: {} })]) } })
   await pressButton('Book a test')
 
   await pressButton('Start again')

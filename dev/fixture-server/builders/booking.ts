@@ -11,6 +11,7 @@ export function buildPackage(overrides: Partial<Schemas['PackageResponse']> = {}
     labName: 'Sahyog Diagnostics',
     name: 'Full Body Checkup',
     category: 'full_body',
+    testCount: 3,
     tests: ['Haemoglobin', 'HbA1c', 'TSH'],
     listPricePaise: 349_900,
     offerPricePaise: 149_900,

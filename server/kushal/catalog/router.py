@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 from kushal.auth.dependencies import get_identity
 from kushal.catalog import service, service_areas
 from kushal.catalog.models import PackageCategory
-from kushal.catalog.schemas import CoverageResponse, PackageResponse
+from kushal.catalog.schemas import CoverageResponse, PackageResponse, PackageSummary
 from kushal.core.dependencies import SessionDep
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery, Page
@@ -21,7 +21,7 @@ async def list_packages(
     category: PackageCategory | None = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
     cursor: CursorQuery = None,
-) -> Page[PackageResponse]:
+) -> Page[PackageSummary]:
     return await service.list_packages(session, query=q, category=category, limit=limit, cursor=cursor)
 
 

@@ -47,18 +47,22 @@ class PackageInput(ApiModel):
         return self
 
 
-class PackageResponse(ApiModel):
+class PackageSummary(ApiModel):
     id: UUID
-    lab_id: UUID
     lab_name: str
     name: str
     category: PackageCategory
-    tests: list[str]
+    test_count: int
     list_price_paise: int
     offer_price_paise: int
     fasting_hours: int
     turnaround_hours: int
     discount_percent: int
+
+
+class PackageResponse(PackageSummary):
+    lab_id: UUID
+    tests: list[str]
 
 
 class ServiceAreaInput(ApiModel):

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kushal.catalog import search
 from kushal.catalog.models import Lab, Package, PackageCategory
-from kushal.catalog.schemas import PackageInput, PackageResponse
+from kushal.catalog.schemas import PackageInput, PackageResponse, PackageSummary
 from kushal.core.database import list_row_dicts
 from kushal.core.errors import NotFoundError
 from kushal.core.pagination import Int32, Page, decode_cursor, split_page
@@ -26,13 +26,12 @@ DISCOUNT_PERCENT = func.least(
     MAX_DISPLAYED_DISCOUNT_PERCENT,
 )
 
-SELECT_LISTED_PACKAGES = select(
+SELECT_PACKAGE_SUMMARIES = select(
     Package.id,
-    Package.lab_id,
     Lab.name.label("lab_name"),
     Package.name,
     Package.category,
-    Package.tests,
+    func.cardinality(Package.tests).label("test_count"),
     Package.list_price_paise,
     Package.offer_price_paise,
     cast(DISCOUNT_PERCENT, Integer).label("discount_percent"),
@@ -51,7 +50,7 @@ async def _has_literal_match(session: AsyncSession, *, words: Sequence[str]) -> 
 def _select_page(
     *, words: tuple[str, ...], is_fuzzy: bool, category: PackageCategory | None, limit: int, cursor: str | None
 ) -> Executable:
-    statement = SELECT_LISTED_PACKAGES
+    statement = SELECT_PACKAGE_SUMMARIES
     rank: ColumnElement[int] = literal(0)
     if words:
         condition, rank = search.build_fuzzy_match(words) if is_fuzzy else search.build_literal_match(words)
@@ -69,7 +68,7 @@ def _select_page(
 
 async def list_packages(
     session: AsyncSession, *, query: str, category: PackageCategory | None, limit: int, cursor: str | None
-) -> Page[PackageResponse]:
+) -> Page[PackageSummary]:
     words = tuple(search.split_words(query))
     is_fuzzy = bool(words) and not await _has_literal_match(session, words=words)
     connection = await session.connection()
@@ -79,12 +78,14 @@ async def list_packages(
     rows, next_cursor = split_page(
         list_row_dicts(result), limit=limit, get_sort_key=lambda row: (row["rank"], row["sort_order"], row["id"])
     )
-    return Page[PackageResponse](items=rows, next_cursor=next_cursor)
+    return Page[PackageSummary](items=rows, next_cursor=next_cursor)
 
 
 async def find_listed_packages(session: AsyncSession, *, package_ids: Sequence[UUID]) -> dict[UUID, PackageResponse]:
     """Return those of `package_ids` that are active and belong to a certified lab."""
-    result = await session.execute(SELECT_LISTED_PACKAGES.where(Package.id.in_(package_ids)))
+    result = await session.execute(
+        SELECT_PACKAGE_SUMMARIES.add_columns(Package.lab_id, Package.tests).where(Package.id.in_(package_ids))
+    )
     return {row["id"]: PackageResponse(**row) for row in result.mappings()}
 
 

@@ -24,7 +24,8 @@ async def test_new_package_reaches_the_app(staff_client, session, client):
 
     await submit_package(staff_client, "/backoffice/packages/new", lab_id=lab.id, is_active="true")
 
-    [package] = await list_items(client, "/packages")
+    [summary] = await list_items(client, "/packages")
+    package = (await client.get(f"/packages/{summary['id']}")).json()
     assert (package["tests"], package["offerPricePaise"]) == (["Bilirubin, Total", "SGPT"], 69_900)
 
 

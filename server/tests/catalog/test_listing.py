@@ -13,6 +13,22 @@ async def test_discount_rounds_half_up_and_is_capped_at_60(client, session, offe
     assert package["discountPercent"] == expected_percent
 
 
+async def test_list_counts_the_tests_of_a_package(client, session):
+    await create_package(session, tests=["T3", "T4", "TSH"])
+
+    [package] = await list_items(client, "/packages")
+
+    assert package["testCount"] == 3
+
+
+async def test_package_names_its_tests(client, session):
+    package = await create_package(session, tests=["T3", "T4", "TSH"])
+
+    response = await client.get(f"/packages/{package.id}")
+
+    assert response.json()["tests"] == ["T3", "T4", "TSH"]
+
+
 async def test_inactive_package_is_not_listed(client, session):
     await create_package(session, is_active=False)
 

@@ -31,7 +31,7 @@ export function PackageCard({ labPackage, onPress }: { labPackage: LabPackage; o
             </Column>
           </Row>
           <Row wrap>
-            <IconLabel icon={TestTubes} label={t('catalog.testCount', { count: labPackage.tests.length })} />
+            <IconLabel icon={TestTubes} label={t('catalog.testCount', { count: labPackage.testCount })} />
             <IconLabel
               icon={UtensilsCrossed}
               label={fastingHours > 0 ? t('catalog.fastingShort', { hours: fastingHours }) : t('catalog.noFasting')}

@@ -28,8 +28,19 @@ export const MAX_TEST_NAME_LENGTH = 80
 
 const EMPTY_CART: CartState = { packages: [], customTests: [], customTestDraft: null, prescriptionFileId: null }
 
+interface CartStateV1 extends Omit<CartState, 'packages'> {
+  packages: (Omit<LabPackage, 'testCount'> & { tests: string[] })[]
+}
+
+function migrateCart({ packages, ...state }: CartStateV1): CartState {
+  return {
+    ...state,
+    packages: packages.map(({ tests, ...labPackage }) => ({ ...labPackage, testCount: tests.length })),
+  }
+}
+
 export function createCartStore() {
-  return createPersistedStore<CartState>({ name: 'cart', version: 1, initialState: EMPTY_CART })
+  return createPersistedStore<CartState>({ name: 'cart', version: 2, migrate: migrateCart, initialState: EMPTY_CART })
 }
 
 /** Returns `names` with `text` added, unless it is blank or already there in any case. */

@@ -1,9 +1,9 @@
-import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { type QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
 import { type ApiClient, cursorPagination, findInCachedPages, flattenPages, readBody, type Schemas } from '@/shared/api'
 import { useServices } from '@/shared/services'
 
-export type LabPackage = Schemas['PackageResponse']
+export type LabPackage = Schemas['PackageSummary']
 export type PackageCategory = Schemas['PackageCategory']
 
 const PACKAGE_LISTS_QUERY_KEY = ['packages', 'list']
@@ -27,9 +27,9 @@ export function getPackageQueryOptions(api: ApiClient, packageId: string) {
 }
 
 export function usePackageQuery(packageId: string) {
-  const { api, queryClient } = useServices()
-  return useQuery({
-    ...getPackageQueryOptions(api, packageId),
-    placeholderData: () => findInCachedPages<LabPackage>(queryClient, PACKAGE_LISTS_QUERY_KEY, packageId),
-  })
+  return useQuery(getPackageQueryOptions(useServices().api, packageId))
+}
+
+export function findCachedPackage(queryClient: QueryClient, packageId: string): LabPackage | undefined {
+  return findInCachedPages<LabPackage>(queryClient, PACKAGE_LISTS_QUERY_KEY, packageId)
 }

@@ -55,7 +55,7 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
             subtitle={t('booking.emptyCartMessage')}
           />
         )}
-        {packages.map(({ id, name, category, tests, offerPricePaise }) => (
+        {packages.map(({ id, name, category, testCount, offerPricePaise }) => (
           <ListRow
             key={id}
             leading={<CategoryIcon category={category} />}
@@ -64,7 +64,7 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
               id === unavailablePackageId ? (
                 <Text color="red">{t('booking.packageUnavailable')}</Text>
               ) : (
-                t('catalog.testCount', { count: tests.length })
+                t('catalog.testCount', { count: testCount })
               )
             }
             trailing={<Text variant="label">{formatRupees(offerPricePaise)}</Text>}
