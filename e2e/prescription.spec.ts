@@ -37,6 +37,30 @@ test('a prescription booking goes from upload to a shared report with no reload'
   expect(await readFile(await (await download).path())).toEqual(report.buffer)
 })
 
+test('an uploaded photo can be checked before booking', async ({ app, page }) => {
+  await app.open(await createAccount())
+  await app.openTab('Tests')
+  await app.pressButton(/^Have a prescription/)
+  await pickPrescription(app, /^Take a photo/, (await renderDocument(page, 'Prescription')).photo)
+
+  await app.pressButton(/^Prescription/)
+
+  await expect(page.getByAltText('Photo of the prescription')).toHaveJSProperty('naturalWidth', 390)
+})
+
+test('an uploaded PDF opens from its booking', async ({ app, page }) => {
+  await app.open(await createAccount())
+  await app.openTab('Tests')
+  await app.pressButton(/^Have a prescription/)
+  await pickPrescription(app, /^Choose a PDF/, (await renderDocument(page, 'Prescription')).pdf)
+  await app.pressButton('Ask for the price')
+  await expect(app.getText('Being priced')).toBeVisible()
+
+  await app.pressButton(/^Prescription/)
+
+  await expect(page.getByRole('img', { name: 'Page 1 of 1' })).toBeVisible()
+})
+
 test('a file of the wrong type is explained and the form stays', async ({ app }) => {
   await app.open(await createAccount())
   await app.openTab('Tests')

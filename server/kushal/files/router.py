@@ -28,6 +28,11 @@ async def upload_file(
     return FileResponse.model_validate(stored_file)
 
 
+@router.get("/files/{file_id}/metadata")
+async def get_file_metadata(file_id: UUID, session: SessionDep, user_id: UserIdDep) -> FileResponse:
+    return FileResponse.model_validate(await service.get_file(session, user_id=user_id, file_id=file_id))
+
+
 @router.get(
     "/files/{file_id}",
     response_class=Response,

@@ -82,3 +82,11 @@ async def test_unwritable_storage_is_reported_and_stores_no_row(client, session,
 
     assert get_refusal(response) == (503, "file_storage_unavailable")
     assert await session.scalar(select(StoredFile)) is None
+
+
+async def test_metadata_repeats_the_upload_response(client):
+    uploaded_file = await upload_prescription(client)
+
+    response = await client.get(f"/files/{uploaded_file['id']}/metadata")
+
+    assert response.json() == uploaded_file

@@ -3,6 +3,7 @@ import { BookingStatusScreen } from '@/screens/BookingStatus'
 import { BookingsScreen } from '@/screens/Bookings'
 import { PackageDetailScreen } from '@/screens/PackageDetail'
 import { PaymentScreen } from '@/screens/Payment'
+import { PrescriptionScreen } from '@/screens/Prescription'
 import { ReportScreen } from '@/screens/Report'
 import { ReportsScreen } from '@/screens/Reports'
 import { RescheduleScreen } from '@/screens/Reschedule'
@@ -13,6 +14,7 @@ export const bookingScreens = (
   <Stack.Group>
     <Stack.Screen name="PackageDetail" component={PackageDetailScreen} />
     <Stack.Screen name="Booking" component={BookingScreen} />
+    <Stack.Screen name="Prescription" component={PrescriptionScreen} />
     <Stack.Screen name="Payment" component={PaymentScreen} />
     <Stack.Screen name="BookingStatus" component={BookingStatusScreen} />
     <Stack.Screen name="Reschedule" component={RescheduleScreen} />

@@ -80,12 +80,14 @@ export function CartSection({ unavailablePackageId, needsQuote, isUploading, onA
         ))}
         {isUploading && !hasPrescription && (
           <PrescriptionRow
+            fileId={null}
             subtitle={t('prescription.uploading')}
             action={<ActivityIndicator aria-hidden color={colors.primary} />}
           />
         )}
         {hasPrescription && (
           <PrescriptionRow
+            fileId={cart.prescriptionFileId}
             subtitle={needsQuote ? t('prescription.testsToBePriced') : t('prescription.attachedOnly')}
             action={<RemoveButton name={t('prescription.title')} onPress={() => cart.setPrescription(null)} />}
           />

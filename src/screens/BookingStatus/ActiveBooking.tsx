@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
-import { Bill, type Booking, canBookAgain, isPaid } from '@/entities/booking'
+import { Bill, type Booking, canBookAgain, isPaid, PrescriptionRow } from '@/entities/booking'
 import { CancelBookingButton } from '@/features/cancel-booking'
 import { BookAgainButton } from '@/features/create-booking'
 import { EarlierPriceRefundNotice } from '@/features/pay-booking'
 import { useRootNavigation } from '@/shared/navigation'
-import { Button, Column, Row } from '@/shared/ui'
+import { Button, Column, ListCard, Row } from '@/shared/ui'
 
 import { BookingTimeline } from './BookingTimeline'
 import { CurrentStep } from './CurrentStep'
@@ -29,6 +29,11 @@ export function ActiveBooking({ booking }: { booking: Booking }) {
       {!isPaid(booking) && bill}
       <BookingTimeline booking={booking} />
       {isPaid(booking) && bill}
+      {booking.prescriptionFileId !== null && booking.state !== 'awaiting_quote' && (
+        <ListCard>
+          <PrescriptionRow fileId={booking.prescriptionFileId} subtitle={t('prescription.sentWithBooking')} />
+        </ListCard>
+      )}
       {canBookAgain(booking) && <BookAgainButton booking={booking} variant="tonal" />}
       <Row wrap>
         {booking.canReschedule && !booking.needsNewSlot && (

@@ -24,7 +24,9 @@ export function QuoteRequest({ booking }: { booking: Booking }) {
         {booking.customTests.map(name => (
           <CustomTestRow key={name} name={name} />
         ))}
-        {booking.prescriptionFileId !== null && <PrescriptionRow subtitle={t('prescription.testsToBePriced')} />}
+        {booking.prescriptionFileId !== null && (
+          <PrescriptionRow fileId={booking.prescriptionFileId} subtitle={t('prescription.testsToBePriced')} />
+        )}
       </ListCard>
     </>
   )

@@ -5,35 +5,22 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { FileFallback, useLocalFileQuery } from '@/entities/file'
 import { useServices } from '@/shared/services'
 import { SCREEN_MARGIN, useTheme } from '@/shared/theme'
-import { Button, Column, EmptyState, QueryFallback, showErrorToast, Skeleton, SkeletonCards } from '@/shared/ui'
-
-import { useReportFileQuery } from './useReportFileQuery'
-
-function PageSkeleton() {
-  return (
-    <SkeletonCards count={1}>
-      <Skeleton height={360} />
-    </SkeletonCards>
-  )
-}
+import { Button, Column, EmptyState, showErrorToast } from '@/shared/ui'
 
 export function ReportViewer({ fileId, bookingCode }: { fileId: string; bookingCode: string }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const { PdfView, sharePdf } = useServices().device
-  const fileQuery = useReportFileQuery({ fileId, bookingCode })
+  const fileQuery = useLocalFileQuery({ fileId, fileName: `Kushal-report-${bookingCode}.pdf` })
   const [hasRenderFailed, setHasRenderFailed] = useState(false)
   const file = fileQuery.data
 
   if (file === undefined) {
-    return (
-      <Column flex={1} style={styles.padded}>
-        <QueryFallback query={fileQuery} skeleton={<PageSkeleton />} />
-      </Column>
-    )
+    return <FileFallback query={fileQuery} />
   }
   return (
     <>
@@ -42,7 +29,7 @@ export function ReportViewer({ fileId, bookingCode }: { fileId: string; bookingC
       ) : (
         <PdfView uri={file.uri} backgroundColor={colors.background} onError={() => setHasRenderFailed(true)} />
       )}
-      <Column style={[styles.padded, { marginBottom: insets.bottom }]}>
+      <Column style={[styles.footer, { marginBottom: insets.bottom }]}>
         <Button icon={Share2} label={t('report.share')} onPress={() => sharePdf(file).catch(showErrorToast)} />
       </Column>
     </>
@@ -50,5 +37,5 @@ export function ReportViewer({ fileId, bookingCode }: { fileId: string; bookingC
 }
 
 const styles = StyleSheet.create({
-  padded: { padding: SCREEN_MARGIN },
+  footer: { padding: SCREEN_MARGIN },
 })

@@ -1,0 +1,2 @@
+export * from './FileFallback'
+export * from './queries'
