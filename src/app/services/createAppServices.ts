@@ -14,6 +14,7 @@ import { createBookingStores, startBookingEffects } from '../booking'
 import { createHealthStores, startHealthEffects } from '../health'
 import { createMedicineStores, startMedicineEffects } from '../medicine'
 import { clearAccountData } from './clearAccountData'
+import { startLiveUpdates } from './liveUpdates'
 import { createQueryClient, persistQueryCache } from './queryCache'
 
 function createStores(): Stores {
@@ -63,6 +64,7 @@ export function createAppServices({ device, apiUrl }: { device: Device; apiUrl: 
   AppState.addEventListener('change', appState => focusManager.setFocused(appState === 'active'))
   stores.preferences.subscribe(({ language }) => i18n.changeLanguage(language))
   auth.onAccountRemoved(() => clearAccountData(services))
+  startLiveUpdates(services)
   startBookingEffects(services)
   startMedicineEffects(services)
   startHealthEffects(services)
