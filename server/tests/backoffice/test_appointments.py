@@ -1,5 +1,9 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import update
+
+from kushal.appointments.models import Appointment
 from tests.support.backoffice import get_page_text, read_page, submit_form
 from tests.support.providers import create_appointment, create_provider
 
@@ -23,6 +27,14 @@ def set_state(staff_client, appointment):
 
 async def test_queue_lists_a_requested_appointment(staff_client, appointment):
     assert "Asha Kulkarni" in await read_page(staff_client, QUEUE_PATH)
+
+
+async def test_request_whose_time_has_passed_offers_no_confirmation(staff_client, session, clock, appointment):
+    await session.execute(update(Appointment).values(slot_start=clock.now - timedelta(hours=1)))
+
+    response = await staff_client.get(QUEUE_PATH)
+
+    assert ('value="cancelled"' in response.text, 'value="confirmed"' in response.text) == (True, False)
 
 
 async def test_confirmation_is_sent_by_sms(set_state, run_jobs, sms_inbox, account):

@@ -30,6 +30,7 @@ td { border-top: 1px solid var(--divider); }
 tr > :first-child { padding-left: 24px; }
 tr > :last-child { padding-right: 24px; }
 td.actions { text-align: right; white-space: nowrap; }
+td.actions > .button + .button { margin-left: 6px; }
 td .button { min-height: 36px; padding: 0 14px; }
 .pager { justify-content: center; gap: 16px; }
 

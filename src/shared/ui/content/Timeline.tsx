@@ -63,7 +63,7 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: radius.pill,
   },
   completeMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
