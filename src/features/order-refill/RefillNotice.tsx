@@ -20,7 +20,6 @@ const ORDER_APPEARANCES: Record<RefillOrder['state'], IconAppearance> = {
 }
 
 function RefillPrompt({ medicine }: { medicine: Medicine }) {
-  const { t } = useTranslation()
   const offer = useRefillOffer(medicine)
 
   return (

@@ -28,7 +28,7 @@ export const scan: Translation['scan'] = {
   didYouMean: 'क्या यह है',
   alreadyListed: '{{name}} पहले से दवाइयों की सूची में है। फिर जोड़ने पर इसके रिमाइंडर दोगुने हो जाएँगे।',
   readAs: 'ऐसे पढ़ा गया: “{{text}}”',
-  timesPerDay_one: 'दिन में {{count}} बार',
+  timesPerDay_one: 'दिन में एक बार',
   timesPerDay_other: 'दिन में {{count}} बार',
   recurrences: {
     weekly: 'साप्ताहिक',
