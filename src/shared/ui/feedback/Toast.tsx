@@ -34,10 +34,11 @@ export function ToastHost() {
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   toast: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: radius.control,
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
-  message: { ...typography.body, marginBottom: 0, fontFamily: fontFamily.medium, color: colors.background },
+  message: { ...typography.body, fontFamily: fontFamily.medium, color: colors.background },
 }))

@@ -16,6 +16,6 @@ export const address = {
   pincodeInvalid: 'Enter a 6-digit pincode.',
   served: 'Home collection is available here',
   notServed: 'Home collection not available here yet',
-  deleteMessage: 'It leaves your saved addresses. Bookings already made for it stay as they are.',
+  deleteMessage: 'It will be removed from your saved addresses. Bookings already made for it stay as they are.',
   deleted: 'Address deleted',
 }
