@@ -4,6 +4,7 @@ import { expect, test } from './support/test'
 const TABS = [
   { tabName: 'Home', topText: 'Book a test', lowerText: "Today's steps" },
   { tabName: 'Tests', topText: 'Have a prescription?', lowerText: 'Vitamin D and B12' },
+  { tabName: 'Medicines', topText: 'History', lowerText: 'Dolo 650' },
 ]
 
 test.use({ viewport: { width: 390, height: 500 } })

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
+import { useScrollToTop } from '@react-navigation/native'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -18,6 +19,8 @@ export function MedicineList({ medicines, emptyState }: { medicines: Medicine[];
   const { navigate } = useRootNavigation()
   const { queryClient } = useServices()
   const refreshControl = useRefreshControl(() => queryClient.invalidateQueries())
+  const listRef = useRef<FlashListRef<Medicine>>(null)
+  useScrollToTop(listRef)
   const now = useNow()
   const listByStatus = (status: MedicineStatus) =>
     medicines.filter(medicine => getMedicineStatus(medicine, now) === status)
@@ -25,6 +28,7 @@ export function MedicineList({ medicines, emptyState }: { medicines: Medicine[];
 
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       data={[...listByStatus('active'), ...listByStatus('paused'), ...pastMedicines]}
       keyExtractor={medicine => medicine.id}
