@@ -8,9 +8,9 @@ import type { PdfViewProps } from '@/shared/device'
 const RENDER_SCALE = 2
 
 async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
-  const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist')
+  const { getDocument, GlobalWorkerOptions, VerbosityLevel } = await import('pdfjs-dist')
   GlobalWorkerOptions.workerSrc = workerUrl
-  const pdf = await getDocument(uri).promise
+  const pdf = await getDocument({ url: uri, verbosity: VerbosityLevel.ERRORS }).promise
   const canvases = []
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber)

@@ -165,3 +165,13 @@ test('editing and deleting an address', async ({ app, page }) => {
   await expect(app.getText('No addresses yet')).toBeVisible()
   await captureScreen(page, 'address-list-empty')
 })
+
+test('a package that is first opened offline', async ({ app, page }) => {
+  await app.open(await createAccount())
+  await app.openTab('Tests')
+  await expect(app.getButton(/^Full Body Checkup Sahyog/)).toBeVisible()
+  await app.setPhoneSettings({ isAirplaneMode: true })
+  await app.pressButton(/^Full Body Checkup Sahyog/)
+  await app.getButton('Retry').scrollIntoViewIfNeeded()
+  await captureScreen(page, 'booking-package-offline')
+})

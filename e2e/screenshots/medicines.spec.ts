@@ -230,3 +230,13 @@ test('doses and reminders', async ({ app, page }) => {
   await app.pressButton('Send a test reminder')
   await expect(getNotification(app)).toContainText('Reminders are working')
 })
+
+test('a refill with no chemist in the area', async ({ app, page }) => {
+  const account = await createAccount({ pincode: '194101' })
+  await createMedicine(account, { pillsLeft: 4 })
+  await app.open(account)
+  await expect(app.getText(/^Choose a pharmacy and order/)).toBeVisible()
+  await app.pressButton('Refill')
+  await expect(app.getButton('Search nearby')).toBeVisible()
+  await captureScreen(page, 'refill-no-chemist')
+})

@@ -156,3 +156,14 @@ test('a prescription booking in Hindi on a small phone', async ({ app, page }) =
   await expect(app.getText('कीमत तय हो रही है')).toBeVisible()
   await captureScreen(page, 'booking-awaiting-quote-hindi')
 })
+
+test('a prescription that cannot be rendered', async ({ app, page }) => {
+  const truncatedPdf = { name: 'scan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') }
+  await app.open(await createAccount())
+  await app.openTab('Tests')
+  await app.pressButton(/^Have a prescription/)
+  await pickPrescription(app, /^Choose a PDF/, truncatedPdf)
+  await app.pressButton(/^Prescription/)
+  await expect(app.getText("Couldn't show this file")).toBeVisible()
+  await captureScreen(page, 'prescription-unreadable')
+})

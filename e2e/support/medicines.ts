@@ -23,7 +23,7 @@ export async function createMedicine(
       name: 'Telma 40',
       form: 'tablet',
       pillsLeft: 20,
-      pharmacyId: nearest.data!.chemist!.id,
+      pharmacyId: nearest.data!.chemist?.id,
       schedules: [{ dose: 1, unit: 'tablet', times: [time], weekdays: [1, 2, 3, 4, 5, 6, 7], startDate }],
       ...overrides,
     },
